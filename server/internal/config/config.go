@@ -1,0 +1,29 @@
+// Package config reads the server's settings from the environment.
+package config
+
+import "github.com/caarlos0/env/v11"
+
+// Database is the configuration that every command needs.
+type Database struct {
+	URL string `env:"DATABASE_URL,required,notEmpty"`
+}
+
+// Server is the configuration of the serve command.
+type Server struct {
+	Database       Database
+	Storage        Storage
+	JWTSecret      string   `env:"JWT_SECRET,required,notEmpty"`
+	ListenAddress  string   `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
+	CORSOrigins    []string `env:"CORS_ORIGINS"`
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+}
+
+// Storage selects where photos and tile archives are kept.
+type Storage struct {
+	Directory string `env:"STORAGE_DIRECTORY" envDefault:"storage"`
+}
+
+// Load reads a configuration struct from the environment.
+func Load[T Database | Server]() (T, error) {
+	return env.ParseAs[T]()
+}

@@ -1,0 +1,25 @@
+package database
+
+import (
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
+)
+
+// Array wraps values as one parameter for `= ANY(?)` or `unnest(?::text[])`.
+// GORM expands a plain slice into one parameter per element, and PostgreSQL allows 65,535.
+func Array[T any](values []T) pgtype.Array[T] {
+	return pgtype.Array[T]{
+		Elements: values,
+		Dims:     []pgtype.ArrayDimension{{Length: int32(len(values)), LowerBound: 1}},
+		Valid:    true,
+	}
+}
+
+// UUIDArray is Array for ids, in the type that pgx encodes without a conversion to text.
+func UUIDArray(ids []uuid.UUID) pgtype.Array[pgtype.UUID] {
+	values := make([]pgtype.UUID, len(ids))
+	for index, id := range ids {
+		values[index] = pgtype.UUID{Bytes: id, Valid: true}
+	}
+	return Array(values)
+}

@@ -1,0 +1,83 @@
+// Package database connects to PostgreSQL and migrates its schema.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+
+	"lampwright/server/migrations"
+)
+
+const maxOpenConnections = 20
+
+// Database is a connection pool.
+type Database struct {
+	*gorm.DB
+	// Close closes every connection of the pool.
+	Close func() error
+}
+
+// Open connects to the database at url and applies pending migrations. Concurrent callers are serialised.
+func Open(ctx context.Context, url string) (*Database, error) {
+	connectionConfig, err := pgx.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	// A field write that waits behind an import fails with a retryable error instead of holding a connection.
+	connectionConfig.RuntimeParams["lock_timeout"] = "5s"
+	// Compiling a report query takes longer than running it.
+	connectionConfig.RuntimeParams["jit"] = "off"
+
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool.SetMaxOpenConns(maxOpenConnections)
+	pool.SetMaxIdleConns(maxOpenConnections)
+
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		Logger:                   logger.Discard,
+		SkipDefaultTransaction:   true,
+		DisableNestedTransaction: true,
+		CreateBatchSize:          1000,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
+	}
+	if err := migrate(ctx, pool); err != nil {
+		return nil, errors.Join(fmt.Errorf("migrate database: %w", err), pool.Close())
+	}
+	return &Database{DB: db, Close: pool.Close}, nil
+}
+
+func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	return nil
+}
+
+func migrate(ctx context.Context, pool *sql.DB) error {
+	const retryIntervalSeconds, maxRetryCount = 1, 300
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(retryIntervalSeconds, maxRetryCount))
+	if err != nil {
+		return err
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
+	if err != nil {
+		return err
+	}
+	_, err = provider.Up(ctx)
+	return err
+}

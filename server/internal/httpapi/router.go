@@ -1,0 +1,77 @@
+package httpapi
+
+import (
+	"fmt"
+	"net/http"
+	"time"
+
+	"github.com/gin-contrib/cors"
+	"github.com/gin-contrib/gzip"
+	"github.com/gin-gonic/gin"
+
+	"lampwright/server/internal/apperror"
+)
+
+const minCompressedBytes = 2048
+
+// RouterOptions describes the network in front of the server.
+type RouterOptions struct {
+	// CORSOrigins lists the browser origins that may call the API. Devices need none.
+	CORSOrigins []string
+	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is believed.
+	TrustedProxies []string
+}
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+}
+
+// NewRouter returns the HTTP handler of the API.
+func NewRouter(server *Server, options RouterOptions) (*gin.Engine, error) {
+	operations, err := loadOperations()
+	if err != nil {
+		return nil, err
+	}
+
+	router := gin.New()
+	router.ContextWithFallback = true
+	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
+	}
+	router.Use(server.logRequest)
+	if len(options.CORSOrigins) > 0 {
+		router.Use(cors.New(cors.Config{
+			AllowOrigins: options.CORSOrigins,
+			AllowMethods: []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
+			AllowHeaders: []string{"Authorization", "Content-Type"},
+			MaxAge:       2 * time.Hour,
+		}))
+	}
+	router.Use(
+		gzip.Gzip(gzip.BestSpeed,
+			gzip.WithMinLength(minCompressedBytes),
+			gzip.WithExcludedPaths([]string{"/photos", "/tile-archive", "/events"})),
+		writeErrorResponse,
+		recoverFromPanic,
+	)
+	router.NoRoute(func(c *gin.Context) {
+		abortWithError(c, apperror.New(http.StatusNotFound, "not_found", "no operation %s %s", c.Request.Method, c.Request.URL.Path))
+	})
+
+	handler := NewStrictHandlerWithOptions(server, []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
+		RequestErrorHandlerFunc:  abortWithInvalidRequest,
+		HandlerErrorFunc:         abortWithError,
+		ResponseErrorHandlerFunc: abortWithError,
+	})
+	RegisterHandlersWithOptions(router.Group("", server.guardOperation(operations)), handler, GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithInvalidRequest(c, err) },
+	})
+	return router, nil
+}
+
+// copyContext keeps Gin's pooled context away from database/sql, which can read it after the handler returns.
+func copyContext(next StrictHandlerFunc, _ string) StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) {
+		return next(c.Copy(), request)
+	}
+}
