@@ -23,6 +23,7 @@ CREATE TABLE asset_types (
     is_lighting boolean NOT NULL,
     is_feeder_pillar boolean NOT NULL,
     created_at timestamptz NOT NULL,
+    sequence_number bigint GENERATED ALWAYS AS IDENTITY,
     UNIQUE (org_id, id),
     FOREIGN KEY (org_id, default_fault_code_id) REFERENCES fault_codes (org_id, id)
 );
@@ -42,3 +43,5 @@ CREATE TABLE field_definitions (
     CONSTRAINT field_definitions_key_key UNIQUE (asset_type_id, key),
     FOREIGN KEY (org_id, asset_type_id) REFERENCES asset_types (org_id, id) ON DELETE CASCADE
 );
+CREATE INDEX ON field_definitions (org_id);
+CREATE UNIQUE INDEX field_definitions_label_key ON field_definitions (asset_type_id, lower(label));

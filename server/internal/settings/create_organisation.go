@@ -34,6 +34,9 @@ type NewOrganisation struct {
 
 // CreateOrganisation adds an organisation with the starter fault codes and no users or asset types.
 func CreateOrganisation(db *gorm.DB, input NewOrganisation) (model.Organisation, error) {
+	if err := validateTimeZone(input.TimeZone); err != nil {
+		return model.Organisation{}, err
+	}
 	organisation := model.Organisation{
 		ID:                 uuid.New(),
 		Name:               strings.TrimSpace(input.Name),
