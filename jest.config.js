@@ -1,0 +1,56 @@
+const transformedPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@gorhom',
+  '@nkzw',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+];
+
+const aliases = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** Component tests (*.test.tsx) run once for each platform. */
+function createComponentProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/setup-component-tests.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${transformedPackages.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '\\.(html|pmtiles)$': '<rootDir>/test/asset-module.ts',
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      ...aliases,
+    },
+  };
+}
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
+  moduleNameMapper: aliases,
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...nodeProject, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.server.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: ['**/*.server.test.ts'],
+      globalSetup: '<rootDir>/test/server/build-server.ts',
+    },
+    createComponentProject('ios'),
+    createComponentProject('android'),
+  ],
+};
