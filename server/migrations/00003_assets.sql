@@ -1,10 +1,21 @@
 -- +goose Up
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
--- Removes case and accents. Queries apply it to the search terms too.
+-- Removes case, accents and the punctuation that people type inconsistently. Search terms get the same treatment.
 CREATE FUNCTION normalise_search_text(input text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN lower(regexp_replace(normalize(input, NFKD), '[\u0300-\u036f]', '', 'g'));
+RETURN replace(
+    translate(
+        lower(regexp_replace(normalize(input, NFKD), '[\u0300-\u036f\u2010-\u2019''.,/#-]', '', 'g')),
+        'øłđı', 'oldi'
+    ),
+    'ß', 'ss'
+);
+
+-- The normalised term with the wildcards of LIKE escaped.
+CREATE FUNCTION escape_search_term(term text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN regexp_replace(normalise_search_text(term), '[\\%_]', '\\\&', 'g');
 
 -- No index mentions status or version, and pages keep free space, so a status change is a HOT update.
 CREATE TABLE assets (
@@ -23,8 +34,9 @@ CREATE TABLE assets (
     created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL,
     removed_at timestamptz,
+    -- Every word has a space on both sides, and the reference is the first word.
     search_text text NOT NULL GENERATED ALWAYS AS (
-        normalise_search_text(reference || ' ' || street || ' ' || location_description)
+        normalise_search_text(' ' || replace(reference, ' ', '') || ' ' || street || ' ' || location_description || ' ')
     ) STORED,
     PRIMARY KEY (id, org_id),
     FOREIGN KEY (org_id, type_id) REFERENCES asset_types (org_id, id),

@@ -9,6 +9,7 @@ import (
 	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
+	"lampwright/server/internal/readmodel"
 )
 
 // Lock locks the assets with ids, removed or not, and returns them ordered by id without repeats.
@@ -25,15 +26,17 @@ func Lock(scope access.Scope, ids []uuid.UUID) ([]model.Asset, error) {
 	if err != nil {
 		return nil, err
 	}
+	return assets, readmodel.RequireAllFound("asset", ids, assets, func(asset model.Asset) uuid.UUID { return asset.ID })
+}
 
-	isFound := make(map[uuid.UUID]bool, len(assets))
-	for _, asset := range assets {
-		isFound[asset.ID] = true
+// LockActive locks one asset. It returns a 409 asset_removed refusal for an asset that was deleted.
+func LockActive(scope access.Scope, id uuid.UUID) (model.Asset, error) {
+	assets, err := Lock(scope, []uuid.UUID{id})
+	if err != nil {
+		return model.Asset{}, err
 	}
-	for _, id := range ids {
-		if !isFound[id] {
-			return nil, apperror.NotFound("asset", id)
-		}
+	if assets[0].RemovedAt != nil {
+		return model.Asset{}, apperror.Conflict("asset_removed", "asset %q is removed", assets[0].Reference)
 	}
-	return assets, nil
+	return assets[0], nil
 }

@@ -1,0 +1,59 @@
+package asset
+
+import (
+	"encoding/json"
+
+	"github.com/google/uuid"
+
+	"lampwright/server/api"
+	"lampwright/server/internal/access"
+)
+
+// Change is one field change in an asset's history. A nil Before or After is an absent value.
+type Change struct {
+	AssetID  uuid.UUID `json:"asset_id"`
+	FieldKey string    `json:"field_key"`
+	Before   any       `json:"before_value"`
+	After    any       `json:"after_value"`
+}
+
+// RecordChanges adds changes to the history of their locked assets in one statement.
+func RecordChanges(scope access.Scope, source api.ChangeSource, changes []Change) error {
+	if len(changes) == 0 {
+		return nil
+	}
+	type changeRow struct {
+		Change
+		ID uuid.UUID `json:"id"`
+	}
+	rows := make([]changeRow, len(changes))
+	for index, change := range changes {
+		// Version 7 ids increase, which keeps the changes of one instant in order.
+		rows[index] = changeRow{Change: change, ID: uuid.Must(uuid.NewV7())}
+	}
+	rowsJSON, err := json.Marshal(rows)
+	if err != nil {
+		return err
+	}
+	return scope.DB.Exec(`
+		INSERT INTO asset_changes (id, asset_id, field_key, before_value, after_value, org_id, source, changed_by, changed_at)
+		SELECT id, asset_id, field_key, before_value, after_value, ?, ?, ?, ?
+		FROM json_populate_recordset(NULL::asset_changes, ?)`,
+		scope.OrgID, source, scope.UserID, scope.Now, string(rowsJSON)).Error
+}
+
+// changeList collects the changes of a command.
+type changeList []Change
+
+// add appends a change unless the values are equal. They must be comparable. Empty text counts as absent.
+func (changes *changeList) add(assetID uuid.UUID, fieldKey string, before, after any) {
+	if before == "" {
+		before = nil
+	}
+	if after == "" {
+		after = nil
+	}
+	if before != after {
+		*changes = append(*changes, Change{AssetID: assetID, FieldKey: fieldKey, Before: before, After: after})
+	}
+}

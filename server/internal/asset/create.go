@@ -1,0 +1,131 @@
+package asset
+
+import (
+	"strings"
+
+	"github.com/google/uuid"
+
+	"lampwright/server/api"
+	"lampwright/server/internal/access"
+	"lampwright/server/internal/apperror"
+	"lampwright/server/internal/database"
+	"lampwright/server/internal/event"
+	"lampwright/server/internal/idempotency"
+	"lampwright/server/internal/model"
+	"lampwright/server/internal/optional"
+)
+
+// ValidateAndCreate is Create for a caller who is online and must therefore meet the type's current fields.
+func ValidateAndCreate(scope access.Scope, request api.CreateAssetRequest) (api.Asset, error) {
+	if _, err := access.FindByID[model.AssetType](scope, "asset type", request.TypeID); err != nil {
+		return api.Asset{}, err
+	}
+	fieldSets, err := loadFieldSetsByTypeID(scope, request.TypeID)
+	if err != nil {
+		return api.Asset{}, err
+	}
+	if err := fieldSets[request.TypeID].validateCurrentValues(request.Custom, true); err != nil {
+		return api.Asset{}, err
+	}
+	result, err := Create(scope, request)
+	if err != nil {
+		return api.Asset{}, err
+	}
+	return Get(scope, result.RecordID)
+}
+
+// Create adds an asset with its components.
+func Create(scope access.Scope, request api.CreateAssetRequest) (idempotency.Result, error) {
+	id := optional.GetOr(request.ID, uuid.New())
+	err := scope.Transact(func(scope access.Scope) error {
+		asset, err := buildAsset(scope, id, request)
+		if err != nil {
+			return err
+		}
+		if err := scope.DB.Create(&asset).Error; err != nil {
+			return mapUniqueViolation(err, asset)
+		}
+		if err := insertComponents(scope, id, request.Components); err != nil {
+			return err
+		}
+		return event.Publish(scope, api.LiveEvent{
+			// The lookups hold has_assets and each type's latest_reference.
+			Topics:   []api.EventTopic{api.EventTopicAssets, api.EventTopicLookups},
+			AssetIDs: []uuid.UUID{id},
+			Bounds:   &api.Bounds{West: asset.Lng, South: asset.Lat, East: asset.Lng, North: asset.Lat},
+		})
+	})
+	return idempotency.Result{RecordID: id, AssetIDs: []uuid.UUID{id}}, err
+}
+
+func buildAsset(scope access.Scope, id uuid.UUID, request api.CreateAssetRequest) (model.Asset, error) {
+	reference, err := normaliseReference(request.Reference)
+	if err != nil {
+		return model.Asset{}, err
+	}
+	if _, err := access.FindByID[model.AssetType](scope, "asset type", request.TypeID); err != nil {
+		return model.Asset{}, err
+	}
+	if request.CircuitID != nil {
+		if _, err := FindFeederPillar(scope, "circuit_id", *request.CircuitID); err != nil {
+			return model.Asset{}, err
+		}
+	}
+	fieldSets, err := loadFieldSetsByTypeID(scope, request.TypeID)
+	if err != nil {
+		return model.Asset{}, err
+	}
+	asset := model.Asset{
+		ID:                  id,
+		OrgID:               scope.OrgID,
+		TypeID:              request.TypeID,
+		Reference:           reference,
+		Lat:                 request.Lat,
+		Lng:                 request.Lng,
+		Street:              optional.GetTrimmed(request.Street),
+		LocationDescription: optional.GetTrimmed(request.LocationDescription),
+		Status:              api.AssetStatusOk,
+		CircuitID:           request.CircuitID,
+		Version:             1,
+		CreatedAt:           scope.Now,
+		UpdatedAt:           scope.Now,
+	}
+	// A new asset has no history, so its initial values are not recorded as changes.
+	asset.Custom, err = fieldSets[request.TypeID].mergeValues(asset, request.Custom, &changeList{})
+	return asset, err
+}
+
+func insertComponents(scope access.Scope, assetID uuid.UUID, inputs []api.ComponentInput) error {
+	editor, err := loadComponentEditor(scope)
+	if err != nil {
+		return err
+	}
+	for _, input := range inputs {
+		if _, err := editor.addComponent(assetID, input); err != nil {
+			return err
+		}
+	}
+	return editor.save()
+}
+
+// normaliseReference also refuses the Unicode spaces that the schema's pattern accepts.
+func normaliseReference(reference string) (string, error) {
+	reference = strings.TrimSpace(reference)
+	if reference == "" {
+		return "", apperror.InvalidField("reference", "must not be blank")
+	}
+	return reference, nil
+}
+
+func mapUniqueViolation(err error, asset model.Asset) error {
+	switch {
+	case database.IsUniqueViolation(err, "assets_reference_key"):
+		refusal := apperror.Conflict("reference_taken", "reference %q belongs to another asset", asset.Reference)
+		refusal.Body.FieldErrors = []api.FieldError{{Field: "reference", Message: "belongs to another asset"}}
+		return refusal
+	case database.IsUniqueViolation(err, "assets_pkey"):
+		return apperror.Conflict("id_taken", "id %s belongs to another asset", asset.ID)
+	default:
+		return err
+	}
+}

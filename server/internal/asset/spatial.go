@@ -1,0 +1,83 @@
+package asset
+
+import (
+	"fmt"
+	"math"
+	"strconv"
+	"strings"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"lampwright/server/api"
+	"lampwright/server/internal/access"
+	"lampwright/server/internal/apperror"
+)
+
+const (
+	maxSelectionCount = 2000
+	maxCellCount      = 25000
+	// polygonScale shrinks the 1e-6 tolerance of PostgreSQL's polygon test, which in degrees admits points metres outside.
+	polygonScale = 1e7
+)
+
+func parseBounds(bbox string) (api.Bounds, error) {
+	var bounds api.Bounds
+	edges := []*float64{&bounds.West, &bounds.South, &bounds.East, &bounds.North}
+	for index, text := range strings.SplitN(bbox, ",", len(edges)) {
+		degrees, err := strconv.ParseFloat(text, 64)
+		if err != nil {
+			return bounds, apperror.InvalidField("bbox", "%q is not a number", text)
+		}
+		*edges[index] = degrees
+	}
+	if bounds.West > bounds.East || bounds.South > bounds.North {
+		return bounds, apperror.InvalidField("bbox", "%q must be W,S,E,N with W <= E and S <= N", bbox)
+	}
+	return bounds, nil
+}
+
+func buildBoundsCondition(bounds api.Bounds) clause.Expr {
+	return gorm.Expr("point(lng, lat) <@ box(point(?, ?), point(?, ?))", bounds.West, bounds.South, bounds.East, bounds.North)
+}
+
+// SelectInPolygon returns the assets that a loop encloses by the nonzero winding rule, which PostgreSQL's <@ applies.
+func SelectInPolygon(scope access.Scope, request api.SelectAssetsRequest) (api.AssetSummaryList, error) {
+	bounds := api.Bounds{West: math.Inf(1), South: math.Inf(1), East: math.Inf(-1), North: math.Inf(-1)}
+	vertices := make([]string, len(request.Polygon))
+	for index, vertex := range request.Polygon {
+		bounds.West, bounds.East = min(bounds.West, vertex.Lng), max(bounds.East, vertex.Lng)
+		bounds.South, bounds.North = min(bounds.South, vertex.Lat), max(bounds.North, vertex.Lat)
+		vertices[index] = fmt.Sprintf("(%f,%f)", vertex.Lng*polygonScale, vertex.Lat*polygonScale)
+	}
+	query := queryActive(scope, request.TypeIDs).
+		Where(buildBoundsCondition(bounds)).
+		Where("point(lng * ?, lat * ?) <@ ?::polygon", polygonScale, polygonScale, "("+strings.Join(vertices, ",")+")")
+	return listAll(query, "polygon selection", maxSelectionCount)
+}
+
+// CountByCell returns status counts for each Web Mercator tile that has assets in a bounding box.
+func CountByCell(scope access.Scope, params api.CountAssetsByCellParams) (api.CellCountList, error) {
+	bounds, err := parseBounds(params.Bbox)
+	if err != nil {
+		return api.CellCountList{}, err
+	}
+	tilesPerAxis := math.Exp2(float64(params.Zoom))
+	cells := []api.CellCount{}
+	err = queryActive(scope, params.TypeIDs).
+		Where(buildBoundsCondition(bounds)).
+		Select(`
+			least(floor((lng + 180) / 360 * ?), ?)::integer AS x,
+			floor((1 - asinh(tan(radians(lat))) / pi()) / 2 * ?)::integer AS y,
+			avg(lat) AS lat, avg(lng) AS lng,
+			count(*) FILTER (WHERE status = 'ok') AS ok_count,
+			count(*) FILTER (WHERE status = 'faulty') AS faulty_count,
+			count(*) FILTER (WHERE status = 'in_work') AS in_work_count`, tilesPerAxis, tilesPerAxis-1, tilesPerAxis).
+		Group("x, y").
+		Limit(maxCellCount + 1).
+		Find(&cells).Error
+	if len(cells) > maxCellCount {
+		return api.CellCountList{}, apperror.InvalidField("zoom", "%d gives more than the maximum of %d cells in bbox", params.Zoom, maxCellCount)
+	}
+	return api.CellCountList{Items: cells}, err
+}

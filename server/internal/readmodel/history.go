@@ -1,0 +1,135 @@
+package readmodel
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"lampwright/server/api"
+	"lampwright/server/internal/access"
+	"lampwright/server/internal/database"
+	"lampwright/server/internal/pagination"
+)
+
+// historyEntriesSQL lists the history of every asset. kind_order and number order the entries of one instant.
+const historyEntriesSQL = `
+	SELECT org_id, asset_id, id, 'fault' AS kind, raised_at AS occurred_at, 1 AS kind_order, number,
+		raised_by AS user_id, NULL::text AS ticket_status, NULL::timestamptz AS ticket_due_at, NULL::json AS change
+	FROM faults
+	UNION ALL
+	SELECT links.org_id, links.asset_id, id, 'ticket', created_at, 2, number, created_by, status, due_at, NULL::json
+	FROM ticket_assets AS links JOIN tickets ON tickets.id = links.ticket_id AND tickets.org_id = links.org_id
+	UNION ALL
+	SELECT org_id, asset_id, id, 'change', changed_at, 3, 0, changed_by, NULL::text, NULL::timestamptz,
+		json_build_object('field_key', field_key, 'before', before_value, 'after', after_value, 'source', source)
+	FROM asset_changes
+	UNION ALL
+	SELECT org_id, asset_id, id, 'work', done_at, 4, 0, done_by, NULL::text, NULL::timestamptz, NULL::json
+	FROM work_records`
+
+type historyRow struct {
+	AssetID      uuid.UUID
+	ID           uuid.UUID
+	Kind         api.HistoryKind
+	OccurredAt   time.Time
+	KindOrder    int32
+	Number       int32
+	UserID       uuid.UUID
+	TicketStatus api.TicketStatus
+	TicketDueAt  time.Time
+	Change       *api.FieldChange `gorm:"serializer:json"`
+}
+
+type historyKey struct {
+	OccurredAt time.Time
+	KindOrder  int32
+	Number     int32
+	ID         uuid.UUID
+}
+
+func getHistoryKey(row historyRow) historyKey {
+	return historyKey{OccurredAt: row.OccurredAt, KindOrder: row.KindOrder, Number: row.Number, ID: row.ID}
+}
+
+// LoadHistoryPage returns one page of an asset's history, newest first.
+func LoadHistoryPage(scope access.Scope, assetID uuid.UUID, cursor *string, pageSize int) (api.HistoryList, error) {
+	lastKey, err := pagination.DecodeCursor[historyKey](cursor)
+	if err != nil {
+		return api.HistoryList{}, err
+	}
+	pagesByAssetID, err := loadHistoryByAssetID(scope, []uuid.UUID{assetID}, lastKey, pageSize)
+	page := pagesByAssetID[assetID]
+	page.Items = replaceNilSlice(page.Items)
+	return page, err
+}
+
+func loadHistoryByAssetID(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyKey, pageSize int) (map[uuid.UUID]api.HistoryList, error) {
+	rows, err := loadHistoryRows(scope, assetIDs, lastKey, pageSize+1)
+	if err != nil {
+		return nil, err
+	}
+	rowsByAssetID := map[uuid.UUID][]historyRow{}
+	idsByKind := map[api.HistoryKind][]uuid.UUID{}
+	for _, row := range rows {
+		rowsByAssetID[row.AssetID] = append(rowsByAssetID[row.AssetID], row)
+		idsByKind[row.Kind] = append(idsByKind[row.Kind], row.ID)
+	}
+	faultsByID, err := LoadFaultsByID(scope, idsByKind[api.HistoryKindFault])
+	if err != nil {
+		return nil, err
+	}
+	workRecordsByID, err := loadWorkRecordsByID(scope, idsByKind[api.HistoryKindWork])
+	if err != nil {
+		return nil, err
+	}
+
+	pagesByAssetID := make(map[uuid.UUID]api.HistoryList, len(rowsByAssetID))
+	for assetID, assetRows := range rowsByAssetID {
+		pageRows, nextCursor, err := pagination.TrimPage(assetRows, pageSize, getHistoryKey)
+		if err != nil {
+			return nil, err
+		}
+		entries := make([]api.HistoryEntry, len(pageRows))
+		for index, row := range pageRows {
+			entries[index] = toHistoryEntry(row, faultsByID, workRecordsByID)
+		}
+		pagesByAssetID[assetID] = api.HistoryList{Items: entries, NextCursor: nextCursor}
+	}
+	return pagesByAssetID, nil
+}
+
+func loadHistoryRows(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyKey, limitPerAsset int) ([]historyRow, error) {
+	cursorCondition := gorm.Expr("true")
+	if lastKey != nil {
+		cursorCondition = gorm.Expr("(occurred_at, kind_order, number, id) < (?, ?, ?, ?)",
+			lastKey.OccurredAt, lastKey.KindOrder, lastKey.Number, lastKey.ID)
+	}
+	const newestFirst = "occurred_at DESC, kind_order DESC, number DESC, id DESC"
+	var rows []historyRow
+	err := scope.DB.Raw(`
+		SELECT latest.*
+		FROM (SELECT DISTINCT unnest(?::uuid[]) AS asset_id) AS requested
+		CROSS JOIN LATERAL (
+			SELECT * FROM (`+historyEntriesSQL+`) AS entries
+			WHERE org_id = ? AND asset_id = requested.asset_id AND ?
+			ORDER BY `+newestFirst+` LIMIT ?
+		) AS latest
+		ORDER BY `+newestFirst, database.UUIDArray(assetIDs), scope.OrgID, cursorCondition, limitPerAsset).Scan(&rows).Error
+	return rows, err
+}
+
+func toHistoryEntry(row historyRow, faultsByID map[uuid.UUID]api.Fault, workRecordsByID map[uuid.UUID]api.WorkRecord) api.HistoryEntry {
+	entry := api.HistoryEntry{ID: row.ID, Kind: row.Kind, OccurredAt: row.OccurredAt, UserID: row.UserID}
+	switch row.Kind {
+	case api.HistoryKindFault:
+		entry.Fault = new(faultsByID[row.ID])
+	case api.HistoryKindTicket:
+		entry.Ticket = &api.TicketReference{ID: row.ID, Number: int(row.Number), Status: row.TicketStatus, DueAt: row.TicketDueAt}
+	case api.HistoryKindChange:
+		entry.Change = row.Change
+	case api.HistoryKindWork:
+		entry.WorkRecord = new(workRecordsByID[row.ID])
+	}
+	return entry
+}
