@@ -1,0 +1,28 @@
+interface Identified {
+  id: string;
+}
+
+export function indexById<Item extends Identified>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+/** Replaces the items that share an id with one of updates, in place, and appends the other updates. */
+export function upsertById<Item extends Identified>(items: Item[], updates: Item[]): Item[] {
+  return [...indexById([...items, ...updates]).values()];
+}
+
+export function appendMissing<Item extends Identified>(items: Item[], additions: Item[]): Item[] {
+  const itemsById = indexById(items);
+  return [...items, ...additions.filter((addition) => !itemsById.has(addition.id))];
+}
