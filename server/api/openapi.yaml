@@ -11,7 +11,8 @@ info:
 
     `GET /events` is a WebSocket. The client sends `{"token": "..."}` as its first message. The server
     confirms it with a `LiveEvent` without topics and then sends one for each change. It closes
-    with code 4401 when the token is invalid or its user is deactivated.
+    with code 4401 when the token is invalid or its user is deactivated. After any other close, the
+    client reconnects and refetches. An event with every topic follows a gap in the server's own feed.
 security:
   - bearerAuth: []
 paths:
@@ -591,7 +592,11 @@ paths:
             schema: { type: array, items: { $ref: '#/components/schemas/TicketStatus' } },
           }
         - { name: assignee_id, in: query, schema: { type: string, format: uuid } }
-        - { name: needs_review, in: query, schema: { type: boolean } }
+        - {
+            name: needs_review,
+            in: query,
+            schema: { type: boolean, description: 'With true, every status by default' },
+          }
         - {
             name: search,
             in: query,
@@ -611,7 +616,7 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: createTickets
-      summary: Raises tickets in one transaction
+      summary: Raises tickets in one transaction; 409 asset_removed or cable_fault_closed
       x-permission: manage_tickets
       requestBody:
         required: true
@@ -725,7 +730,7 @@ paths:
   /tickets/{id}/start:
     post:
       operationId: startTicket
-      summary: Moves a ticket to in_progress
+      summary: Moves a ticket to in_progress; 409 ticket_closed
       x-permission: complete_work
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -843,7 +848,7 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
     patch:
       operationId: updateCableFault
-      summary: Updates or closes a cable fault; 409 open_tickets with ticket_numbers
+      summary: 'Updates or closes a cable fault; 409 open_tickets with ticket_numbers, cable_fault_closed or cable_fault_changed'
       x-permission: manage_cable_faults
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -1871,7 +1876,14 @@ components:
     ReviewReason:
       type: string
       enum:
-        [former_assignee, ticket_cancelled, already_completed, component_already_replaced, user_deactivated]
+        [
+          former_assignee,
+          ticket_cancelled,
+          already_completed,
+          already_ticketed,
+          component_already_replaced,
+          user_deactivated,
+        ]
     AppliedComponentChange:
       type: object
       properties:
