@@ -926,6 +926,141 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Claim' }
         default: { $ref: '#/components/responses/Failure' }
+  /reports/overview:
+    get:
+      operationId: getReportOverview
+      summary: The headline figures
+      x-permission: run_reports
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReportOverview' }
+        default: { $ref: '#/components/responses/Failure' }
+  /reports/fields:
+    get:
+      operationId: listReportFields
+      summary: The fields that a report on a subject can use
+      x-permission: run_reports
+      parameters:
+        - { name: subject, in: query, required: true, schema: { $ref: '#/components/schemas/ReportSubject' } }
+        - { name: type_id, in: query, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReportFieldList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /reports/run:
+    post:
+      operationId: runReport
+      summary: One page of a report with the totals of the whole result; 422 report_field_unavailable
+      x-permission: run_reports
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RunReportRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReportResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /reports/export:
+    post:
+      operationId: exportReport
+      summary: Every row of a report as a CSV file; ignores cursor and limit
+      x-permission: run_reports
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RunReportRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            text/csv:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+  /reports/assets:
+    post:
+      operationId: listReportAssets
+      summary: 'The assets that the records of a report belong to; 422 too_many_assets above 2,000'
+      x-permission: run_reports
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RunReportRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AssetSummaryList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /reports/definitions:
+    get:
+      operationId: listSavedReports
+      summary: The organisation's saved reports by name
+      x-permission: run_reports
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SavedReportList' }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: createSavedReport
+      summary: Saves a report; 409 report_name_taken
+      x-permission: run_reports
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SaveReportRequest' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SavedReport' }
+        default: { $ref: '#/components/responses/Failure' }
+  /reports/definitions/{id}:
+    put:
+      operationId: updateSavedReport
+      summary: Replaces a saved report; 409 report_name_taken
+      x-permission: run_reports
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SaveReportRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SavedReport' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteSavedReport
+      summary: Deletes a saved report
+      x-permission: run_reports
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204':
+          description: No content
+        default: { $ref: '#/components/responses/Failure' }
   /bulk:
     get:
       operationId: listBulkBatches
@@ -2042,6 +2177,281 @@ components:
         status: { $ref: '#/components/schemas/ClaimStatus' }
         reason: { type: string, maxLength: 4000, description: Required for rejected }
         amount: { $ref: '#/components/schemas/Decimal' }
+    PredefinedReportKey:
+      type: string
+      enum: [faults_by_status, overdue_tickets, energy_by_type, guarantee_claims, inventory_by_type]
+    ReportSubject:
+      type: string
+      enum: [assets, components, faults, tickets, work, claims]
+    ReportLayout:
+      description: Whether a row is a group or a record. A report without group_by always has records.
+      type: string
+      enum: [groups, records]
+    ReportValueKind:
+      description: 'A money value is a Decimal, a date YYYY-MM-DD, a month YYYY-MM and a datetime RFC 3339'
+      type: string
+      enum: [text, choice, bool, number, money, date, month, datetime]
+    ReportOperator:
+      type: string
+      enum:
+        [
+          equals,
+          not_equals,
+          contains,
+          any_of,
+          none_of,
+          less_than,
+          at_most,
+          at_least,
+          greater_than,
+          in_current,
+          in_previous,
+          within_last,
+          within_next,
+          older_than,
+          is_empty,
+          is_not_empty,
+        ]
+    ReportDateUnit:
+      type: string
+      enum: [day, week, month, year]
+    ReportFilter:
+      type: object
+      required: [field, operator]
+      properties:
+        field: { type: string, maxLength: 100 }
+        operator: { $ref: '#/components/schemas/ReportOperator' }
+        value: { $ref: '#/components/schemas/FieldValue' }
+        values:
+          {
+            type: array,
+            items: { type: string, maxLength: 100 },
+            maxItems: 200,
+            description: With any_of and none_of,
+          }
+        unit: { $ref: '#/components/schemas/ReportDateUnit' }
+    ReportSort:
+      type: object
+      required: [key, descending]
+      properties:
+        key: { type: string, maxLength: 100, description: The key of a column of the result }
+        descending: { type: boolean }
+    ReportDefinition:
+      type: object
+      required: [subject]
+      properties:
+        subject: { $ref: '#/components/schemas/ReportSubject' }
+        type_id: { type: string, format: uuid }
+        filters: { type: array, items: { $ref: '#/components/schemas/ReportFilter' }, maxItems: 20 }
+        group_by: { type: string, maxLength: 100, description: A field key; dates are grouped by month }
+        subgroup_by: { type: string, maxLength: 100 }
+        columns:
+          {
+            type: array,
+            items: { type: string, maxLength: 100 },
+            maxItems: 30,
+            uniqueItems: true,
+            description: "Field keys of the records layout; the subject's default columns when empty",
+          }
+        layout: { $ref: '#/components/schemas/ReportLayout' }
+    RunReportRequest:
+      description: Needs either predefined_key or definition
+      type: object
+      properties:
+        predefined_key: { $ref: '#/components/schemas/PredefinedReportKey' }
+        definition: { $ref: '#/components/schemas/ReportDefinition' }
+        asset_ids: { type: array, items: { type: string, format: uuid }, minItems: 1, maxItems: 2000 }
+        start_date: { type: string, format: date }
+        end_date: { type: string, format: date, description: Included in the period }
+        filters:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ReportFilter' },
+            maxItems: 20,
+            description: Added to the filters of the report,
+          }
+        layout: { $ref: '#/components/schemas/ReportLayout' }
+        group_key:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/FieldValue' },
+            maxItems: 2,
+            description: Lists the records of the row with this group_key,
+          }
+        sort: { $ref: '#/components/schemas/ReportSort' }
+        cursor: { type: string, maxLength: 1000 }
+        limit: { type: integer, minimum: 1, maximum: 2000, description: 'Page size, 50 by default' }
+    ReportOption:
+      type: object
+      required: [value, label]
+      properties:
+        value: { type: string, description: What filters and group keys hold }
+        label: { type: string, description: What rows hold }
+    ReportColumn:
+      type: object
+      required: [key, label, kind]
+      properties:
+        key: { type: string }
+        label: { type: string }
+        kind: { $ref: '#/components/schemas/ReportValueKind' }
+        options: { type: array, items: { $ref: '#/components/schemas/ReportOption' } }
+        empty_label:
+          {
+            type: string,
+            description: 'What an absent value means, such as Unassigned',
+            x-go-type-skip-optional-pointer: true,
+          }
+    ReportField:
+      type: object
+      required: [column, operators]
+      properties:
+        column: { $ref: '#/components/schemas/ReportColumn' }
+        operators: { type: array, items: { $ref: '#/components/schemas/ReportOperator' } }
+    ReportFieldList:
+      type: object
+      required: [items, default_columns]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ReportField' } }
+        default_columns: { type: array, items: { type: string } }
+    ReportRow:
+      type: object
+      required: [values]
+      properties:
+        values: { $ref: '#/components/schemas/ReportValues' }
+        group_key:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/FieldValue' },
+            description: In the groups layout,
+          }
+        record_id:
+          {
+            type: string,
+            format: uuid,
+            description: 'In the records layout; the asset of a component, the ticket of a work record',
+          }
+    ReportValues:
+      description: Values by column key. A column without a value is omitted.
+      type: object
+      additionalProperties: { $ref: '#/components/schemas/FieldValue' }
+      x-go-type: map[string]any
+      x-go-type-skip-optional-pointer: true
+    AppliedReportFilter:
+      type: object
+      required: [column, filter]
+      properties:
+        column: { $ref: '#/components/schemas/ReportColumn' }
+        filter: { $ref: '#/components/schemas/ReportFilter' }
+    EnergyBasis:
+      type: object
+      required: [annual_burning_hours, day_count]
+      properties:
+        annual_burning_hours: { type: integer }
+        day_count: { type: integer }
+        price_per_kwh: { $ref: '#/components/schemas/Decimal' }
+    ReportResult:
+      type: object
+      required: [subject, layout, columns, rows, row_count, total_columns, totals, filters]
+      properties:
+        subject: { $ref: '#/components/schemas/ReportSubject' }
+        layout: { $ref: '#/components/schemas/ReportLayout' }
+        columns:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ReportColumn' },
+            description: 'In the groups layout, the grouping fields and then total_columns',
+          }
+        rows: { type: array, items: { $ref: '#/components/schemas/ReportRow' } }
+        row_count: { type: integer, description: Rows on all pages }
+        next_cursor: { type: string }
+        total_columns: { type: array, items: { $ref: '#/components/schemas/ReportColumn' } }
+        totals: { $ref: '#/components/schemas/ReportValues' }
+        filters: { type: array, items: { $ref: '#/components/schemas/AppliedReportFilter' } }
+        period_label:
+          {
+            type: string,
+            description: The date field that start_date and end_date limit,
+            x-go-type-skip-optional-pointer: true,
+          }
+        energy_basis: { $ref: '#/components/schemas/EnergyBasis' }
+    MonthlyFaultCount:
+      type: object
+      required: [month, raised_count, fixed_count]
+      properties:
+        month: { type: string, description: YYYY-MM }
+        raised_count: { type: integer }
+        fixed_count: { type: integer }
+    ReportOverview:
+      description: The repair figures cover the faults fixed in the months of monthly_faults
+      type: object
+      required:
+        [
+          asset_count,
+          light_count,
+          working_light_count,
+          fault_count,
+          open_fault_count,
+          open_cable_fault_count,
+          overdue_ticket_count,
+          repaired_count,
+          repaired_on_time_count,
+          claim_count,
+          recovered_amount,
+          monthly_faults,
+        ]
+      properties:
+        asset_count: { type: integer }
+        light_count: { type: integer, description: Assets of a lighting type }
+        working_light_count: { type: integer, description: Lights without an unresolved fault }
+        fault_count: { type: integer }
+        open_fault_count: { type: integer, description: Open and ticketed faults }
+        open_cable_fault_count:
+          { type: integer, description: The part of open_fault_count that cable faults raised }
+        overdue_ticket_count: { type: integer }
+        repaired_count: { type: integer, description: Without cable faults }
+        repaired_on_time_count: { type: integer }
+        average_repair_days: { type: number, format: double, description: Without cable faults }
+        average_cable_repair_days: { type: number, format: double }
+        claim_count: { type: integer }
+        recovered_amount: { $ref: '#/components/schemas/Decimal' }
+        monthly_faults:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/MonthlyFaultCount' },
+            description: 'The current month and the 11 before it, oldest first',
+          }
+    SaveReportRequest:
+      type: object
+      required: [name, definition]
+      properties:
+        name: { type: string, maxLength: 100, pattern: '\S' }
+        definition: { $ref: '#/components/schemas/ReportDefinition' }
+    SavedReport:
+      type: object
+      required: [id, name, definition, unavailable_fields]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        definition: { $ref: '#/components/schemas/ReportDefinition' }
+        unavailable_fields:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/UnavailableReportField' },
+            description: The report cannot run until these are taken out of it,
+          }
+    UnavailableReportField:
+      description: 'A field that was hidden, deleted or changed after the report was saved'
+      type: object
+      required: [key, label]
+      properties:
+        key: { type: string }
+        label: { type: string }
+    SavedReportList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SavedReport' } }
+        next_cursor: { type: string }
     BulkFilter:
       description: Matches assets that meet every given condition. A null in field_values matches assets without that value.
       type: object
