@@ -306,7 +306,7 @@ paths:
         default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: uploadTileArchive
-      summary: "Replaces the organisation's PMTiles archive"
+      summary: "Replaces the organisation's PMTiles archive; 422 invalid_tile_archive, unsupported_tile_type"
       x-permission: manage_settings
       x-max-upload-bytes: 524288000
       requestBody:
@@ -1124,6 +1124,90 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/BulkBatch' }
         default: { $ref: '#/components/responses/Failure' }
+  /imports/inspect:
+    post:
+      operationId: inspectImport
+      summary: 'The columns of a file with sample values and a suggested mapping; 422 unsupported_format, unsupported_encoding, malformed_file, header_not_found, no_rows, too_many_rows, too_many_columns'
+      x-permission: import_assets
+      x-max-upload-bytes: 104857600
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ImportUpload' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportInspection' }
+        default: { $ref: '#/components/responses/Failure' }
+  /imports/preview:
+    post:
+      operationId: previewImport
+      summary: 'What applyImport would do; the refusals of inspectImport, and 422 reference_not_mapped, position_not_mapped, unknown_projection'
+      x-permission: import_assets
+      x-max-upload-bytes: 104857600
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ImportUpload' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /imports/apply:
+    post:
+      operationId: applyImport
+      summary: 'Imports the rows without errors in one transaction; the refusals of previewImport, and 409 import_in_progress, reference_taken'
+      x-permission: import_assets
+      x-max-upload-bytes: 104857600
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ImportUpload' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /imports/failed-rows:
+    post:
+      operationId: exportFailedImportRows
+      summary: 'The rows that previewImport reports as errors, with their reasons, as a CSV file'
+      x-permission: import_assets
+      x-max-upload-bytes: 104857600
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/ImportUpload' }
+      responses:
+        '200':
+          description: OK
+          content:
+            text/csv:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+  /imports/progress:
+    get:
+      operationId: getImportProgress
+      summary: "Progress of the organisation's running applyImport; both counts are 0 when there is none"
+      x-permission: import_assets
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportProgress' }
+        default: { $ref: '#/components/responses/Failure' }
   /sync:
     post:
       operationId: syncWrites
@@ -1185,6 +1269,7 @@ components:
             description: 'The size of the refused input, or the number of records that caused the refusal',
           }
         limit: { type: integer, description: The limit that the input exceeded }
+        line: { type: integer, description: The line of an imported file that caused the refusal }
         results:
           {
             type: array,
@@ -2523,6 +2608,224 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/BulkBatch' } }
         next_cursor: { type: string }
+    ImportUpload:
+      type: object
+      required: [file, type_id]
+      properties:
+        file:
+          { type: string, format: binary, description: 'CSV, TSV, XLSX or GeoJSON, recognised by content' }
+        type_id:
+          { type: string, format: uuid, description: The type of each row that has no asset_type value }
+        column_mapping:
+          { type: string, description: An ImportMapping as JSON; defaults to the suggested mapping }
+        sheet_name: { type: string, description: Defaults to the first visible sheet with known column names }
+        reference_prefix:
+          {
+            type: string,
+            description: 'Without a reference column, generates references with this prefix and matches rows by type and position',
+          }
+        overwrite_conflicts:
+          { type: boolean, description: Replaces values that work or an edit changed since the last import }
+    ImportTarget:
+      type: string
+      enum:
+        [
+          ignore,
+          reference,
+          asset_type,
+          latitude,
+          longitude,
+          easting,
+          northing,
+          point,
+          street,
+          location_description,
+          circuit_id,
+          lantern_wattage_w,
+          lantern_make,
+          lantern_supplier,
+          lantern_installed_on,
+          lantern_guarantee_months,
+          custom_field,
+          new_field,
+        ]
+    ImportDateOrder:
+      type: string
+      enum: [day_first, month_first]
+    ImportDecimalSeparator:
+      type: string
+      enum: [point, comma]
+    ImportColumnMapping:
+      type: object
+      required: [column, target]
+      properties:
+        column: { type: string, description: The name of an ImportColumn }
+        target: { $ref: '#/components/schemas/ImportTarget' }
+        field_key: { type: string, description: With custom_field }
+        field_kind: { $ref: '#/components/schemas/FieldKind' }
+        date_order: { $ref: '#/components/schemas/ImportDateOrder' }
+        decimal_separator: { $ref: '#/components/schemas/ImportDecimalSeparator' }
+        replacements:
+          {
+            type: object,
+            additionalProperties: { type: string },
+            description: The text to read in place of a cell's text; an empty string leaves the cell empty,
+          }
+        leave_unreadable_empty:
+          { type: boolean, description: Reads an unreadable cell as empty instead of failing its row }
+    ImportMapping:
+      description: 'A column without an item is ignored. new_field adds a custom field of field_kind that is labelled with the column name, and needs manage_settings.'
+      type: array
+      maxItems: 200
+      items: { $ref: '#/components/schemas/ImportColumnMapping' }
+    ImportColumn:
+      type: object
+      required: [name, sample_values, suggested_kind]
+      properties:
+        name: { type: string, description: Unique in the file }
+        sample_values: { type: array, items: { type: string } }
+        suggested_kind: { $ref: '#/components/schemas/FieldKind' }
+    ImportInspection:
+      type: object
+      required: [row_count, columns, column_mapping, sheet_names]
+      properties:
+        row_count: { type: integer }
+        columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
+        column_mapping: { $ref: '#/components/schemas/ImportMapping' }
+        sheet_names: { type: array, items: { type: string }, description: The visible sheets of a workbook }
+        sheet_name: { type: string, description: The sheet that was read }
+    ImportErrorCode:
+      type: string
+      enum:
+        [
+          extra_cells,
+          missing_reference,
+          invalid_reference,
+          repeated_reference,
+          unknown_type,
+          type_mismatch,
+          missing_position,
+          invalid_position,
+          zero_position,
+          distant_position,
+          missing_required_value,
+          several_components,
+          field_not_on_type,
+          text_too_long,
+          invalid_number,
+          number_out_of_range,
+          ambiguous_number,
+          invalid_date,
+          ambiguous_date,
+          invalid_bool,
+          unknown_option,
+          unknown_circuit,
+        ]
+    ImportRowError:
+      type: object
+      required: [line, reference, code, reason]
+      properties:
+        line:
+          {
+            type: integer,
+            description: 'The line of a text file, the row of a sheet or the number of a GeoJSON feature, from 1',
+          }
+        reference: { type: string }
+        code: { $ref: '#/components/schemas/ImportErrorCode' }
+        reason: { type: string, description: 'User text, the same as in the file of failed rows' }
+    ImportQuestionValue:
+      type: object
+      required: [text, row_count]
+      properties:
+        text: { type: string }
+        row_count: { type: integer }
+    ImportQuestion:
+      description: The cells of one column that are unreadable or ambiguous for one cause. Its ImportColumnMapping holds the answer.
+      type: object
+      required: [column, code, row_count, values]
+      properties:
+        column: { type: string }
+        code: { $ref: '#/components/schemas/ImportErrorCode' }
+        row_count: { type: integer }
+        values:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ImportQuestionValue' },
+            description: 'Up to 50 distinct values, most frequent first',
+          }
+    ImportChange:
+      type: object
+      required: [line, reference, field_key, column, stored_value, file_value]
+      properties:
+        line: { type: integer }
+        reference: { type: string }
+        field_key: { type: string }
+        column: { type: string }
+        stored_value: { $ref: '#/components/schemas/FieldValue' }
+        file_value: { $ref: '#/components/schemas/FieldValue' }
+    ImportPoint:
+      type: object
+      required: [reference, type_id, lat, lng]
+      properties:
+        reference: { type: string }
+        type_id: { type: string, format: uuid }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+    ImportResult:
+      type: object
+      required:
+        [
+          column_mapping,
+          created_count,
+          updated_count,
+          unchanged_count,
+          failed_count,
+          row_errors,
+          questions,
+          changes,
+          conflict_count,
+          conflicts,
+          points,
+        ]
+      properties:
+        column_mapping: { $ref: '#/components/schemas/ImportMapping' }
+        created_count: { type: integer }
+        updated_count: { type: integer }
+        unchanged_count: { type: integer }
+        failed_count: { type: integer }
+        row_errors:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ImportRowError' },
+            description: 'One for each of the first 1,000 failed rows',
+          }
+        questions: { type: array, items: { $ref: '#/components/schemas/ImportQuestion' } }
+        changes:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ImportChange' },
+            description: The first 200 changes of stored values,
+          }
+        conflict_count:
+          {
+            type: integer,
+            description: Values that differ from the file and that work or an edit changed since the last import,
+          }
+        conflicts:
+          { type: array, items: { $ref: '#/components/schemas/ImportChange' }, description: The first 200 }
+        points:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ImportPoint' },
+            description: 'An even sample of up to 20,000 of the rows without errors',
+          }
+        bounds: { $ref: '#/components/schemas/Bounds' }
+    ImportProgress:
+      type: object
+      required: [processed_row_count, row_count]
+      properties:
+        processed_row_count: { type: integer }
+        row_count: { type: integer }
     SyncKind:
       type: string
       enum:
