@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/design/tokens';
+
+import { Text, type TextColor } from './Text';
+
+export interface Detail {
+  label: string;
+  value: string;
+  color?: TextColor;
+}
+
+interface DetailGridProps {
+  details: Detail[];
+  columnCount?: number;
+}
+
+/** Light labels over semibold values. */
+export function DetailGrid({ details, columnCount = 3 }: DetailGridProps) {
+  return (
+    <View style={styles.grid}>
+      {details.map(({ label, value, color }, index) => (
+        <View
+          key={index}
+          accessible
+          style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
+        >
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {label}
+          </Text>
+          <Text variant="bodyStrong" color={color}>
+            {value}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  cell: { paddingRight: spacing.sm, gap: 1 },
+});

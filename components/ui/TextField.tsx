@@ -1,0 +1,65 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { spacing } from '@/constants/design/tokens';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { Field, type FieldProps, useInputStyles } from './Field';
+import { MAX_FONT_SCALE, Text } from './Text';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  /** A unit such as "W", or a control, at the end of the input. */
+  suffix?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  isRequired,
+  containerStyle,
+  suffix,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const inputStyles = useInputStyles();
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={label} hint={hint} error={error} isRequired={isRequired} containerStyle={containerStyle}>
+      <View style={[inputStyles.box, !!error && inputStyles.invalidBox, isFocused && inputStyles.focusedBox]}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textTertiary}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[inputStyles.input, inputProps.multiline && styles.multiline]}
+          {...inputProps}
+        />
+        {typeof suffix === 'string' ? (
+          <Text color="tertiary" style={styles.unit}>
+            {suffix}
+          </Text>
+        ) : (
+          suffix
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  unit: { paddingRight: spacing.md },
+});

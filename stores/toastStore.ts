@@ -1,0 +1,23 @@
+import { createStore, type StoreApi } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'warning' | 'danger';
+  /** Pressing one also hides the toast. */
+  actions?: { label: string; onPress: () => void }[];
+}
+
+interface ToastState {
+  toast: Toast | undefined;
+  /** Replaces the visible toast. */
+  showToast: (toast: Toast) => void;
+  hideToast: () => void;
+}
+
+export function createToastStore(): StoreApi<ToastState> {
+  return createStore<ToastState>((set) => ({
+    toast: undefined,
+    showToast: (toast) => set({ toast }),
+    hideToast: () => set({ toast: undefined }),
+  }));
+}
