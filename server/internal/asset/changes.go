@@ -42,18 +42,27 @@ func RecordChanges(scope access.Scope, source api.ChangeSource, changes []Change
 		scope.OrgID, source, scope.UserID, scope.Now, string(rowsJSON)).Error
 }
 
-// changeList collects the changes of a command.
-type changeList []Change
-
-// add appends a change unless the values are equal. They must be comparable. Empty text counts as absent.
-func (changes *changeList) add(assetID uuid.UUID, fieldKey string, before, after any) {
+// newChange returns a change in which empty text counts as absent.
+func newChange(assetID uuid.UUID, fieldKey string, before, after any) Change {
 	if before == "" {
 		before = nil
 	}
 	if after == "" {
 		after = nil
 	}
-	if before != after {
-		*changes = append(*changes, Change{AssetID: assetID, FieldKey: fieldKey, Before: before, After: after})
+	return Change{AssetID: assetID, FieldKey: fieldKey, Before: before, After: after}
+}
+
+// changeList collects the changes of a command.
+type changeList []Change
+
+// add appends a change unless the values, which must be comparable, are equal.
+func (changes *changeList) add(assetID uuid.UUID, fieldKey string, before, after any) {
+	if change := newChange(assetID, fieldKey, before, after); change.Before != change.After {
+		*changes = append(*changes, change)
 	}
+}
+
+func (changes *changeList) addStandard(assetID uuid.UUID, fieldKey api.StandardFieldKey, before, after any) {
+	changes.add(assetID, string(fieldKey), before, after)
 }

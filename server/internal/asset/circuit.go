@@ -1,8 +1,11 @@
 package asset
 
 import (
+	"reflect"
+
 	"github.com/google/uuid"
 
+	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/model"
@@ -25,11 +28,26 @@ func FindFeederPillar(scope access.Scope, field string, id uuid.UUID) (model.Ass
 	return pillar, nil
 }
 
-// getCircuitReference returns the reference of the pillar with circuitID, or "" for nil.
-func getCircuitReference(scope access.Scope, circuitID *uuid.UUID) (string, error) {
-	if circuitID == nil {
-		return "", nil
+// addCircuitChange validates a new circuitID of asset and records the change by the pillars' references.
+func addCircuitChange(scope access.Scope, asset model.Asset, circuitID *uuid.UUID, changes *changeList) (err error) {
+	if reflect.DeepEqual(circuitID, asset.CircuitID) {
+		return nil
 	}
-	pillar, err := access.FindByID[model.Asset](scope, "asset", *circuitID)
-	return pillar.Reference, err
+	var oldPillar, newPillar model.Asset
+	if asset.CircuitID != nil {
+		if oldPillar, err = access.FindByID[model.Asset](scope, "asset", *asset.CircuitID); err != nil {
+			return err
+		}
+	}
+	if circuitID != nil {
+		if *circuitID == asset.ID {
+			return apperror.InvalidField("circuit_id", "must not be the asset's own id")
+		}
+		if newPillar, err = FindFeederPillar(scope, "circuit_id", *circuitID); err != nil {
+			return err
+		}
+	}
+	// A pillar can have the reference of a removed one, so equal references are a change too.
+	*changes = append(*changes, newChange(asset.ID, string(api.StandardFieldKeyCircuitID), oldPillar.Reference, newPillar.Reference))
+	return nil
 }

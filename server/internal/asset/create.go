@@ -9,7 +9,6 @@ import (
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/database"
-	"lampwright/server/internal/event"
 	"lampwright/server/internal/idempotency"
 	"lampwright/server/internal/model"
 	"lampwright/server/internal/optional"
@@ -20,11 +19,11 @@ func ValidateAndCreate(scope access.Scope, request api.CreateAssetRequest) (api.
 	if _, err := access.FindByID[model.AssetType](scope, "asset type", request.TypeID); err != nil {
 		return api.Asset{}, err
 	}
-	fieldSets, err := loadFieldSetsByTypeID(scope, request.TypeID)
+	fields, err := loadFieldSet(scope, request.TypeID)
 	if err != nil {
 		return api.Asset{}, err
 	}
-	if err := fieldSets[request.TypeID].validateCurrentValues(request.Custom, true); err != nil {
+	if err := fields.validateCurrentValues(request.Custom, true); err != nil {
 		return api.Asset{}, err
 	}
 	result, err := Create(scope, request)
@@ -48,12 +47,8 @@ func Create(scope access.Scope, request api.CreateAssetRequest) (idempotency.Res
 		if err := insertComponents(scope, id, request.Components); err != nil {
 			return err
 		}
-		return event.Publish(scope, api.LiveEvent{
-			// The lookups hold has_assets and each type's latest_reference.
-			Topics:   []api.EventTopic{api.EventTopicAssets, api.EventTopicLookups},
-			AssetIDs: []uuid.UUID{id},
-			Bounds:   &api.Bounds{West: asset.Lng, South: asset.Lat, East: asset.Lng, North: asset.Lat},
-		})
+		// The lookups hold has_assets and each type's latest_reference.
+		return publishAtPosition(scope, asset, api.EventTopicAssets, api.EventTopicLookups)
 	})
 	return idempotency.Result{RecordID: id, AssetIDs: []uuid.UUID{id}}, err
 }
@@ -71,7 +66,7 @@ func buildAsset(scope access.Scope, id uuid.UUID, request api.CreateAssetRequest
 			return model.Asset{}, err
 		}
 	}
-	fieldSets, err := loadFieldSetsByTypeID(scope, request.TypeID)
+	fields, err := loadFieldSet(scope, request.TypeID)
 	if err != nil {
 		return model.Asset{}, err
 	}
@@ -91,7 +86,7 @@ func buildAsset(scope access.Scope, id uuid.UUID, request api.CreateAssetRequest
 		UpdatedAt:           scope.Now,
 	}
 	// A new asset has no history, so its initial values are not recorded as changes.
-	asset.Custom, err = fieldSets[request.TypeID].mergeValues(asset, request.Custom, &changeList{})
+	asset.Custom, err = fields.mergeValues(asset, request.Custom, &changeList{})
 	return asset, err
 }
 

@@ -20,7 +20,12 @@ const maxCustomValueCount = 500
 // fieldSet holds the custom fields of one asset type by key.
 type fieldSet map[string]model.FieldDefinition
 
-func loadFieldSetsByTypeID(scope access.Scope, typeIDs ...uuid.UUID) (map[uuid.UUID]fieldSet, error) {
+func loadFieldSet(scope access.Scope, typeID uuid.UUID) (fieldSet, error) {
+	fieldSets, err := loadFieldSetsByTypeID(scope, []uuid.UUID{typeID})
+	return fieldSets[typeID], err
+}
+
+func loadFieldSetsByTypeID(scope access.Scope, typeIDs []uuid.UUID) (map[uuid.UUID]fieldSet, error) {
 	var definitions []model.FieldDefinition
 	err := scope.InOrganisation().Find(&definitions, "asset_type_id = ANY(?)", database.UUIDArray(typeIDs)).Error
 
@@ -112,7 +117,7 @@ func ApplyCustomValueUpdates(scope access.Scope, updates []CustomValueUpdate, so
 	if len(typeIDs) == 0 {
 		return nil
 	}
-	fieldSets, err := loadFieldSetsByTypeID(scope, typeIDs...)
+	fieldSets, err := loadFieldSetsByTypeID(scope, typeIDs)
 	if err != nil {
 		return err
 	}

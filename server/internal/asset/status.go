@@ -7,6 +7,7 @@ import (
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/database"
 	"lampwright/server/internal/event"
+	"lampwright/server/internal/model"
 )
 
 // derivedStatusSQL is the server's only definition of an asset's status.
@@ -49,4 +50,9 @@ func MarkChanged(scope access.Scope, ids []uuid.UUID, otherTopics ...api.EventTo
 	}
 	topics := append([]api.EventTopic{api.EventTopicAssets}, otherTopics...)
 	return event.Publish(scope, api.LiveEvent{Topics: topics, AssetIDs: ids, Bounds: &bounds})
+}
+
+func publishAtPosition(scope access.Scope, asset model.Asset, topics ...api.EventTopic) error {
+	bounds := api.Bounds{West: asset.Lng, South: asset.Lat, East: asset.Lng, North: asset.Lat}
+	return event.Publish(scope, api.LiveEvent{Topics: topics, AssetIDs: []uuid.UUID{asset.ID}, Bounds: &bounds})
 }

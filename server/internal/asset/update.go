@@ -1,0 +1,140 @@
+package asset
+
+import (
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
+
+	"lampwright/server/api"
+	"lampwright/server/internal/access"
+	"lampwright/server/internal/idempotency"
+	"lampwright/server/internal/model"
+	"lampwright/server/internal/optional"
+)
+
+// ValidateAndUpdate is Update for a caller who is online and must therefore meet the type's current fields.
+func ValidateAndUpdate(scope access.Scope, id uuid.UUID, patch api.AssetPatch) (api.Asset, error) {
+	if len(patch.Custom) > 0 {
+		asset, err := access.FindByID[model.Asset](scope, "asset", id)
+		if err != nil {
+			return api.Asset{}, err
+		}
+		fields, err := loadFieldSet(scope, asset.TypeID)
+		if err != nil {
+			return api.Asset{}, err
+		}
+		if err := fields.validateCurrentValues(patch.Custom, false); err != nil {
+			return api.Asset{}, err
+		}
+	}
+	if err := applyPatch(scope, id, patch); err != nil {
+		return api.Asset{}, err
+	}
+	return Get(scope, id)
+}
+
+// Update applies a per-field patch. The last patch to arrive wins, and history keeps the overwritten values.
+func Update(scope access.Scope, payload api.UpdateAssetPayload) (idempotency.Result, error) {
+	err := applyPatch(scope, payload.AssetID, api.AssetPatch{
+		Reference:            payload.Reference,
+		Lat:                  payload.Lat,
+		Lng:                  payload.Lng,
+		Street:               payload.Street,
+		LocationDescription:  payload.LocationDescription,
+		CircuitID:            payload.CircuitID,
+		Custom:               payload.Custom,
+		ComponentChanges:     payload.ComponentChanges,
+		ComponentCorrections: payload.ComponentCorrections,
+	})
+	return idempotency.Result{RecordID: payload.AssetID, AssetIDs: []uuid.UUID{payload.AssetID}}, err
+}
+
+func applyPatch(scope access.Scope, id uuid.UUID, patch api.AssetPatch) error {
+	return scope.Transact(func(scope access.Scope) error {
+		before, err := LockActive(scope, id)
+		if err != nil {
+			return err
+		}
+		var changes changeList
+		after, err := patchFields(scope, before, patch, &changes)
+		if err != nil {
+			return err
+		}
+		if err := patchComponents(scope, id, patch, &changes); err != nil {
+			return err
+		}
+		hasMoved := after.Lat != before.Lat || after.Lng != before.Lng
+		if len(changes) == 0 && !hasMoved {
+			// A new version without a change would prevent the undo of a bulk update.
+			return nil
+		}
+
+		err = scope.InOrganisation().Where("id = ?", id).
+			Select("reference", "lat", "lng", "street", "location_description", "circuit_id", "custom").
+			Updates(&after).Error
+		if err != nil {
+			return mapUniqueViolation(err, after)
+		}
+		if err := RecordChanges(scope, api.ChangeSourceEdit, changes); err != nil {
+			return err
+		}
+		if hasMoved {
+			// MarkChanged reaches only the devices that show the new position.
+			if err := publishAtPosition(scope, before, api.EventTopicAssets); err != nil {
+				return err
+			}
+		}
+		return MarkChanged(scope, []uuid.UUID{id})
+	})
+}
+
+// patchFields returns before with the fields of patch applied, and adds the differences to changes.
+func patchFields(scope access.Scope, before model.Asset, patch api.AssetPatch, changes *changeList) (after model.Asset, err error) {
+	after = before
+	if after.Reference, err = normaliseReference(optional.GetOr(patch.Reference, before.Reference)); err != nil {
+		return after, err
+	}
+	after.Lat = optional.GetOr(patch.Lat, before.Lat)
+	after.Lng = optional.GetOr(patch.Lng, before.Lng)
+	after.Street = patchText(before.Street, patch.Street)
+	after.LocationDescription = patchText(before.LocationDescription, patch.LocationDescription)
+
+	changes.addStandard(before.ID, api.StandardFieldKeyReference, before.Reference, after.Reference)
+	changes.addStandard(before.ID, api.StandardFieldKeyPosition, FormatPosition(before.Lat, before.Lng), FormatPosition(after.Lat, after.Lng))
+	changes.addStandard(before.ID, api.StandardFieldKeyStreet, before.Street, after.Street)
+	changes.addStandard(before.ID, api.StandardFieldKeyLocationDescription, before.LocationDescription, after.LocationDescription)
+
+	after.CircuitID = patchNullable(before.CircuitID, patch.CircuitID)
+	if err := addCircuitChange(scope, before, after.CircuitID, changes); err != nil || len(patch.Custom) == 0 {
+		return after, err
+	}
+
+	fields, err := loadFieldSet(scope, before.TypeID)
+	if err != nil {
+		return after, err
+	}
+	after.Custom, err = fields.mergeValues(before, patch.Custom, changes)
+	return after, err
+}
+
+// FormatPosition returns the text that history shows for a position.
+func FormatPosition(lat, lng float64) string {
+	return fmt.Sprintf("%.6f, %.6f", lat, lng)
+}
+
+func patchText(current string, patch *string) string {
+	return strings.TrimSpace(optional.GetOr(patch, current))
+}
+
+func patchNullable[Value any](current *Value, patch nullable.Nullable[Value]) *Value {
+	switch {
+	case !patch.IsSpecified():
+		return current
+	case patch.IsNull():
+		return nil
+	default:
+		return new(patch.MustGet())
+	}
+}
