@@ -39,6 +39,15 @@ CREATE TABLE ticket_faults (
     FOREIGN KEY (org_id, fault_id) REFERENCES faults (org_id, id)
 );
 
+-- id is the id that a device gave to a report that was refused as a duplicate of fault_id.
+CREATE TABLE duplicate_reports (
+    id uuid NOT NULL,
+    org_id uuid NOT NULL,
+    fault_id uuid NOT NULL,
+    PRIMARY KEY (id, org_id),
+    FOREIGN KEY (org_id, fault_id) REFERENCES faults (org_id, id)
+);
+
 CREATE TABLE fault_notes (
     id uuid PRIMARY KEY,
     org_id uuid NOT NULL,
@@ -68,5 +77,6 @@ CREATE TABLE claims (
     CHECK ((status = 'recovered') = (amount IS NOT NULL)),
     CHECK (status <> 'rejected' OR reason <> '')
 );
-CREATE INDEX ON claims (org_id, status, created_at);
+CREATE INDEX ON claims (org_id, created_at, id);
+CREATE INDEX ON claims (org_id, status, created_at, id);
 CREATE INDEX ON claims (component_id);

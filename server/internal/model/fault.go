@@ -26,6 +26,12 @@ type Fault struct {
 	FixedAt      *time.Time
 }
 
+type DuplicateReport struct {
+	ID      uuid.UUID
+	OrgID   uuid.UUID
+	FaultID uuid.UUID
+}
+
 type FaultNote struct {
 	ID        uuid.UUID
 	OrgID     uuid.UUID
