@@ -37,6 +37,7 @@ CREATE TABLE field_definitions (
     label text NOT NULL,
     kind text NOT NULL CHECK (kind IN ('text', 'number', 'date', 'choice', 'bool')),
     options jsonb NOT NULL,
+    former_options jsonb,
     required boolean NOT NULL,
     hidden boolean NOT NULL DEFAULT false,
     sort_order integer NOT NULL,

@@ -42,4 +42,6 @@ type FieldDefinition struct {
 	Required    bool
 	Hidden      bool
 	SortOrder   int
+	// FormerOptions were removed from Options. A write that was queued before the removal may still use one.
+	FormerOptions []string `gorm:"serializer:json"`
 }

@@ -60,6 +60,8 @@ func UpdateField(scope access.Scope, id uuid.UUID, patch api.FieldPatch) (api.Fi
 			field.Kind = *patch.Kind
 		}
 		if patch.Options != nil {
+			field.FormerOptions = slices.DeleteFunc(slices.Concat(field.FormerOptions, field.Options),
+				func(option string) bool { return containsOption(patch.Options, option) })
 			field.Options = patch.Options
 		}
 		field.Label = patchText(patch.Label, field.Label)
@@ -113,11 +115,15 @@ func normaliseOptions(kind api.FieldKind, options []string) []string {
 	}
 	for _, option := range options {
 		option = strings.TrimSpace(option)
-		if !slices.ContainsFunc(normalised, func(other string) bool { return strings.EqualFold(other, option) }) {
+		if !containsOption(normalised, option) {
 			normalised = append(normalised, option)
 		}
 	}
 	return normalised
+}
+
+func containsOption(options []string, option string) bool {
+	return slices.ContainsFunc(options, func(other string) bool { return strings.EqualFold(strings.TrimSpace(other), option) })
 }
 
 func reorderFields(scope access.Scope, assetTypeID uuid.UUID, fieldIDs []uuid.UUID) error {

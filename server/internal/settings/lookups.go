@@ -6,6 +6,7 @@ import (
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/model"
+	"lampwright/server/internal/tilearchive"
 )
 
 const (
@@ -31,6 +32,9 @@ func GetLookups(scope access.Scope) (api.Lookups, error) {
 		return api.Lookups{}, err
 	}
 	if lookups.ComponentSuggestions, err = listComponentSuggestions(scope); err != nil {
+		return api.Lookups{}, err
+	}
+	if lookups.TileArchive, err = tilearchive.FindCurrent(scope); err != nil {
 		return api.Lookups{}, err
 	}
 	lookups.HasAssets = slices.ContainsFunc(lookups.AssetTypes, func(assetType api.AssetType) bool {
