@@ -1,0 +1,114 @@
+package bulk
+
+import (
+	"encoding/json"
+	"unicode/utf8"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"lampwright/server/api"
+	"lampwright/server/internal/access"
+	"lampwright/server/internal/apperror"
+	"lampwright/server/internal/asset"
+	"lampwright/server/internal/model"
+)
+
+// maxStandardTextLength is the API's limit for a street, a make and a supplier.
+const maxStandardTextLength = 200
+
+// A field is a value of an asset that a bulk update can filter by and set.
+type field interface {
+	// buildCondition matches the assets whose value equals text, ignoring case. "" matches an absent value.
+	buildCondition(text string) clause.Expr
+	// planChanges validates newValue and returns a change for each of assets that can hold it, even if it already does.
+	planChanges(scope access.Scope, assets []model.Asset, newValue any) ([]model.BulkChange, error)
+	// writeChanges stores the After value of each change in one statement.
+	writeChanges(scope access.Scope, changes []model.BulkChange) error
+}
+
+// findField returns the field with key. A refusal names the request property at path.
+func findField(scope access.Scope, path, key string) (field, error) {
+	standardKey := api.StandardFieldKey(key)
+	if lantern, isFound := lanternFields[standardKey]; isFound {
+		return lantern, nil
+	}
+	switch standardKey {
+	case api.StandardFieldKeyStreet:
+		return streetField{}, nil
+	case api.StandardFieldKeyCircuitID:
+		return circuitField{}, nil
+	default:
+		return findCustomField(scope, path, key)
+	}
+}
+
+func newChange(changedAsset model.Asset, before, after any) model.BulkChange {
+	return model.BulkChange{AssetID: changedAsset.ID, Before: before, After: after, ResultingVersion: changedAsset.Version + 1}
+}
+
+// executeWithChanges runs statement with the parameters @org_id and @changes, which is a JSON array.
+func executeWithChanges(scope access.Scope, changes []model.BulkChange, statement string, namedArgs ...any) error {
+	changesJSON, err := json.Marshal(changes)
+	if err != nil {
+		return err
+	}
+	namedArgs = append(namedArgs, map[string]any{"org_id": scope.OrgID, "changes": string(changesJSON)})
+	return scope.DB.Exec(statement, namedArgs...).Error
+}
+
+func normaliseStandardValue(kind api.FieldKind, value any) (any, error) {
+	normalised, err := normaliseValue(model.FieldDefinition{Kind: kind}, value)
+	if text, isText := normalised.(string); isText && utf8.RuneCountInString(text) > maxStandardTextLength {
+		return nil, newInvalidValueError("has %d characters, maximum is %d", utf8.RuneCountInString(text), maxStandardTextLength)
+	}
+	return normalised, err
+}
+
+func normaliseValue(definition model.FieldDefinition, value any) (any, error) {
+	normalised, err := asset.NormaliseFieldValue(definition, value)
+	if refusal, isRefusal := apperror.As(err); isRefusal {
+		return nil, newInvalidValueError("%s", refusal.Body.FieldErrors[0].Message)
+	}
+	if normalised == nil && definition.Required {
+		return nil, newInvalidValueError("is empty, but field %q is required", definition.Key)
+	}
+	return normalised, err
+}
+
+func newInvalidValueError(format string, args ...any) error {
+	return apperror.InvalidField("new_value", format, args...)
+}
+
+type streetField struct{}
+
+func (streetField) buildCondition(text string) clause.Expr {
+	return gorm.Expr("lower(assets.street) = lower(?)", text)
+}
+
+func (streetField) planChanges(_ access.Scope, assets []model.Asset, newValue any) ([]model.BulkChange, error) {
+	after, err := normaliseStandardValue(api.FieldKindText, newValue)
+	if err != nil {
+		return nil, err
+	}
+	changes := make([]model.BulkChange, len(assets))
+	for index, matchedAsset := range assets {
+		changes[index] = newChange(matchedAsset, convertEmptyToNil(matchedAsset.Street), after)
+	}
+	return changes, nil
+}
+
+func (streetField) writeChanges(scope access.Scope, changes []model.BulkChange) error {
+	return executeWithChanges(scope, changes, `
+		UPDATE assets SET street = coalesce(changes.after, '')
+		FROM json_to_recordset(@changes) AS changes (asset_id uuid, after text)
+		WHERE assets.id = changes.asset_id AND assets.org_id = @org_id`)
+}
+
+// convertEmptyToNil returns nil for "", which is how a text column stores an absent value.
+func convertEmptyToNil(value any) any {
+	if value == "" {
+		return nil
+	}
+	return value
+}
