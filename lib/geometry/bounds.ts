@@ -1,0 +1,17 @@
+import type { Bounds, Position } from '@/types/api';
+
+/** positions must not be empty. */
+export function calculateBounds(positions: readonly Position[]): Bounds {
+  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+  for (const { lat, lng } of positions) {
+    bounds.west = Math.min(bounds.west, lng);
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.east = Math.max(bounds.east, lng);
+    bounds.north = Math.max(bounds.north, lat);
+  }
+  return bounds;
+}
+
+export function containsPosition(bounds: Bounds, { lat, lng }: Position): boolean {
+  return lng >= bounds.west && lng <= bounds.east && lat >= bounds.south && lat <= bounds.north;
+}
