@@ -35,6 +35,7 @@ CREATE TABLE tickets (
     instructions text NOT NULL DEFAULT '',
     cancel_reason text,
     needs_review boolean NOT NULL DEFAULT false,
+    is_duplicate boolean NOT NULL DEFAULT false,
     version integer NOT NULL DEFAULT 1,
     created_by uuid NOT NULL,
     created_at timestamptz NOT NULL,
@@ -50,8 +51,19 @@ CREATE TABLE tickets (
 CREATE INDEX ON tickets (org_id, due_at, number) WHERE closed_at IS NULL;
 CREATE INDEX ON tickets (assignee_id, due_at, number) WHERE closed_at IS NULL;
 CREATE INDEX ON tickets (org_id, closed_at, number) WHERE closed_at IS NOT NULL;
+CREATE INDEX ON tickets (assignee_id, closed_at, number) WHERE closed_at IS NOT NULL;
 CREATE INDEX ON tickets (org_id) WHERE needs_review;
 CREATE INDEX ON tickets (cable_fault_id) WHERE cable_fault_id IS NOT NULL;
+
+-- A former assignee can still upload work that they did before their device learned of the reassignment.
+CREATE TABLE ticket_former_assignees (
+    org_id uuid NOT NULL,
+    ticket_id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    PRIMARY KEY (ticket_id, user_id),
+    FOREIGN KEY (org_id, ticket_id) REFERENCES tickets (org_id, id),
+    FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id)
+);
 
 -- An asset is outstanding on an open ticket while done_at is null.
 CREATE TABLE ticket_assets (
@@ -90,6 +102,7 @@ CREATE TABLE photos (
     id uuid NOT NULL,
     org_id uuid NOT NULL,
     work_record_id uuid NOT NULL,
+    storage_key text NOT NULL,
     content_type text NOT NULL,
     size_bytes bigint NOT NULL,
     created_at timestamptz NOT NULL,

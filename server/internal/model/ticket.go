@@ -8,6 +8,18 @@ import (
 	"lampwright/server/api"
 )
 
+type CableFault struct {
+	ID           uuid.UUID
+	OrgID        uuid.UUID
+	Number       int
+	Status       api.CableFaultStatus
+	SectionNote  string
+	AuthorityRef string
+	RaisedBy     uuid.UUID
+	RaisedAt     time.Time
+	ClosedAt     *time.Time
+}
+
 type Ticket struct {
 	ID           uuid.UUID
 	OrgID        uuid.UUID
@@ -19,11 +31,19 @@ type Ticket struct {
 	Instructions string
 	CancelReason *string
 	NeedsReview  bool
-	Version      int
-	CreatedBy    uuid.UUID
-	CreatedAt    time.Time
-	DueAt        time.Time
-	ClosedAt     *time.Time
+	// IsDuplicate marks a user's own ticket for an asset whose fault another ticket already held.
+	IsDuplicate bool
+	Version     int
+	CreatedBy   uuid.UUID
+	CreatedAt   time.Time
+	DueAt       time.Time
+	ClosedAt    *time.Time
+}
+
+type TicketFormerAssignee struct {
+	OrgID    uuid.UUID
+	TicketID uuid.UUID
+	UserID   uuid.UUID
 }
 
 type TicketAsset struct {
@@ -53,6 +73,7 @@ type Photo struct {
 	ID           uuid.UUID
 	OrgID        uuid.UUID
 	WorkRecordID uuid.UUID
+	StorageKey   string
 	ContentType  string
 	SizeBytes    int64
 	CreatedAt    time.Time

@@ -1,0 +1,141 @@
+// Package ticket holds the rules of work tickets: raising, assigning, starting, completing and cancelling.
+package ticket
+
+import (
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm/clause"
+
+	"lampwright/server/api"
+	"lampwright/server/internal/access"
+	"lampwright/server/internal/apperror"
+	"lampwright/server/internal/asset"
+	"lampwright/server/internal/idempotency"
+	"lampwright/server/internal/model"
+)
+
+var responseTimes = map[api.Priority]time.Duration{
+	api.PriorityP1: 2 * time.Hour,
+	api.PriorityP2: 3 * 24 * time.Hour,
+	api.PriorityP3: 28 * 24 * time.Hour,
+}
+
+// CalculateDueAt adds elapsed time, so a clock change neither lengthens nor shortens a response time.
+func CalculateDueAt(createdAt time.Time, priority api.Priority) time.Time {
+	return createdAt.Add(responseTimes[priority])
+}
+
+// lockedTicket is a ticket that the current transaction has locked together with all of its assets.
+type lockedTicket struct {
+	model.Ticket
+	assetIDs   []uuid.UUID
+	assetsByID map[uuid.UUID]model.Asset
+}
+
+func lockTicket(scope access.Scope, id uuid.UUID) (*lockedTicket, error) {
+	ticket := &lockedTicket{assetsByID: map[uuid.UUID]model.Asset{}}
+	// A ticket's assets never change, so they can be read before any lock is held.
+	err := scope.InOrganisation().Model(&model.TicketAsset{}).Where("ticket_id = ?", id).Pluck("asset_id", &ticket.assetIDs).Error
+	if err != nil {
+		return nil, err
+	}
+	if len(ticket.assetIDs) == 0 {
+		return nil, apperror.NotFound("ticket", id)
+	}
+	assets, err := asset.Lock(scope, ticket.assetIDs)
+	if err != nil {
+		return nil, err
+	}
+	for _, lockedAsset := range assets {
+		ticket.assetsByID[lockedAsset.ID] = lockedAsset
+	}
+	return ticket, scope.InOrganisation().Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&ticket.Ticket, "id = ?", id).Error
+}
+
+// changeTicket runs change on the locked ticket with id in one transaction.
+func changeTicket(scope access.Scope, id uuid.UUID, change func(access.Scope, *lockedTicket) error) (idempotency.Result, error) {
+	result := idempotency.Result{RecordID: id, TicketIDs: []uuid.UUID{id}}
+	err := scope.Transact(func(scope access.Scope) error {
+		ticket, err := lockTicket(scope, id)
+		if err != nil {
+			return err
+		}
+		result.AssetIDs = ticket.assetIDs
+		return change(scope, ticket)
+	})
+	return result, err
+}
+
+// save stores the ticket under its next version and marks its assets as changed.
+func (ticket *lockedTicket) save(scope access.Scope, otherTopics ...api.EventTopic) error {
+	ticket.Version++
+	err := scope.InOrganisation().Model(&ticket.Ticket).
+		Select("status", "priority", "assignee_id", "instructions", "cancel_reason", "needs_review", "version", "due_at", "closed_at").
+		Updates(&ticket.Ticket).Error
+	if err != nil {
+		return err
+	}
+	return asset.MarkChanged(scope, ticket.assetIDs, slices.Concat(listTopics(ticket.CableFaultID), otherTopics)...)
+}
+
+func listTopics(cableFaultID *uuid.UUID) []api.EventTopic {
+	topics := []api.EventTopic{api.EventTopicTickets, api.EventTopicFaults}
+	if cableFaultID != nil {
+		topics = append(topics, api.EventTopicCableFaults)
+	}
+	return topics
+}
+
+func (ticket *lockedTicket) requireOpen() error {
+	if ticket.ClosedAt != nil {
+		return apperror.Conflict("ticket_closed", "ticket %s is %s", ticket.ID, ticket.Status)
+	}
+	return nil
+}
+
+func isAssignedTo(ticket model.Ticket, userID uuid.UUID) bool {
+	return ticket.AssigneeID != nil && *ticket.AssigneeID == userID
+}
+
+func canAccess(actor access.Actor, ticket model.Ticket) bool {
+	return actor.HasPermission(api.PermissionManageTickets) ||
+		actor.HasPermission(api.PermissionCompleteWork) && isAssignedTo(ticket, actor.UserID)
+}
+
+func requireAccess(actor access.Actor, ticket model.Ticket) error {
+	if !canAccess(actor, ticket) {
+		return apperror.Forbidden("ticket %s is not assigned to user %s", ticket.ID, actor.UserID)
+	}
+	return nil
+}
+
+// authoriseFieldWrite accepts a user who can access the ticket or who could before it was reassigned.
+func (ticket *lockedTicket) authoriseFieldWrite(scope access.Scope) (isFormerAssignee bool, err error) {
+	refusal := requireAccess(scope.Actor, ticket.Ticket)
+	if refusal == nil {
+		return false, nil
+	}
+	var rowCount int64
+	err = scope.InOrganisation().Model(&model.TicketFormerAssignee{}).
+		Where("ticket_id = ? AND user_id = ?", ticket.ID, scope.UserID).Count(&rowCount).Error
+	if err == nil && rowCount == 0 {
+		return false, refusal
+	}
+	return true, err
+}
+
+func validateAssignee(scope access.Scope, userID *uuid.UUID) error {
+	if userID == nil {
+		return nil
+	}
+	user, err := access.FindByID[model.User](scope, "user", *userID)
+	if err != nil {
+		return err
+	}
+	if user.DeactivatedAt != nil || !slices.Contains(access.ListPermissions(user.Role), api.PermissionCompleteWork) {
+		return apperror.Conflict("assignee_unavailable", "user %s is deactivated or lacks permission complete_work", user.ID)
+	}
+	return nil
+}
