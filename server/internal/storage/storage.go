@@ -23,5 +23,8 @@ type Store interface {
 
 // New returns the store that settings select.
 func New(settings config.Storage) (Store, error) {
+	if settings.S3.IsConfigured() {
+		return newS3(settings.S3)
+	}
 	return Disk{Directory: settings.Directory}, nil
 }
