@@ -73,10 +73,6 @@ func parseCentre(text string) (api.Position, error) {
 }
 
 func validateOrganisation(organisation settings.NewOrganisation) error {
-	// "Local" loads, but it names the host's zone, which devices cannot resolve.
-	if _, err := time.LoadLocation(organisation.TimeZone); err != nil || organisation.TimeZone == "Local" {
-		return fmt.Errorf("--time-zone is %q, expected an IANA name such as Europe/London", organisation.TimeZone)
-	}
 	return validateAgainstSchema("OrganisationPatch", api.OrganisationPatch{
 		Name:          &organisation.Name,
 		DefaultCentre: &organisation.Centre,
@@ -92,6 +88,10 @@ func createOrganisation(db *gorm.DB, input settings.NewOrganisation, admin api.C
 			return err
 		}
 		scope := access.Scope{Actor: access.Actor{OrgID: organisation.ID}, DB: transaction, Now: time.Now()}
+		// The schema cannot tell whether a time zone exists. This applies the rule that Settings applies.
+		if _, err := settings.UpdateOrganisation(scope, api.OrganisationPatch{TimeZone: &input.TimeZone}); err != nil {
+			return err
+		}
 		_, err = settings.CreateUser(scope, admin)
 		return err
 	})

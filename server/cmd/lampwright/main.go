@@ -28,7 +28,7 @@ func newRootCommand() *cobra.Command {
 		Short:        "Street lighting asset and fault management server",
 		SilenceUsage: true,
 	}
-	root.AddCommand(newServeCommand(), newMigrateCommand(), newCreateOrganisationCommand())
+	root.AddCommand(newServeCommand(), newMigrateCommand(), newCreateOrganisationCommand(), newResetPasswordCommand())
 	return root
 }
 

@@ -14,6 +14,7 @@ import (
 	"lampwright/server/internal/auth"
 	"lampwright/server/internal/config"
 	"lampwright/server/internal/database"
+	"lampwright/server/internal/event"
 	"lampwright/server/internal/httpapi"
 	"lampwright/server/internal/storage"
 )
@@ -53,9 +54,14 @@ func serve(ctx context.Context, logger *slog.Logger) error {
 		return err
 	}
 	defer db.Close()
+	events := event.NewHub()
+	if err := events.Listen(settings.Database.URL, logger); err != nil {
+		return err
+	}
+	defer events.Close()
 
 	router, err := httpapi.NewRouter(
-		&httpapi.Server{DB: db.DB, Store: store, Authenticator: authenticator, Logger: logger, Now: time.Now},
+		&httpapi.Server{DB: db.DB, Store: store, Authenticator: authenticator, Events: events, Logger: logger, Now: time.Now},
 		httpapi.RouterOptions{CORSOrigins: settings.CORSOrigins, TrustedProxies: settings.TrustedProxies},
 	)
 	if err != nil {

@@ -14,6 +14,7 @@ import (
 
 	"lampwright/server/api"
 	"lampwright/server/internal/auth"
+	"lampwright/server/internal/event"
 	"lampwright/server/internal/httpapi"
 	"lampwright/server/internal/model"
 	"lampwright/server/internal/settings"
@@ -63,6 +64,7 @@ func NewOrganisation(t testing.TB) *Organisation {
 		DB:            sharedDatabase.DB,
 		Store:         storage.Disk{Directory: t.TempDir()},
 		Authenticator: authenticator,
+		Events:        event.NewHub(),
 		Logger:        slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelError})),
 		Now:           organisation.Now,
 	}

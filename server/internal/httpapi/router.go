@@ -39,6 +39,8 @@ func NewRouter(server *Server, options RouterOptions) (*gin.Engine, error) {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
 	router.Use(server.logRequest)
+	// Registered before CORS, because native WebSocket clients send an Origin header that is not a browser's.
+	router.GET("/events", server.serveEvents)
 	if len(options.CORSOrigins) > 0 {
 		router.Use(cors.New(cors.Config{
 			AllowOrigins: options.CORSOrigins,
@@ -50,7 +52,7 @@ func NewRouter(server *Server, options RouterOptions) (*gin.Engine, error) {
 	router.Use(
 		gzip.Gzip(gzip.BestSpeed,
 			gzip.WithMinLength(minCompressedBytes),
-			gzip.WithExcludedPaths([]string{"/photos", "/tile-archive", "/events"})),
+			gzip.WithExcludedPaths([]string{"/photos", "/tile-archive"})),
 		writeErrorResponse,
 		recoverFromPanic,
 	)

@@ -10,6 +10,7 @@ import (
 
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/auth"
+	"lampwright/server/internal/event"
 	"lampwright/server/internal/storage"
 )
 
@@ -22,6 +23,7 @@ type Server struct {
 	DB            *gorm.DB
 	Store         storage.Store
 	Authenticator auth.Authenticator
+	Events        *event.Hub
 	Logger        *slog.Logger
 	Now           func() time.Time
 }
