@@ -1,0 +1,61 @@
+package report
+
+import (
+	"fmt"
+
+	"lampwright/server/api"
+)
+
+// measure is a figure of a group and of the whole result.
+type measure struct {
+	api.ReportColumn
+	// formula has one %s for each aggregate.
+	formula string
+	// aggregates are counts and sums only, so the total is the same formula over their sums.
+	aggregates []string
+}
+
+func newMeasure(key, label, formula string, aggregates ...string) measure {
+	return measure{
+		ReportColumn: api.ReportColumn{Key: key, Label: label, Kind: api.ReportValueKindNumber},
+		formula:      "CAST(" + formula + " AS float8)",
+		aggregates:   aggregates,
+	}
+}
+
+func newMoneyMeasure(key, label, formula string, aggregates ...string) measure {
+	return measure{api.ReportColumn{Key: key, Label: label, Kind: api.ReportValueKindMoney}, formula, aggregates}
+}
+
+func countRecords(label string) measure {
+	return newMeasure("count", label, "%s", "count(*)")
+}
+
+func countMatches(key, label, condition string) measure {
+	return newMeasure(key, label, "%s", "count(*) FILTER (WHERE "+condition+")")
+}
+
+func averageValues(key, label, expression string) measure {
+	return newMeasure(key, label, roundToTenth("%s / NULLIF(%s, 0)"), "sum("+expression+")", "count("+expression+")")
+}
+
+func (m measure) buildExpression() string {
+	return m.applyFormula("%s")
+}
+
+// buildTotalExpression gives the total in each row of a grouped statement, which saves a second scan.
+func (m measure) buildTotalExpression() string {
+	return m.applyFormula("sum(%s) OVER ()")
+}
+
+func (m measure) applyFormula(aggregateFormat string) string {
+	operands := make([]any, len(m.aggregates))
+	for index, aggregate := range m.aggregates {
+		operands[index] = fmt.Sprintf(aggregateFormat, aggregate)
+	}
+	return fmt.Sprintf(m.formula, operands...)
+}
+
+func roundToTenth(expression string) string {
+	return "round(CAST(" + expression + " AS numeric), 1)"
+}
