@@ -8,6 +8,9 @@ export const PRIORITIES: Priority[] = ['p1', 'p2', 'p3'];
 
 export const OPEN_TICKET_STATUSES: TicketStatus[] = ['new', 'assigned', 'in_progress'];
 
+/** For each work record. */
+export const MAX_PHOTO_COUNT = 5;
+
 const responseHours: Record<Priority, number> = { p1: 2, p2: 3 * 24, p3: 28 * 24 };
 
 export function isTicketOpen({ status }: Pick<TicketReference, 'status'>): boolean {

@@ -1,0 +1,75 @@
+import { groupBy } from '@/lib/collections';
+import { containsPosition } from '@/lib/geometry/bounds';
+import { projectPosition } from '@/lib/geometry/mercator';
+import { selectInPolygon } from '@/lib/geometry/polygon';
+import { toAssetSummary } from '@/lib/writes/recordSet';
+import type { Asset, AssetStatus, CellCount, Position } from '@/types/api';
+
+import { getPage } from './pagination';
+import { listActiveAssets, sortByReference, toAssetResponse } from './queries';
+import { getById, requireAssetLimit } from './refusals';
+import { defineRoute } from './router';
+import type { ApiState } from './state';
+
+interface AssetFilter {
+  bbox?: string;
+  type_ids?: string[];
+  circuit_id?: string;
+}
+
+export const assetListRoutes = [
+  defineRoute('get', '/assets', 'read_assets', ({ state }, { query }) => {
+    const summaries = filterAssets(state, query).map(toAssetSummary);
+    return query.bbox
+      ? { items: requireAssetLimit(summaries, 'bbox', 25_000) }
+      : getPage(sortByReference(summaries), query);
+  }),
+
+  defineRoute('get', '/assets/cells', 'read_assets', ({ state }, { query }) => {
+    const cells = groupBy(filterAssets(state, query), (asset) => JSON.stringify(getTile(asset, query.zoom)));
+    return { items: [...cells.values()].map((assets) => summariseCell(assets, query.zoom)) };
+  }),
+
+  defineRoute('post', '/assets/details', 'read_assets', ({ state }, { body }) => {
+    const assets =
+      body.asset_ids?.map((id) => getById(state.assets, 'asset', id)) ?? filterAssets(state, body);
+    return { items: requireAssetLimit(assets, 'bbox', 5000).map(toAssetResponse) };
+  }),
+
+  defineRoute('post', '/assets/select', 'read_assets', ({ state }, { body }) => {
+    const assets = selectInPolygon(filterAssets(state, body), body.polygon);
+    return { items: requireAssetLimit(assets, 'polygon', 2000).map(toAssetSummary) };
+  }),
+];
+
+function filterAssets(
+  state: ApiState,
+  { bbox = '-180,-90,180,90', type_ids = [], circuit_id }: AssetFilter,
+): Asset[] {
+  const [west, south, east, north] = bbox.split(',').map(Number);
+  return listActiveAssets(state).filter(
+    (asset) =>
+      containsPosition({ west, south, east, north }, asset) &&
+      (type_ids.length === 0 || type_ids.includes(asset.type_id)) &&
+      (!circuit_id || asset.circuit_id === circuit_id),
+  );
+}
+
+function getTile(position: Position, zoom: number): Pick<CellCount, 'x' | 'y'> {
+  const { x, y } = projectPosition(position);
+  return { x: Math.floor(x * 2 ** zoom), y: Math.floor(y * 2 ** zoom) };
+}
+
+function summariseCell(assets: Asset[], zoom: number): CellCount {
+  const countStatus = (status: AssetStatus) => assets.filter((asset) => asset.status === status).length;
+  const calculateMean = (axis: keyof Position) =>
+    assets.reduce((sum, asset) => sum + asset[axis], 0) / assets.length;
+  return {
+    ...getTile(assets[0], zoom),
+    lat: calculateMean('lat'),
+    lng: calculateMean('lng'),
+    ok_count: countStatus('ok'),
+    faulty_count: countStatus('faulty'),
+    in_work_count: countStatus('in_work'),
+  };
+}

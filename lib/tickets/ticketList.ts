@@ -1,0 +1,69 @@
+import { compareAsc, isBefore } from 'date-fns';
+
+import { toCalendarDate } from '@/lib/format/dates';
+import { measureDistanceMetres } from '@/lib/geometry/mercator';
+import type { operations, Ticket, TicketCounts, TicketReference, TicketSummary } from '@/types/api';
+
+import { isTicketOpen, OPEN_TICKET_STATUSES } from './ticketRules';
+
+export type TicketQuery = NonNullable<operations['listTickets']['parameters']['query']>;
+
+export type DueGroup = 'overdue' | 'today' | 'later';
+
+/** Returns undefined for a completed or cancelled ticket. */
+export function getDueGroup(ticket: TicketReference, now: Date, timeZone: string): DueGroup | undefined {
+  if (!isTicketOpen(ticket)) {
+    return undefined;
+  }
+  if (isBefore(ticket.due_at, now)) {
+    return 'overdue';
+  }
+  return toCalendarDate(ticket.due_at, timeZone) === toCalendarDate(now, timeZone) ? 'today' : 'later';
+}
+
+/** Whether ticket meets every condition of query except search. */
+export function matchesTicketFilter(ticket: TicketSummary, query: TicketQuery): boolean {
+  const statuses = query.statuses ?? (query.needs_review ? undefined : OPEN_TICKET_STATUSES);
+  return (
+    (!statuses || statuses.includes(ticket.status)) &&
+    (!query.assignee_id || ticket.assignee_id === query.assignee_id) &&
+    (query.needs_review === undefined || ticket.needs_review === query.needs_review)
+  );
+}
+
+/** Open tickets by due time or distance, then closed tickets with the latest first. */
+export function sortTickets<Item extends TicketSummary>(tickets: Item[], query: TicketQuery): Item[] {
+  const { sort, lat = 0, lng = 0 } = query;
+  const measureDistance = (ticket: Item) => measureDistanceMetres({ lat, lng }, ticket.first_asset);
+  const openTickets = tickets.filter(isTicketOpen).sort((first, second) => {
+    const order =
+      sort === 'distance'
+        ? measureDistance(first) - measureDistance(second)
+        : compareAsc(first.due_at, second.due_at);
+    return order || first.number - second.number;
+  });
+  const closedTickets = tickets
+    .filter((ticket) => !isTicketOpen(ticket))
+    .sort((first, second) => compareAsc(second.closed_at ?? 0, first.closed_at ?? 0));
+  return [...openTickets, ...closedTickets];
+}
+
+/** What GET /tickets returns for query from tickets. */
+export function queryTickets(tickets: Ticket[], query: TicketQuery): Ticket[] {
+  return sortTickets(
+    tickets.filter((ticket) => matchesTicketFilter(ticket, query)),
+    query,
+  );
+}
+
+export function countTickets(tickets: TicketSummary[], now: Date, timeZone: string): TicketCounts {
+  const countMatches = (isMatch: (ticket: TicketSummary) => boolean) => tickets.filter(isMatch).length;
+  return {
+    new_count: countMatches((ticket) => ticket.status === 'new'),
+    assigned_count: countMatches((ticket) => ticket.status === 'assigned'),
+    in_progress_count: countMatches((ticket) => ticket.status === 'in_progress'),
+    overdue_count: countMatches((ticket) => getDueGroup(ticket, now, timeZone) === 'overdue'),
+    due_today_count: countMatches((ticket) => getDueGroup(ticket, now, timeZone) === 'today'),
+    needs_review_count: countMatches((ticket) => ticket.needs_review),
+  };
+}
