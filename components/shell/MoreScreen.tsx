@@ -1,0 +1,103 @@
+import { type Href, useRouter } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Layers from 'lucide-react-native/icons/layers';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { roleLabels } from '@/constants/labels';
+import { useSession } from '@/contexts/SessionContext';
+import { useLookups } from '@/hooks/useLookups';
+import { joinDetails } from '@/lib/format/text';
+import type { Permission } from '@/types/api';
+
+interface MenuLink {
+  title: string;
+  subtitle: string;
+  icon: LucideIcon;
+  href: Href;
+}
+
+const managementLinks: (MenuLink & { permission: Permission })[] = [
+  {
+    title: 'Guarantee claims',
+    subtitle: 'Recover money from suppliers',
+    icon: ShieldCheck,
+    href: '/claims',
+    permission: 'read_claims',
+  },
+  {
+    title: 'Bulk update',
+    subtitle: 'Change a field on many assets, with undo',
+    icon: Layers,
+    href: '/bulk-update',
+    permission: 'bulk_update_assets',
+  },
+  {
+    title: 'Import',
+    subtitle: 'Add or update assets from a spreadsheet',
+    icon: FileUp,
+    href: '/import',
+    permission: 'import_assets',
+  },
+  {
+    title: 'Settings',
+    subtitle: 'Asset types, fault codes, users and the map',
+    icon: Settings,
+    href: '/settings',
+    permission: 'manage_settings',
+  },
+];
+
+export function MoreScreen() {
+  const { user, permissions } = useSession();
+  const { organisation } = useLookups();
+  const permittedLinks = managementLinks.filter(({ permission }) => permissions.includes(permission));
+  const personalLinks: MenuLink[] = [
+    {
+      title: 'Account',
+      subtitle: joinDetails(user.display_name, roleLabels[user.role]),
+      icon: UserRound,
+      href: '/account',
+    },
+    { title: 'Sync', subtitle: 'Work saved on this device', icon: CloudUpload, href: '/sync' },
+  ];
+
+  return (
+    <Screen title="More" subtitle={organisation.name} layout="form">
+      {permittedLinks.length > 0 && <MenuSection title="Manage" links={permittedLinks} />}
+      <MenuSection title="You and this device" links={personalLinks} />
+    </Screen>
+  );
+}
+
+function MenuSection({ title, links }: { title: string; links: MenuLink[] }) {
+  const router = useRouter();
+  return (
+    <Section title={title} gap="sm">
+      <Card style={styles.card}>
+        {links.map((link, index) => (
+          <ListRow
+            key={link.title}
+            title={link.title}
+            subtitle={link.subtitle}
+            icon={link.icon}
+            tone="primary"
+            hasChevron
+            hasDivider={index < links.length - 1}
+            onPress={() => router.navigate(link.href)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: 0 } });

@@ -1,0 +1,47 @@
+import { Stack } from 'expo-router';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ToastHost } from '@/components/ui/ToastHost';
+import { spacing } from '@/constants/design/tokens';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useLayout } from '@/hooks/useLayout';
+
+import { NavigationRail } from './NavigationRail';
+
+/** Clears the tab bar and pinned footers. */
+const TOAST_BOTTOM_OFFSET = 80;
+
+export function SignedInNavigator() {
+  const styles = useStyles();
+  const { isTablet } = useLayout();
+  const insets = useSafeAreaInsets();
+  const contentInsets = useMemo(() => ({ ...insets, left: isTablet ? 0 : insets.left }), [insets, isTablet]);
+
+  return (
+    <View style={styles.container}>
+      {isTablet && <NavigationRail />}
+      <View role="main" style={styles.content}>
+        <SafeAreaInsetsContext value={contentInsets}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </SafeAreaInsetsContext>
+        <View style={[styles.toastLayer, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
+          <ToastHost />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1, flexDirection: 'row', backgroundColor: colors.canvas },
+  content: { flex: 1 },
+  toastLayer: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+}));

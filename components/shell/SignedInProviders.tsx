@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { SessionProvider } from '@/contexts/SessionContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+
+import { SessionFallback } from './SessionFallback';
+
+/** State that belongs to one signed-in user and is discarded when they sign out. */
+export function SignedInProviders({ children }: { children: ReactNode }) {
+  return (
+    <ToastProvider>
+      <SessionProvider renderFallback={(fallbackProps) => <SessionFallback {...fallbackProps} />}>
+        {children}
+      </SessionProvider>
+    </ToastProvider>
+  );
+}

@@ -1,0 +1,2 @@
+// Metro compiles require.context, so Jest replaces this module.
+export const routeContext = require.context('../../app');
