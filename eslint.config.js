@@ -26,7 +26,7 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', '.cache', '.data', 'dist', 'test-results', 'types/api.ts', 'expo-env.d.ts']),
+  globalIgnores(['**/.expo', '.cache', '.data', '**/dist', 'test-results', 'types/api.ts', 'expo-env.d.ts']),
   expoConfig,
   {
     settings: { 'import/ignore': ['node_modules'] },

@@ -1,0 +1,3 @@
+import { startPreview } from './start-preview';
+
+export default () => startPreview({ hasDemoData: false });

@@ -1,0 +1,3 @@
+import { startPreview } from '../e2e/start-preview';
+
+export default () => startPreview({ hasDemoData: true });
