@@ -1,20 +1,21 @@
+import logins from '@/dev/demo/logins.json';
 import type { RecordSet } from '@/lib/writes/recordSet';
 import type { ApiError } from '@/services/api/errors';
 import type {
   AssetType,
+  BulkBatch,
   CableFault,
   Claim,
   CreateAssetTypeRequest,
   CreateUserRequest,
   FaultCode,
+  FieldValue,
   LiveEvent,
   Organisation,
   Priority,
   Role,
   User,
 } from '@/types/api';
-
-import logins from '@/dev/demo/logins.json';
 
 export interface StoredUser extends User {
   password: string;
@@ -27,6 +28,19 @@ export type StoredCableFault = Omit<CableFault, 'assets' | 'asset_count' | 'stre
 
 export type StoredClaim = Omit<Claim, 'asset' | 'component' | 'fault'> & { assetId: string };
 
+/** One value of an asset or, with componentId, of one of its lanterns. */
+export interface StoredValue {
+  assetId: string;
+  componentId?: string;
+  value: FieldValue;
+}
+
+export interface StoredBulkBatch {
+  batch: BulkBatch;
+  priorValues: StoredValue[];
+  resultingVersions: Map<string, number>;
+}
+
 /** The data of one organisation. An asset holds its whole history, which includes its faults. */
 export interface ApiState extends RecordSet {
   organisation: Organisation;
@@ -35,6 +49,7 @@ export interface ApiState extends RecordSet {
   fault_codes: FaultCode[];
   cableFaults: StoredCableFault[];
   claims: StoredClaim[];
+  bulkBatches: StoredBulkBatch[];
   photoUrisById: Map<string, string>;
   /** The first result of each write, by user id and device_created_id. */
   writeResults: Map<string, { value: unknown } | { error: ApiError }>;
@@ -72,6 +87,7 @@ export function createState(): ApiState {
     faultIdsByDuplicateId: new Map(),
     cableFaults: [],
     claims: [],
+    bulkBatches: [],
     photoUrisById: new Map(),
     writeResults: new Map(),
     counters: { id: 0, fault: 0, ticket: 0, cableFault: 0 },
