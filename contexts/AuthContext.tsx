@@ -1,4 +1,5 @@
 import { createContext, type PropsWithChildren, use, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { type AuthService, createAuthService } from '@/services/session/authService';
@@ -17,7 +18,15 @@ export function AuthProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     void authService.start();
-    return () => void authService.stop();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        void authService.syncNow();
+      }
+    });
+    return () => {
+      subscription.remove();
+      void authService.stop();
+    };
   }, [authService]);
 
   return <AuthContext value={authService}>{children}</AuthContext>;

@@ -12,6 +12,7 @@ import { useStore } from 'zustand';
 import type { ApiClient } from '@/services/api/apiClient';
 import type { SessionServices } from '@/services/session/sessionServices';
 import type { Account } from '@/services/session/sessionStorage';
+import { buildOwnTicketsQuery } from '@/services/session/storeQueries';
 import type { Permission } from '@/types/api';
 
 import { useAuthService } from './AuthContext';
@@ -40,15 +41,17 @@ export function SessionProvider(props: SessionProviderProps) {
     <ServicesContext key={account.user.id} value={services}>
       <AccountContext value={account}>
         <QueryClientProvider client={services.queryClient}>
-          <LookupsBoundary {...props} />
+          <OfflineDataLoader {...props} />
         </QueryClientProvider>
       </AccountContext>
     </ServicesContext>
   );
 }
 
-function LookupsBoundary({ children, renderFallback }: SessionProviderProps) {
-  const { lookupsStore } = useSessionServices();
+/** Keeps what offline work needs up to date, whichever screen is open. */
+function OfflineDataLoader({ children, renderFallback }: SessionProviderProps) {
+  const { lookupsStore, ticketStore } = useSessionServices();
+  useQuery(buildOwnTicketsQuery(ticketStore, usePermission('complete_work')));
   const hasLookups = useSyncExternalStore(
     lookupsStore.subscribe,
     () => lookupsStore.getLookups() !== undefined,

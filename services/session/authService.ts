@@ -1,14 +1,20 @@
 import { createSerialExecutor } from '@/lib/async/serialExecutor';
 import { createApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/errors';
-import type { KeyValueStore } from '@/services/dependencies';
+import type { Dependencies, KeyValueStore } from '@/services/dependencies';
 import { createDurableStore } from '@/services/offline-cache/durableStore';
 import { deleteCachedData } from '@/services/offline-cache/offlineCache';
 import { createSessionStore, type SessionStore, type SignOutReason } from '@/stores/sessionStore';
 import type { Session, SignInRequest } from '@/types/api';
 
-import { type SessionDependencies, startSessionServices } from './sessionServices';
+import { type Author, openAuthor } from './author';
+import { startSessionServices } from './sessionServices';
 import { type Account, createSessionStorage, type Credentials } from './sessionStorage';
+
+export type AuthDependencies = Pick<
+  Dependencies,
+  'apiBaseUrl' | 'transport' | 'connectivity' | 'keyValueStore' | 'secureStore' | 'fileStore' | 'createId'
+>;
 
 export interface SignInInput extends SignInRequest {
   /** Required in a build without a server address. */
@@ -19,10 +25,12 @@ export interface AuthService {
   store: SessionStore;
   /** keyValueStore, with writes that evict cached data when storage is full. */
   durableStore: KeyValueStore;
-  /** Restores the stored session, without a request. */
+  /** Restores the stored session without waiting for a request, and resumes every user's uploads. */
   start: () => Promise<void>;
   /** Stops all background work and leaves the stored session as it is. */
   stop: () => Promise<void>;
+  /** Sends and fetches now what would otherwise wait for a timer. */
+  syncNow: () => Promise<void>;
   /** Rejects with ApiError or ConnectionError. */
   signIn: (input: SignInInput) => Promise<void>;
   signOut: () => Promise<void>;
@@ -30,63 +38,91 @@ export interface AuthService {
   replaceSession: (session: Session) => Promise<void>;
 }
 
-export function createAuthService(dependencies: SessionDependencies): AuthService {
-  const { apiBaseUrl, keyValueStore, secureStore, transport } = dependencies;
+export function createAuthService(dependencies: AuthDependencies): AuthService {
+  const { apiBaseUrl, connectivity, keyValueStore, secureStore, transport } = dependencies;
   const store = createSessionStore();
   const durableStore = createDurableStore(
     keyValueStore,
     async () => store.getState().services?.cache.freeSpace() ?? false,
   );
   const sessionStorage = createSessionStorage(durableStore, secureStore);
+  const authorsByUserId = new Map<string, Author>();
   const runSerially = createSerialExecutor();
-  let credentials: Credentials | undefined;
+  let signedInAuthor: Author | undefined;
+  let unsubscribeFromConnectivity = () => {};
 
-  async function openSession(account: Account, newCredentials: Credentials): Promise<void> {
-    credentials = newCredentials;
-    const { userId, serverAddress } = newCredentials;
-    const services = await startSessionServices({
-      dependencies,
-      userId,
-      serverAddress,
-      getToken: () => (credentials?.userId === userId ? credentials.token : undefined),
-      renewSession,
+  const drainQueues = () => authorsByUserId.forEach((author) => author.uploader.drainQueue());
+
+  async function addAuthor(credentials: Credentials): Promise<Author> {
+    const author = await openAuthor(credentials, { ...dependencies, keyValueStore: durableStore });
+    author.queue.store.subscribe(() => void runSerially(removeFinishedAuthors));
+    authorsByUserId.set(credentials.userId, author);
+    return author;
+  }
+
+  /** A signed-out user's token stays on the device only while it has something to upload. */
+  async function removeFinishedAuthors(): Promise<void> {
+    for (const [userId, author] of authorsByUserId) {
+      if (author !== signedInAuthor && !(await author.queue.hasUploads())) {
+        author.uploader.stop();
+        authorsByUserId.delete(userId);
+        await sessionStorage.deleteCredentials(userId);
+      }
+    }
+  }
+
+  async function openSession(account: Account, author: Author): Promise<void> {
+    const services = await startSessionServices({ dependencies, author, renewSession });
+    services.lookupsStore.subscribe(() => {
+      const { user } = store.getState().account ?? account;
+      const listedUser = services.lookupsStore.getLookups()?.users.find(({ id }) => id === user.id);
+      if (listedUser?.role !== user.role || listedUser.display_name !== user.display_name) {
+        void renewSession();
+      }
     });
+    signedInAuthor = author;
+    const { serverAddress } = author.credentials;
     store.setState({ status: 'signedIn', account, services, serverAddress, signOutReason: undefined });
-    void renewSession();
   }
 
   async function closeSession(signOutReason?: SignOutReason): Promise<void> {
     const { services } = store.getState();
-    if (!services || !credentials) {
+    if (!services) {
       return;
     }
-    const { userId } = credentials;
     await sessionStorage.deleteAccount();
-    credentials = undefined;
-    services.stop();
+    signedInAuthor = undefined;
     store.setState({ status: 'signedOut', account: undefined, services: undefined, signOutReason });
-    await services.cache.destroy();
-    await sessionStorage.deleteCredentials(userId);
+    await services.cache.destroy().finally(services.stop);
+    await removeFinishedAuthors();
   }
 
   async function restoreSession(): Promise<void> {
     store.setState({ serverAddress: apiBaseUrl ?? (await sessionStorage.readLastServerAddress()) });
-    const account = await sessionStorage.readAccount();
-    const storedCredentials = await sessionStorage.listCredentials();
-    const ownCredentials = storedCredentials.find(({ userId }) => userId === account?.user.id);
-    if (account && ownCredentials) {
-      return openSession(account, ownCredentials);
+    for (const credentials of await sessionStorage.listCredentials()) {
+      await addAuthor({ ...credentials, serverAddress: apiBaseUrl ?? credentials.serverAddress });
     }
-    store.setState({ status: 'signedOut' });
-    // The app can be killed part of the way through a sign-out.
-    await deleteCachedData(keyValueStore);
+    const account = await sessionStorage.readAccount();
+    const author = account && authorsByUserId.get(account.user.id);
+    if (author) {
+      await openSession(account, author);
+      void renewSession();
+    } else {
+      store.setState({ status: 'signedOut' });
+      // The app can be killed part of the way through a sign-out.
+      await deleteCachedData(keyValueStore);
+    }
+    unsubscribeFromConnectivity = connectivity.subscribe(drainQueues);
+    await removeFinishedAuthors();
   }
 
-  async function saveSession({ token, ...account }: Session, serverAddress: string): Promise<Credentials> {
-    const newCredentials = { userId: account.user.id, serverAddress, token };
-    await sessionStorage.saveCredentials(newCredentials);
+  async function saveSession({ token, ...account }: Session, serverAddress: string): Promise<Author> {
+    const credentials = { userId: account.user.id, serverAddress, token };
+    const author = authorsByUserId.get(credentials.userId) ?? (await addAuthor(credentials));
+    author.credentials = credentials;
+    await sessionStorage.saveCredentials(credentials);
     await sessionStorage.saveAccount(account);
-    return newCredentials;
+    return author;
   }
 
   async function signIn({ serverAddress: typedAddress, email, password }: SignInInput): Promise<void> {
@@ -98,15 +134,19 @@ export function createAuthService(dependencies: SessionDependencies): AuthServic
     const session = await api.post('/auth/login', { body: { email, password } });
     await runSerially(async () => {
       await closeSession();
-      const { user, permissions } = session;
-      await openSession({ user, permissions }, await saveSession(session, baseUrl));
+      await openSession(
+        { user: session.user, permissions: session.permissions },
+        await saveSession(session, baseUrl),
+      );
+      drainQueues();
     });
   }
 
   async function adoptSession(session: Session): Promise<void> {
-    if (credentials?.userId === session.user.id) {
-      credentials = await saveSession(session, credentials.serverAddress);
+    if (signedInAuthor?.credentials.userId === session.user.id) {
+      await saveSession(session, signedInAuthor.credentials.serverAddress);
       store.setState({ account: { user: session.user, permissions: session.permissions } });
+      drainQueues();
     }
   }
 
@@ -115,25 +155,29 @@ export function createAuthService(dependencies: SessionDependencies): AuthServic
    * this check, because its request may have carried a token that a password change has since replaced.
    */
   async function renewSession(): Promise<void> {
-    const sentCredentials = credentials;
-    if (!sentCredentials) {
+    if (!signedInAuthor) {
       return;
     }
-    const { serverAddress: baseUrl, token } = sentCredentials;
+    const sentCredentials = signedInAuthor.credentials;
     const runIfCurrent = (task: () => Promise<void>) =>
-      runSerially(async () => (credentials === sentCredentials ? task() : undefined));
+      runSerially(async () => (signedInAuthor?.credentials === sentCredentials ? task() : undefined));
     try {
-      const session = await createApiClient({ baseUrl, transport, getToken: () => token }).post(
-        '/auth/refresh',
-      );
+      const session = await signedInAuthor.createApi().post('/auth/refresh');
       await runIfCurrent(() => adoptSession(session));
     } catch (error) {
       if (error instanceof ApiError && error.status === 401) {
-        await runIfCurrent(() =>
-          closeSession(error.body.code === 'user_deactivated' ? 'deactivated' : 'expired'),
-        );
+        const reason = error.body.code === 'user_deactivated' ? 'deactivated' : 'expired';
+        await runIfCurrent(() => closeSession(reason));
       }
     }
+  }
+
+  async function stop(): Promise<void> {
+    unsubscribeFromConnectivity();
+    store.getState().services?.stop();
+    authorsByUserId.forEach((author) => author.uploader.stop());
+    authorsByUserId.clear();
+    signedInAuthor = undefined;
   }
 
   return {
@@ -141,11 +185,11 @@ export function createAuthService(dependencies: SessionDependencies): AuthServic
     durableStore,
     // Unreadable storage leads to Sign-in rather than to an endless splash screen.
     start: () => runSerially(restoreSession).catch(() => store.setState({ status: 'signedOut' })),
-    stop: () =>
-      runSerially(async () => {
-        credentials = undefined;
-        store.getState().services?.stop();
-      }),
+    stop: () => runSerially(stop),
+    async syncNow() {
+      drainQueues();
+      await store.getState().services?.reconnect();
+    },
     signIn,
     signOut: () => runSerially(() => closeSession()),
     replaceSession: (session) => runSerially(() => adoptSession(session)),

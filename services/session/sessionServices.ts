@@ -1,74 +1,142 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { type ApiClient, createApiClient } from '@/services/api/apiClient';
 import { ApiError, ConnectionError } from '@/services/api/errors';
 import { type ConnectionMonitor, createConnectionMonitor } from '@/services/connection/connectionMonitor';
 import type { Dependencies } from '@/services/dependencies';
+import { createInvalidator, type Invalidator } from '@/services/live-events/invalidator';
+import { createLiveEvents } from '@/services/live-events/liveEvents';
 import { type OfflineCache, openOfflineCache } from '@/services/offline-cache/offlineCache';
-import type { EventTopic } from '@/types/api';
 
-import { type LookupsStore, openLookupsStore } from './lookupsStore';
+import type { Author } from './author';
 import { createQueryClient } from './queryClient';
+import { openRecordStores, type RecordStores } from './recordStores';
 
-export type SessionDependencies = Pick<
-  Dependencies,
-  'apiBaseUrl' | 'transport' | 'connectivity' | 'keyValueStore' | 'secureStore' | 'fileStore' | 'createId'
->;
+const LAST_ONLINE_ENTRY_NAME = 'last-online-at';
 
-/** Everything that holds one signed-in user's data. None of it outlives the sign-out. */
-export interface SessionServices {
+/** Everything that holds the signed-in user's data. Only the queue and its uploader outlive the sign-out. */
+export interface SessionServices
+  extends
+    Pick<RecordStores, 'lookupsStore' | 'assetStore' | 'ticketStore'>,
+    Pick<Author, 'queue' | 'uploader'> {
   api: ApiClient;
   connection: ConnectionMonitor;
   queryClient: QueryClient;
   cache: OfflineCache;
-  lookupsStore: LookupsStore;
-  invalidateTopics: (...topics: EventTopic[]) => Promise<void>;
+  invalidateTopics: Invalidator['invalidateTopics'];
+  /** Probes the server and, if it answers, catches up with what changed in the meantime. */
+  reconnect: () => Promise<void>;
   stop: () => void;
 }
 
 interface SessionServicesOptions {
-  dependencies: SessionDependencies;
-  userId: string;
-  serverAddress: string;
-  getToken: () => string | undefined;
+  dependencies: Pick<Dependencies, 'transport' | 'connectivity' | 'keyValueStore'>;
+  author: Author;
   renewSession: () => Promise<void>;
 }
 
 export async function startSessionServices(options: SessionServicesOptions): Promise<SessionServices> {
-  const { dependencies, userId, serverAddress: baseUrl, getToken, renewSession } = options;
+  const { dependencies, author, renewSession } = options;
+  const { queue, uploader } = author;
+  const { userId, serverAddress: baseUrl } = author.credentials;
+  const getToken = () => author.credentials.token;
+
   const connection = createConnectionMonitor({ ...dependencies, baseUrl });
-
-  function handleRequestError(error: Error | undefined): void {
-    if (error instanceof ConnectionError && connection.store.getState().isOnline) {
-      void connection.probeServer();
-    } else if (error instanceof ApiError && (error.status === 401 || error.status === 403)) {
-      void renewSession();
-    }
-  }
-
+  const isOnline = () => connection.store.getState().isOnline;
   const api = createApiClient({
     baseUrl,
     transport: connection.transport,
     getToken,
     onSettled: handleRequestError,
   });
-  const queryClient = createQueryClient(() => connection.store.getState().isOnline);
   const cache = await openOfflineCache(dependencies.keyValueStore, userId);
-  const lookupsStore = await openLookupsStore(api, cache);
+  cache.pinEntries(() => [LAST_ONLINE_ENTRY_NAME]);
+  connection.store.setState({ lastOnlineAt: await cache.readEntry<number>(LAST_ONLINE_ENTRY_NAME) });
+
+  const { serverAssets, serverTickets, overlay, ...stores } = await openRecordStores({
+    api,
+    cache,
+    queue,
+    userId,
+  });
+  const queryClient = createQueryClient(isOnline);
+  const invalidator = createInvalidator(queryClient, serverAssets);
+  const liveEvents = createLiveEvents({
+    baseUrl,
+    transport: dependencies.transport,
+    getToken,
+    onEvent: invalidator.applyEvent,
+    onEventsMissed: () => isOnline() && invalidator.invalidateAll(),
+    onClose: (isTokenRefused) => (isTokenRefused ? renewSession() : verifyConnection()),
+  });
+
+  function verifyConnection(): void {
+    if (isOnline()) {
+      void connection.probeServer();
+    }
+  }
+
+  function handleRequestError(error: unknown): void {
+    if (error instanceof ConnectionError) {
+      verifyConnection();
+    } else if (error instanceof ApiError && error.status === 401) {
+      void renewSession();
+    }
+  }
+
+  function resumeSync(): void {
+    uploader.drainQueue();
+    liveEvents.reconnect();
+    void renewSession();
+    void queryClient.refetchQueries({ type: 'active', predicate: (query) => query.state.status === 'error' });
+  }
+
+  uploader.setObserver({
+    async cacheRecords({ assets, tickets }) {
+      await Promise.all([serverAssets.saveAssets(assets), serverTickets.saveTickets(tickets)]);
+      invalidator.scheduleRefetch(['assets', 'faults', 'tickets', 'cable_faults', 'claims', 'lookups']);
+    },
+    onError: handleRequestError,
+  });
+  const unsubscribeFromConnection = connection.store.subscribe((state, previousState) => {
+    if (state.isOnline) {
+      void cache.writeEntries({ [LAST_ONLINE_ENTRY_NAME]: state.lastOnlineAt });
+    }
+    if (state.isOnline && !previousState.isOnline) {
+      resumeSync();
+    }
+  });
   const stopConnection = connection.start();
+  const renewalTimer = setInterval(renewSession, millisecondsInDay);
+  let isStopped = false;
+  liveEvents.reconnect();
 
   return {
+    ...stores,
     api,
     connection,
     queryClient,
     cache,
-    lookupsStore,
-    invalidateTopics: (...topics) =>
-      queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => [...topics, 'reports'].some((topic) => topic === queryKey[0]),
-      }),
+    queue,
+    uploader,
+    invalidateTopics: invalidator.invalidateTopics,
+    async reconnect() {
+      // A change from offline to online resumes through the subscription above.
+      const wasOnline = isOnline();
+      if ((await connection.probeServer()) && wasOnline && !isStopped) {
+        resumeSync();
+      }
+    },
     stop() {
+      isStopped = true;
+      uploader.setObserver(undefined);
+      unsubscribeFromConnection();
       stopConnection();
+      clearInterval(renewalTimer);
+      liveEvents.disconnect();
+      invalidator.stop();
+      overlay.stop();
       queryClient.clear();
     },
   };

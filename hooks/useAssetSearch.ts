@@ -1,0 +1,22 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import type { AssetSearchResult } from '@/lib/assets/searchAssets';
+
+import { buildOfflineRead, type OfflineRead } from './offlineRead';
+import { useAssetStore } from './useAssetStore';
+
+const MAX_SEARCH_LENGTH = 200;
+
+/** Does not debounce text. data is undefined for blank text, and the previous result while the next one loads. */
+export function useAssetSearch(text: string): OfflineRead<AssetSearchResult> {
+  const assetStore = useAssetStore();
+  const search = text.trim().slice(0, MAX_SEARCH_LENGTH);
+  const query = useQuery({
+    queryKey: ['assets', 'search', search],
+    queryFn: () => assetStore.search(search),
+    enabled: search !== '',
+    placeholderData: search === '' ? undefined : keepPreviousData,
+    staleTime: 0,
+  });
+  return buildOfflineRead(query.data, query);
+}
