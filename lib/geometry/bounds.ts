@@ -1,6 +1,6 @@
 import type { Bounds, Position } from '@/types/api';
 
-/** positions must not be empty. */
+/** No positions give infinite bounds that contain nothing. */
 export function calculateBounds(positions: readonly Position[]): Bounds {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
   for (const { lat, lng } of positions) {

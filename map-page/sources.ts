@@ -1,0 +1,40 @@
+import type { Feature, GeoJsonProperties, Point } from 'geojson';
+import type { GeoJSONSource, MapLibreMap } from 'maplibre-gl';
+
+import { measureParallelMetres } from '@/lib/geometry/mercator';
+
+import type { CellMarker, MapOverlay, MeasuredPosition } from './messages';
+import { MAX_ZOOM, type SourceId, sourceIds } from './style/constants';
+
+const WORLD_SIZE_AT_MAX_ZOOM = 512 * 2 ** MAX_ZOOM;
+
+export function createPointFeature(lng: number, lat: number, properties: GeoJsonProperties): Feature<Point> {
+  return { type: 'Feature', geometry: { type: 'Point', coordinates: [lng, lat] }, properties };
+}
+
+export function getGeoJsonSource(map: MapLibreMap, sourceId: SourceId): GeoJSONSource {
+  return map.getSource(sourceId) as GeoJSONSource;
+}
+
+export function setFeatures(map: MapLibreMap, sourceId: SourceId, features: Feature[]): void {
+  void getGeoJsonSource(map, sourceId).setData({ type: 'FeatureCollection', features });
+}
+
+export function drawCells(map: MapLibreMap, cells: CellMarker[]): void {
+  const features = cells.map(([lng, lat, assetCount, faultyCount]) =>
+    createPointFeature(lng, lat, { assetCount, faultyCount }),
+  );
+  setFeatures(map, sourceIds.cells, features);
+}
+
+function createPositionFeature(kind: 'user' | 'pin', { lat, lng, accuracyMetres = 0 }: MeasuredPosition) {
+  const radiusAtMaxZoom = (accuracyMetres / measureParallelMetres(lat)) * WORLD_SIZE_AT_MAX_ZOOM;
+  return createPointFeature(lng, lat, { kind, radiusAtMaxZoom });
+}
+
+export function drawPositions(map: MapLibreMap, { userPosition, pin }: MapOverlay): void {
+  setFeatures(map, sourceIds.positions, [
+    ...(userPosition ? [createPositionFeature('user', userPosition)] : []),
+    ...(pin ? [createPositionFeature('pin', pin)] : []),
+  ]);
+}

@@ -1,0 +1,123 @@
+import {
+  Box,
+  Cctv,
+  CircleDot,
+  Cylinder,
+  type IconNode,
+  LampCeiling,
+  Lightbulb,
+  MapPin,
+  PlugZap,
+  Signpost,
+  TreeDeciduous,
+  TriangleAlert,
+  Wrench,
+  X,
+  Zap,
+} from 'lucide';
+import type { MapLibreMap } from 'maplibre-gl';
+
+import { assetTypeIcons, toAssetTypeIconName } from '@/constants/assetTypeIcons';
+import { brandColors, type Colors } from '@/constants/design/colors';
+import type { AssetStatus } from '@/types/api';
+
+/** Every image is a square of this size in points, with the origin at its centre. */
+const IMAGE_SIZE = 48;
+const LUCIDE_SIZE = 24;
+
+const iconsByLucideName = {
+  box: Box,
+  cctv: Cctv,
+  'circle-dot': CircleDot,
+  cylinder: Cylinder,
+  'lamp-ceiling': LampCeiling,
+  lightbulb: Lightbulb,
+  'map-pin': MapPin,
+  'plug-zap': PlugZap,
+  signpost: Signpost,
+  'tree-deciduous': TreeDeciduous,
+  zap: Zap,
+};
+
+interface Appearance {
+  fill: string;
+  iconColor: string;
+  icon?: IconNode;
+}
+
+function getStatusAppearance(status: AssetStatus, colors: Colors): Appearance {
+  return {
+    ok: { fill: colors.success.fill, iconColor: colors.surface },
+    faulty: { fill: colors.danger.fill, iconColor: colors.textOnFill, icon: TriangleAlert },
+    in_work: { fill: colors.warning.fill, iconColor: brandColors.navy, icon: Wrench },
+    removed: { fill: colors.neutral.fill, iconColor: colors.surface, icon: X },
+  }[status];
+}
+
+function drawIcon(icon: IconNode, size: number, attributes: string): string {
+  const elements = icon.map(([tag, values]) => {
+    const pairs = Object.entries(values).map(([name, value]) => `${name}="${value}"`);
+    return `<${tag} ${pairs.join(' ')}/>`;
+  });
+  const transform = `translate(${-size / 2} ${-size / 2}) scale(${size / LUCIDE_SIZE})`;
+  return `<g transform="${transform}" stroke-linecap="round" stroke-linejoin="round" ${attributes}>${elements.join('')}</g>`;
+}
+
+function drawDisc(radius: number, { fill, iconColor, icon = [] }: Appearance, colors: Colors): string {
+  return (
+    `<circle r="${radius}" fill="${fill}" stroke="${colors.surface}" stroke-width="${radius / 6}"/>` +
+    drawIcon(icon, radius * 1.15, `fill="none" stroke="${iconColor}" stroke-width="2.4"`)
+  );
+}
+
+/** The type's icon on the status colour, with the status symbol as a badge so that colour is not the only sign. */
+function drawTypeMarker(appearance: Appearance, iconName: string, colors: Colors): string {
+  const icon = iconsByLucideName[assetTypeIcons[toAssetTypeIconName(iconName)].lucideName];
+  if (!appearance.icon) {
+    return drawDisc(11.5, { ...appearance, icon }, colors);
+  }
+  const badge = `<g transform="translate(12 -12)">${drawDisc(8.5, appearance, colors)}</g>`;
+  return drawDisc(14.5, { ...appearance, icon }, colors) + badge;
+}
+
+function drawImage(imageId: string, colors: Colors): string {
+  const [kind, variant, iconName] = imageId.split('/');
+  switch (kind) {
+    case 'status':
+      return drawDisc(13, getStatusAppearance(variant as AssetStatus, colors), colors);
+    case 'type':
+      return drawTypeMarker(getStatusAppearance(variant as AssetStatus, colors), iconName, colors);
+    case 'cluster':
+      return `<circle r="22" fill="${colors.surface}" stroke="${colors.success.fill}" stroke-width="3.5"/>`;
+    case 'badge': {
+      const characterCount = Number(variant);
+      const width = 14 + 6 * characterCount;
+      return `<rect x="${-width / 2}" y="-10" width="${width}" height="20" rx="10" fill="${colors.danger.fill}" stroke="${colors.surface}" stroke-width="1.5"/>`;
+    }
+    case 'pin':
+      return drawIcon(
+        MapPin,
+        IMAGE_SIZE,
+        `fill="${colors.primary.fill}" stroke="${colors.textOnFill}" stroke-width="1.3"`,
+      );
+    default:
+      throw new Error(`imageId "${imageId}" has an unknown kind`);
+  }
+}
+
+/** Draws each image that the layers name when it is first needed. */
+export function provideMarkerImages(map: MapLibreMap, colors: Colors): void {
+  const pixelRatio = Math.max(2, Math.ceil(window.devicePixelRatio));
+  const pixelSize = IMAGE_SIZE * pixelRatio;
+  const viewBox = [-IMAGE_SIZE / 2, -IMAGE_SIZE / 2, IMAGE_SIZE, IMAGE_SIZE].join(' ');
+
+  map.setMissingStyleImageResolver(async (imageId) => {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelSize}" height="${pixelSize}" viewBox="${viewBox}">${drawImage(imageId, colors)}</svg>`;
+    const image = new Image(pixelSize, pixelSize);
+    image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
+    await image.decode();
+    if (!map.hasImage(imageId)) {
+      map.addImage(imageId, image, { pixelRatio });
+    }
+  });
+}
