@@ -1,0 +1,15 @@
+import { Asset } from 'expo-asset';
+
+/** Android packs assets inside the APK; downloadAsync copies one to a file that can be opened. */
+async function resolveAssetUri(assetModule: number): Promise<string> {
+  const asset = await Asset.fromModule(assetModule).downloadAsync();
+  return asset.localUri ?? asset.uri;
+}
+
+export function resolvePageUri(): Promise<string> {
+  return resolveAssetUri(require('../../assets/map/map-page.html'));
+}
+
+export function resolveBundledArchiveUri(): Promise<string> {
+  return resolveAssetUri(require('../../assets/map/default-area.pmtiles'));
+}
