@@ -1,3 +1,4 @@
+import { searchAssets } from '@/lib/assets/searchAssets';
 import { groupBy } from '@/lib/collections';
 import { containsPosition } from '@/lib/geometry/bounds';
 import { projectPosition } from '@/lib/geometry/mercator';
@@ -20,6 +21,9 @@ interface AssetFilter {
 export const assetListRoutes = [
   defineRoute('get', '/assets', 'read_assets', ({ state }, { query }) => {
     const summaries = filterAssets(state, query).map(toAssetSummary);
+    if (query.search?.trim()) {
+      return searchAssets(summaries, query.search);
+    }
     return query.bbox
       ? { items: requireAssetLimit(summaries, 'bbox', 25_000) }
       : getPage(sortByReference(summaries), query);

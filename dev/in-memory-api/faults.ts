@@ -1,4 +1,5 @@
 import { groupBy } from '@/lib/collections';
+import { createRecordMatcher } from '@/lib/tickets/recordSearch';
 import { isFaultUnresolved } from '@/lib/writes/deriveAssetStatus';
 import { toAssetSummary } from '@/lib/writes/recordSet';
 import type { Fault, FaultDetail } from '@/types/api';
@@ -13,12 +14,14 @@ import { applyWrite } from './writes';
 
 export const faultRoutes = [
   defineRoute('get', '/faults', 'read_assets', ({ state }, { query }) => {
+    const matchesSearch = createRecordMatcher('F', query.search);
     const matches = listFaults(state).filter(
       (fault) =>
         (query.status ? fault.status === query.status : isFaultUnresolved(fault)) &&
         (!query.priority || fault.priority === query.priority) &&
         (!query.source || fault.source === query.source) &&
-        (!query.fault_code_id || fault.fault_code_id === query.fault_code_id),
+        (!query.fault_code_id || fault.fault_code_id === query.fault_code_id) &&
+        matchesSearch(fault.number, [getById(state.assets, 'asset', fault.asset_id)]),
     );
     const page = getPage(collapseCableFaults(matches).sort(compareFaults), query);
     return { ...page, items: page.items.map((fault) => toFaultDetail(state, fault)) };

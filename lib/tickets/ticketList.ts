@@ -1,14 +1,17 @@
-import { compareAsc, isBefore } from 'date-fns';
+import { compareAsc, differenceInHours, isBefore } from 'date-fns';
 
 import { toCalendarDate } from '@/lib/format/dates';
 import { measureDistanceMetres } from '@/lib/geometry/mercator';
 import type { operations, Ticket, TicketCounts, TicketReference, TicketSummary } from '@/types/api';
 
+import { createRecordMatcher } from './recordSearch';
 import { isTicketOpen, OPEN_TICKET_STATUSES } from './ticketRules';
 
 export type TicketQuery = NonNullable<operations['listTickets']['parameters']['query']>;
 
 export type DueGroup = 'overdue' | 'today' | 'later';
+
+const MAX_HOURS_IN_DAY = 25;
 
 /** Returns undefined for a completed or cancelled ticket. */
 export function getDueGroup(ticket: TicketReference, now: Date, timeZone: string): DueGroup | undefined {
@@ -18,11 +21,15 @@ export function getDueGroup(ticket: TicketReference, now: Date, timeZone: string
   if (isBefore(ticket.due_at, now)) {
     return 'overdue';
   }
-  return toCalendarDate(ticket.due_at, timeZone) === toCalendarDate(now, timeZone) ? 'today' : 'later';
+  // Time zone conversion is slow in Hermes, so a long list skips it for tickets that cannot be due today.
+  const isDueToday =
+    differenceInHours(ticket.due_at, now) < MAX_HOURS_IN_DAY &&
+    toCalendarDate(ticket.due_at, timeZone) === toCalendarDate(now, timeZone);
+  return isDueToday ? 'today' : 'later';
 }
 
 /** Whether ticket meets every condition of query except search. */
-export function matchesTicketFilter(ticket: TicketSummary, query: TicketQuery): boolean {
+function matchesTicketFilter(ticket: TicketSummary, query: TicketQuery): boolean {
   const statuses = query.statuses ?? (query.needs_review ? undefined : OPEN_TICKET_STATUSES);
   return (
     (!statuses || statuses.includes(ticket.status)) &&
@@ -32,7 +39,7 @@ export function matchesTicketFilter(ticket: TicketSummary, query: TicketQuery): 
 }
 
 /** Open tickets by due time or distance, then closed tickets with the latest first. */
-export function sortTickets<Item extends TicketSummary>(tickets: Item[], query: TicketQuery): Item[] {
+function sortTickets<Item extends TicketSummary>(tickets: Item[], query: TicketQuery): Item[] {
   const { sort, lat = 0, lng = 0 } = query;
   const measureDistance = (ticket: Item) => measureDistanceMetres({ lat, lng }, ticket.first_asset);
   const openTickets = tickets.filter(isTicketOpen).sort((first, second) => {
@@ -50,8 +57,11 @@ export function sortTickets<Item extends TicketSummary>(tickets: Item[], query: 
 
 /** What GET /tickets returns for query from tickets. */
 export function queryTickets(tickets: Ticket[], query: TicketQuery): Ticket[] {
+  const matchesSearch = createRecordMatcher('T', query.search);
   return sortTickets(
-    tickets.filter((ticket) => matchesTicketFilter(ticket, query)),
+    tickets.filter(
+      (ticket) => matchesTicketFilter(ticket, query) && matchesSearch(ticket.number, ticket.assets),
+    ),
     query,
   );
 }

@@ -1,5 +1,6 @@
 import { differenceInMilliseconds } from 'date-fns';
 
+import { priorityLabels, responseTimeLabels } from '@/constants/labels';
 import { formatDuration, formatRelativeDay, formatTime } from '@/lib/format/dates';
 import { formatCount, formatNumber, formatWattage } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
@@ -7,6 +8,7 @@ import type {
   AppliedComponentChange,
   Component,
   FaultCode,
+  Priority,
   TicketReference,
   TicketSummary,
 } from '@/types/api';
@@ -35,8 +37,18 @@ export function formatDueLabel(ticket: TicketReference, now: Date, timeZone: str
     case 'today':
       return `Due ${formatTime(ticket.due_at, timeZone)}`;
     default:
-      return `Due ${formatRelativeDay(ticket.due_at, timeZone, now).replace('Tomorrow', 'tomorrow')}`;
+      return `Due ${lowercaseDayName(formatRelativeDay(ticket.due_at, timeZone, now))}`;
   }
+}
+
+/** Fits "Today, 16:30" into a sentence. Month names keep their capital. */
+export function lowercaseDayName(text: string): string {
+  return text.replace(/^(Yesterday|Today|Tomorrow)/, (dayName) => dayName.toLowerCase());
+}
+
+/** "P2 · 3 days". */
+export function formatPriority(priority: Priority): string {
+  return joinDetails(priorityLabels[priority], responseTimeLabels[priority]);
 }
 
 /** "350 m" or "1.2 km". */
