@@ -6,6 +6,7 @@ export const STORAGE_FAILURE_MESSAGE =
 
 export const ticketErrorMessages: ErrorMessages = {
   not_found: 'This ticket does not exist.',
+  not_permitted: 'This ticket is not assigned to you.',
   ticket_closed: 'This ticket has already been completed or cancelled.',
   assignee_unavailable: 'That person can no longer take tickets. Choose someone else.',
 };
