@@ -29,18 +29,30 @@ export interface TestOrganisation {
 }
 
 export async function signInToApi(baseUrl: string, email: string, password: string): Promise<TestUser> {
-  const createClient = (token?: string) => createApiClient({ baseUrl, transport: nodeTransport, getToken: () => token });
+  const createClient = (token?: string) =>
+    createApiClient({ baseUrl, transport: nodeTransport, getToken: () => token });
   const { user, token } = await createClient().post('/auth/login', { body: { email, password } });
   return { user, email, password, token, api: createClient(token) };
 }
 
 /** Creates an organisation in Europe/London through the command line, as an operator would. */
-export async function createTestOrganisation(server: { baseUrl: string; databaseUrl: string }): Promise<TestOrganisation> {
+export async function createTestOrganisation(server: {
+  baseUrl: string;
+  databaseUrl: string;
+}): Promise<TestOrganisation> {
   const createEmail = () => `${randomUUID()}@example.test`;
   const adminEmail = createEmail();
   await runServerProgram(
     'lampwright',
-    ['create-organisation', '--name', 'Test Council', '--admin-email', adminEmail, '--centre', `${TEST_CENTRE.lat},${TEST_CENTRE.lng}`],
+    [
+      'create-organisation',
+      '--name',
+      'Test Council',
+      '--admin-email',
+      adminEmail,
+      '--centre',
+      `${TEST_CENTRE.lat},${TEST_CENTRE.lng}`,
+    ],
     server.databaseUrl,
     `${TEST_PASSWORD}\n`,
   );
@@ -48,7 +60,9 @@ export async function createTestOrganisation(server: { baseUrl: string; database
 
   let columnType: Promise<AssetType> | undefined;
   function getColumnType() {
-    columnType ??= admin.api.post('/asset-types', { body: { name: 'Column', icon: 'column', is_lighting: true } });
+    columnType ??= admin.api.post('/asset-types', {
+      body: { name: 'Column', icon: 'column', is_lighting: true },
+    });
     return columnType;
   }
 
@@ -57,12 +71,16 @@ export async function createTestOrganisation(server: { baseUrl: string; database
     getColumnType,
     async addUser(role, displayName = `Test ${role}`) {
       const email = createEmail();
-      await admin.api.post('/users', { body: { email, password: TEST_PASSWORD, display_name: displayName, role } });
+      await admin.api.post('/users', {
+        body: { email, password: TEST_PASSWORD, display_name: displayName, role },
+      });
       return signInToApi(server.baseUrl, email, TEST_PASSWORD);
     },
     async addAsset(asset) {
       const typeId = asset.type_id ?? (await getColumnType()).id;
-      return admin.api.post('/assets', { body: { street: 'High Street', ...TEST_CENTRE, ...asset, type_id: typeId } });
+      return admin.api.post('/assets', {
+        body: { street: 'High Street', ...TEST_CENTRE, ...asset, type_id: typeId },
+      });
     },
   };
 }

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import { TextInput } from 'react-native';
+
+import type { Transport } from '@/services/api/transport';
+import type { DatePickerProps, Dependencies, FileStore, KeyValueStore } from '@/services/dependencies';
+
+function createMemoryKeyValueStore(): KeyValueStore {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    getAllKeys: async () => [...values.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  };
+}
+
+function createMemoryFileStore(): FileStore {
+  const urisByName = new Map<string, string>();
+  return {
+    saveFile: async (name, sourceUri) => void urisByName.set(name, sourceUri),
+    getFileUri: async (name) => urisByName.get(name),
+    deleteFile: async (name) => void urisByName.delete(name),
+  };
+}
+
+/** A test picks a date with fireEvent.changeText on the input labelled "Date". */
+function TestDatePicker({ onPick }: DatePickerProps) {
+  return <TextInput aria-label="Date" onChangeText={onPick} />;
+}
+
+export function createTestDependencies(transport: Transport): Dependencies {
+  return {
+    apiBaseUrl: 'http://localhost',
+    appVersion: '1.0.0',
+    transport,
+    connectivity: { subscribe: () => () => {} },
+    keyValueStore: createMemoryKeyValueStore(),
+    secureStore: createMemoryKeyValueStore(),
+    fileStore: createMemoryFileStore(),
+    fileSharing: { shareCsv: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
+    photoPicker: {
+      getPermission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+      pickPhotos: jest.fn(async () => ['data:image/jpeg;base64,/9j/2Q==']),
+      recoverPhotos: jest.fn(async () => []),
+    },
+    location: {
+      getPermission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+      getCurrentFix: jest.fn(async () => ({ lat: 51.539, lng: -0.1426, accuracyMetres: 4 })),
+    },
+    haptics: { signalSuccess: jest.fn(), signalWarning: jest.fn(), signalSelection: jest.fn() },
+    pickDocument: jest.fn(async () => undefined),
+    openSettings: jest.fn(async () => {}),
+    createId: () => randomUUID(),
+    DatePicker: TestDatePicker,
+  };
+}
