@@ -555,7 +555,7 @@ paths:
   /faults/cancel:
     post:
       operationId: cancelFaults
-      summary: Cancels faults in one transaction
+      summary: Cancels faults in one transaction; 409 fault_resolved or fault_in_cable_fault
       x-permission: manage_faults
       requestBody:
         required: true
@@ -1797,6 +1797,7 @@ components:
         before: { $ref: '#/components/schemas/FieldValue' }
         after: { $ref: '#/components/schemas/FieldValue' }
         source: { $ref: '#/components/schemas/ChangeSource' }
+        review_reason: { $ref: '#/components/schemas/ReviewReason' }
     FaultStatus:
       type: string
       enum: [open, ticketed, fixed, cancelled]
@@ -1828,6 +1829,7 @@ components:
         cancel_reason: { type: string }
         cable_fault_id: { type: string, format: uuid }
         notes: { type: array, items: { $ref: '#/components/schemas/FaultNote' } }
+        review_reason: { $ref: '#/components/schemas/ReviewReason' }
         ticket: { $ref: '#/components/schemas/TicketReference' }
     FaultDetail:
       allOf:
