@@ -39,8 +39,8 @@ func CreateField(scope access.Scope, assetTypeID uuid.UUID, request api.CreateFi
 			SortOrder:   optional.GetOr(request.Order, nextSortOrder),
 		}
 		field.Key = optional.GetOr(request.Key, deriveFieldKey(field, organisationFields))
-		if isStandardKey(field.Key) {
-			return api.FieldDefinition{}, apperror.InvalidField("key", "%q is the key of a standard field", field.Key)
+		if isReservedKey(field.Key) {
+			return api.FieldDefinition{}, apperror.InvalidField("key", "%q is reserved", field.Key)
 		}
 		return saveField(scope, field)
 	})

@@ -28,7 +28,7 @@ func deriveFieldKey(field model.FieldDefinition, organisationFields []model.Fiel
 	}
 	baseKey := convertLabelToKey(field.Label)
 	key := baseKey
-	for suffix := 2; isStandardKey(key) || containsKey(organisationFields, key); suffix++ {
+	for suffix := 2; isReservedKey(key) || containsKey(organisationFields, key); suffix++ {
 		key = fmt.Sprintf("%s_%d", baseKey, suffix)
 	}
 	return key
@@ -48,6 +48,7 @@ func containsKey(fields []model.FieldDefinition, key string) bool {
 	return slices.ContainsFunc(fields, func(field model.FieldDefinition) bool { return field.Key == key })
 }
 
-func isStandardKey(key string) bool {
-	return api.StandardFieldKey(key).Valid()
+// isReservedKey includes the property names that JavaScript clients cannot use as keys of a plain object.
+func isReservedKey(key string) bool {
+	return api.StandardFieldKey(key).Valid() || key == "constructor" || key == "prototype"
 }

@@ -42,6 +42,7 @@ func TestCreateFieldDerivesTheKeyFromTheLabel(t *testing.T) {
 		"Owner":           "owner",
 		" Height (m) ":    "height_m",
 		"2nd bracket":     "field_2nd_bracket",
+		"Constructor":     "constructor_2",
 		"Position":        "position_2",
 		"Высота":          "field",
 		"Last tested-on?": "last_tested_on",
