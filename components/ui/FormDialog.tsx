@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import type { ErrorMessages } from '@/services/api/describeError';
+
+import { Button } from './Button';
+import { ButtonBar } from './ButtonBar';
+import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
+import { ErrorBanner } from './ErrorBanner';
+
+interface FormDialogProps<Values extends FieldValues, Output> {
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  /** The state of the request that saves the form. */
+  mutation?: { isPending: boolean; error: unknown };
+  errorMessages?: ErrorMessages;
+  onSubmit: (output: Output) => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A dialog around a short form. It asks before closing with unsaved edits. */
+export function FormDialog<Values extends FieldValues, Output>({
+  submitLabel,
+  form,
+  mutation,
+  errorMessages,
+  onSubmit,
+  onClose,
+  children,
+  ...titles
+}: FormDialogProps<Values, Output>) {
+  const { isDirty } = useFormState({ control: form.control });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+
+  return (
+    <Dialog
+      onClose={requestClose}
+      footer={
+        <>
+          <ErrorBanner error={mutation?.error} messages={errorMessages} />
+          <ButtonBar>
+            <Button label="Cancel" variant="secondary" onPress={requestClose} />
+            <Button
+              label={submitLabel}
+              isLoading={mutation?.isPending}
+              onPress={form.handleSubmit((output) => onSubmit(output))}
+            />
+          </ButtonBar>
+        </>
+      }
+      {...titles}
+    >
+      {children}
+      {isConfirmingDiscard && (
+        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,118 @@
+import { z } from 'zod';
+
+import type { FieldKind, Priority, Role } from '@/types/api';
+
+import { createNameSchema, createNumberSchema, MAX_NAME_LENGTH } from './textSchemas';
+
+const HOURS_PER_YEAR = 8760;
+const MAX_OPTION_COUNT = 200;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_BYTES = 72;
+
+/** Returns the name as the time zone database spells it, or undefined if this device does not know it. */
+function resolveTimeZone(name: string): string | undefined {
+  try {
+    return new Intl.DateTimeFormat('en-GB', { timeZone: name.replaceAll(' ', '_') }).resolvedOptions()
+      .timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
+const BURNING_HOURS_MESSAGE = 'Enter whole hours from 1 to 8,760.';
+
+export const organisationSchema = z.object({
+  name: createNameSchema('Enter a name.'),
+  default_centre: z.object({ lat: z.number(), lng: z.number() }),
+  annual_burning_hours: createNumberSchema(
+    BURNING_HOURS_MESSAGE,
+    (hours) => hours >= 1 && hours <= HOURS_PER_YEAR,
+  ).pipe(z.int(BURNING_HOURS_MESSAGE)),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Use a three-letter code, such as GBP.'),
+  time_zone: z
+    .string()
+    .trim()
+    .transform(resolveTimeZone)
+    .pipe(z.string('Use a region and city, such as Europe/London.')),
+  energy_price_per_kwh: createNumberSchema('Enter a price such as 0.28, with up to 4 decimals.', (price) =>
+    /^\d{1,6}(\.\d{1,4})?$/.test(String(price)),
+  ).transform((price) => price?.toString() ?? null),
+});
+
+export const assetTypeSchema = z.object({
+  name: createNameSchema('Enter a name, such as Column.'),
+  icon: z.string(),
+  default_fault_code_id: z.string().min(1, 'Choose a default fault.'),
+  is_lighting: z.boolean(),
+  is_feeder_pillar: z.boolean(),
+});
+
+export const fieldSchema = z
+  .object({
+    label: createNameSchema('Enter a name, such as Height.'),
+    kind: z.custom<FieldKind>(),
+    optionLines: z.string(),
+    required: z.boolean(),
+    hidden: z.boolean(),
+  })
+  .transform(({ optionLines, ...field }, context) => {
+    const lines = field.kind === 'choice' ? optionLines.split('\n') : [];
+    const options = [...new Set(lines.map((line) => line.trim()).filter(Boolean))];
+    const message = findOptionsError(options);
+    if (field.kind === 'choice' && message) {
+      context.addIssue({ code: 'custom', path: ['optionLines'], message });
+    }
+    return { ...field, options };
+  });
+
+function findOptionsError(options: string[]): string | undefined {
+  if (options.length === 0) {
+    return 'Enter at least one option.';
+  }
+  if (options.length > MAX_OPTION_COUNT || options.some((option) => option.length > MAX_NAME_LENGTH)) {
+    return `Use up to ${MAX_OPTION_COUNT} options, each of ${MAX_NAME_LENGTH} characters or fewer.`;
+  }
+}
+
+export const faultCodeSchema = z.object({
+  label: createNameSchema('Describe the fault, such as Lamp out.'),
+  code: createNameSchema('Enter a short code.'),
+  default_priority: z.custom<Priority>(),
+  check_guarantees: z.boolean(),
+  hidden: z.boolean(),
+});
+
+const passwordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
+  .refine(
+    (password) => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
+    'Use a shorter password.',
+  );
+
+const userProfileSchema = z.object({
+  display_name: createNameSchema('Enter a name.'),
+  role: z.custom<Role>(),
+});
+
+export const newUserSchema = userProfileSchema.extend({
+  email: z.string().trim().pipe(z.email('Enter an email address.')),
+  password: passwordSchema,
+});
+
+export const userPatchSchema = userProfileSchema.extend({
+  active: z.boolean(),
+  password: z
+    .string()
+    .transform((password) => password || undefined)
+    .pipe(passwordSchema.optional()),
+});
+
+export const passwordChangeSchema = z.object({
+  current_password: z.string().min(1, 'Enter your current password.'),
+  new_password: passwordSchema,
+});
