@@ -81,6 +81,7 @@ CREATE TABLE asset_changes (
     before_value jsonb,
     after_value jsonb,
     source text NOT NULL CHECK (source IN ('edit', 'work', 'bulk_update', 'bulk_undo', 'import')),
+    review_reason text,
     changed_by uuid NOT NULL,
     changed_at timestamptz NOT NULL,
     FOREIGN KEY (org_id, asset_id) REFERENCES assets (org_id, id),

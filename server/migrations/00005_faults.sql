@@ -12,6 +12,7 @@ CREATE TABLE faults (
     ticket_id uuid,
     cable_fault_id uuid,
     cancel_reason text,
+    review_reason text,
     raised_by uuid NOT NULL,
     raised_at timestamptz NOT NULL,
     fixed_at timestamptz,

@@ -36,10 +36,10 @@ func RecordChanges(scope access.Scope, source api.ChangeSource, changes []Change
 		return err
 	}
 	return scope.DB.Exec(`
-		INSERT INTO asset_changes (id, asset_id, field_key, before_value, after_value, org_id, source, changed_by, changed_at)
-		SELECT id, asset_id, field_key, before_value, after_value, ?, ?, ?, ?
+		INSERT INTO asset_changes (id, asset_id, field_key, before_value, after_value, org_id, source, review_reason, changed_by, changed_at)
+		SELECT id, asset_id, field_key, before_value, after_value, ?, ?, ?, ?, ?
 		FROM json_populate_recordset(NULL::asset_changes, ?)`,
-		scope.OrgID, source, scope.UserID, scope.Now, string(rowsJSON)).Error
+		scope.OrgID, source, scope.GetReviewReason(), scope.UserID, scope.Now, string(rowsJSON)).Error
 }
 
 // newChange returns a change in which empty text counts as absent.

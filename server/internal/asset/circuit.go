@@ -14,18 +14,24 @@ import (
 // FindFeederPillar returns the asset that the request property named field gives as a circuit.
 // It returns a 404 refusal for an unknown id, and a 400 for a removed asset or one of another kind of type.
 func FindFeederPillar(scope access.Scope, field string, id uuid.UUID) (model.Asset, error) {
+	pillar, err := findPillarRemovedOrNot(scope, field, id)
+	if err == nil && pillar.RemovedAt != nil {
+		return model.Asset{}, apperror.InvalidField(field, "feeder pillar %q is removed", pillar.Reference)
+	}
+	return pillar, err
+}
+
+// findPillarRemovedOrNot serves queued writes, whose pillar may have been deleted since they were made.
+func findPillarRemovedOrNot(scope access.Scope, field string, id uuid.UUID) (model.Asset, error) {
 	pillar, err := access.FindByID[model.Asset](scope, "asset", id)
 	if err != nil {
 		return model.Asset{}, err
 	}
 	assetType, err := access.FindByID[model.AssetType](scope, "asset type", pillar.TypeID)
-	if err != nil {
-		return model.Asset{}, err
+	if err == nil && !assetType.IsFeederPillar {
+		return model.Asset{}, apperror.InvalidField(field, "asset %q is not a feeder pillar", pillar.Reference)
 	}
-	if !assetType.IsFeederPillar || pillar.RemovedAt != nil {
-		return model.Asset{}, apperror.InvalidField(field, "asset %q is removed or is not a feeder pillar", pillar.Reference)
-	}
-	return pillar, nil
+	return pillar, err
 }
 
 // addCircuitChange validates a new circuitID of asset and records the change by the pillars' references.
@@ -43,7 +49,7 @@ func addCircuitChange(scope access.Scope, asset model.Asset, circuitID *uuid.UUI
 		if *circuitID == asset.ID {
 			return apperror.InvalidField("circuit_id", "must not be the asset's own id")
 		}
-		if newPillar, err = FindFeederPillar(scope, "circuit_id", *circuitID); err != nil {
+		if newPillar, err = findPillarRemovedOrNot(scope, "circuit_id", *circuitID); err != nil {
 			return err
 		}
 	}

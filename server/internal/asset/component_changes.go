@@ -22,17 +22,6 @@ type ComponentChangeOutcome struct {
 	WasAlreadyReplaced bool
 }
 
-// ApplyComponentChanges is ApplyComponentChangeSets for one asset.
-func ApplyComponentChanges(
-	scope access.Scope, assetID uuid.UUID, changes []api.ComponentChange,
-) (applied []api.AppliedComponentChange, wasAlreadyReplaced bool, err error) {
-	outcomes, err := ApplyComponentChangeSets(scope, []ComponentChangeSet{{AssetID: assetID, Changes: changes}})
-	if err != nil {
-		return nil, false, err
-	}
-	return outcomes[0].Applied, outcomes[0].WasAlreadyReplaced, nil
-}
-
 // ApplyComponentChangeSets applies work to the components of locked assets and returns one outcome per set.
 // A new component is installed on the date of the work unless it has installed_on.
 func ApplyComponentChangeSets(scope access.Scope, changeSets []ComponentChangeSet) ([]ComponentChangeOutcome, error) {

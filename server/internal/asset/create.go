@@ -14,25 +14,6 @@ import (
 	"lampwright/server/internal/optional"
 )
 
-// ValidateAndCreate is Create for a caller who is online and must therefore meet the type's current fields.
-func ValidateAndCreate(scope access.Scope, request api.CreateAssetRequest) (api.Asset, error) {
-	if _, err := access.FindByID[model.AssetType](scope, "asset type", request.TypeID); err != nil {
-		return api.Asset{}, err
-	}
-	fields, err := loadFieldSet(scope, request.TypeID)
-	if err != nil {
-		return api.Asset{}, err
-	}
-	if err := fields.validateCurrentValues(request.Custom, true); err != nil {
-		return api.Asset{}, err
-	}
-	result, err := Create(scope, request)
-	if err != nil {
-		return api.Asset{}, err
-	}
-	return Get(scope, result.RecordID)
-}
-
 // Create adds an asset with its components.
 func Create(scope access.Scope, request api.CreateAssetRequest) (idempotency.Result, error) {
 	id := optional.GetOr(request.ID, uuid.New())
@@ -46,6 +27,13 @@ func Create(scope access.Scope, request api.CreateAssetRequest) (idempotency.Res
 		}
 		if err := insertComponents(scope, id, request.Components); err != nil {
 			return err
+		}
+		if scope.IsDeactivated {
+			// The entry carries the review flag, which an empty history could not show.
+			change := newChange(id, string(api.StandardFieldKeyReference), nil, asset.Reference)
+			if err := RecordChanges(scope, api.ChangeSourceEdit, []Change{change}); err != nil {
+				return err
+			}
 		}
 		// The lookups hold has_assets and each type's latest_reference.
 		return publishAtPosition(scope, asset, api.EventTopicAssets, api.EventTopicLookups)
@@ -62,7 +50,7 @@ func buildAsset(scope access.Scope, id uuid.UUID, request api.CreateAssetRequest
 		return model.Asset{}, err
 	}
 	if request.CircuitID != nil {
-		if _, err := FindFeederPillar(scope, "circuit_id", *request.CircuitID); err != nil {
+		if _, err := findPillarRemovedOrNot(scope, "circuit_id", *request.CircuitID); err != nil {
 			return model.Asset{}, err
 		}
 	}

@@ -41,8 +41,8 @@ func loadFieldSetsByTypeID(scope access.Scope, typeIDs []uuid.UUID) (map[uuid.UU
 
 // mergeValues returns the custom values of asset with values applied, and adds the differences to changes.
 //
-// A queued write was made against an earlier version of the fields, so it may set a hidden field or leave a
-// required one empty. Its value for a field that has since been deleted is kept in history only.
+// A queued write was made against an earlier version of the fields, so it may set a hidden field, choose a former
+// option or leave a required field empty. Its value for a field that has since been deleted is kept in history only.
 func (fields fieldSet) mergeValues(asset model.Asset, values api.FieldValues, changes *changeList) (api.FieldValues, error) {
 	if len(values) > maxCustomValueCount {
 		return nil, apperror.TooMany("too_many_items", "custom", len(values), maxCustomValueCount)
@@ -70,40 +70,14 @@ func (fields fieldSet) normaliseValue(key string, value any) (any, error) {
 	if !isDefined && value != nil {
 		return NormaliseFieldValue(model.FieldDefinition{Key: key, Kind: api.FieldKindText}, fmt.Sprint(value))
 	}
+	definition.Options = slices.Concat(definition.Options, definition.FormerOptions)
 	return NormaliseFieldValue(definition, value)
-}
-
-// validateCurrentValues applies the rules that only a caller who knows the current fields can meet:
-// every key is defined, and no required field is cleared or, for a new asset, left out.
-func (fields fieldSet) validateCurrentValues(values api.FieldValues, isNewAsset bool) error {
-	for _, key := range slices.Sorted(maps.Keys(values)) {
-		if _, isDefined := fields[key]; !isDefined {
-			return apperror.InvalidField(getCustomFieldPath(key), "is not a field of the asset's type")
-		}
-	}
-	for _, key := range slices.Sorted(maps.Keys(fields)) {
-		definition := fields[key]
-		input, isPresent := values[key]
-		value, err := NormaliseFieldValue(definition, input)
-		if err != nil {
-			return err
-		}
-		if value == nil && definition.Required && !definition.Hidden && (isPresent || isNewAsset) {
-			return apperror.InvalidField(getCustomFieldPath(key), "is required")
-		}
-	}
-	return nil
 }
 
 // CustomValueUpdate holds the values to set on one locked asset. A nil or blank value clears its field.
 type CustomValueUpdate struct {
 	Asset  model.Asset
 	Values api.FieldValues
-}
-
-// ApplyCustomValues is ApplyCustomValueUpdates for one asset.
-func ApplyCustomValues(scope access.Scope, asset model.Asset, values api.FieldValues, source api.ChangeSource) error {
-	return ApplyCustomValueUpdates(scope, []CustomValueUpdate{{Asset: asset, Values: values}}, source)
 }
 
 // ApplyCustomValueUpdates stores the values of distinct assets and records the differences in their history.

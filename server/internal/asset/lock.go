@@ -6,7 +6,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"lampwright/server/internal/access"
-	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
 	"lampwright/server/internal/readmodel"
@@ -35,8 +34,5 @@ func LockActive(scope access.Scope, id uuid.UUID) (model.Asset, error) {
 	if err != nil {
 		return model.Asset{}, err
 	}
-	if assets[0].RemovedAt != nil {
-		return model.Asset{}, apperror.Conflict("asset_removed", "asset %q is removed", assets[0].Reference)
-	}
-	return assets[0], nil
+	return assets[0], RequireNotRemoved(assets)
 }

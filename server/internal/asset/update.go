@@ -14,27 +14,6 @@ import (
 	"lampwright/server/internal/optional"
 )
 
-// ValidateAndUpdate is Update for a caller who is online and must therefore meet the type's current fields.
-func ValidateAndUpdate(scope access.Scope, id uuid.UUID, patch api.AssetPatch) (api.Asset, error) {
-	if len(patch.Custom) > 0 {
-		asset, err := access.FindByID[model.Asset](scope, "asset", id)
-		if err != nil {
-			return api.Asset{}, err
-		}
-		fields, err := loadFieldSet(scope, asset.TypeID)
-		if err != nil {
-			return api.Asset{}, err
-		}
-		if err := fields.validateCurrentValues(patch.Custom, false); err != nil {
-			return api.Asset{}, err
-		}
-	}
-	if err := applyPatch(scope, id, patch); err != nil {
-		return api.Asset{}, err
-	}
-	return Get(scope, id)
-}
-
 // Update applies a per-field patch. The last patch to arrive wins, and history keeps the overwritten values.
 func Update(scope access.Scope, payload api.UpdateAssetPayload) (idempotency.Result, error) {
 	err := applyPatch(scope, payload.AssetID, api.AssetPatch{

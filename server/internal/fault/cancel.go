@@ -33,9 +33,11 @@ func Undo(scope access.Scope, payload api.CancelFaultPayload) (result idempotenc
 			return nil
 		case fault.Status == api.FaultStatusTicketed && !canCancelAny:
 			return apperror.Conflict("fault_ticketed", "fault %d is on a ticket", fault.Number)
-		default:
-			return cancelLocked(scope, []model.Fault{fault}, nil)
 		}
+		if err := flagForReview(scope, fault.ID); err != nil {
+			return err
+		}
+		return cancelLocked(scope, []model.Fault{fault}, nil)
 	})
 	return result, err
 }

@@ -105,15 +105,16 @@ func findUnresolvedFaults(scope access.Scope, assetID, faultCodeID uuid.UUID) ([
 
 func buildFault(scope access.Scope, payload api.CreateFaultPayload, faultCode model.FaultCode, sameCodeFaults []model.Fault) model.Fault {
 	fault := model.Fault{
-		ID:          optional.GetOr(payload.ID, uuid.New()),
-		OrgID:       scope.OrgID,
-		AssetID:     payload.AssetID,
-		FaultCodeID: faultCode.ID,
-		Priority:    faultCode.DefaultPriority,
-		Source:      optional.GetOr(payload.Source, api.FaultSourceStaff),
-		Status:      api.FaultStatusOpen,
-		RaisedBy:    scope.UserID,
-		RaisedAt:    scope.Now,
+		ID:           optional.GetOr(payload.ID, uuid.New()),
+		OrgID:        scope.OrgID,
+		AssetID:      payload.AssetID,
+		FaultCodeID:  faultCode.ID,
+		Priority:     faultCode.DefaultPriority,
+		Source:       optional.GetOr(payload.Source, api.FaultSourceStaff),
+		Status:       api.FaultStatusOpen,
+		ReviewReason: scope.GetReviewReason(),
+		RaisedBy:     scope.UserID,
+		RaisedAt:     scope.Now,
 	}
 	if scope.Role == api.RoleClerk {
 		fault.Source = api.FaultSourcePublic

@@ -65,6 +65,7 @@ func toDetail(fault api.Fault, asset api.AssetSummary) api.FaultDetail {
 		RaisedAt:     fault.RaisedAt,
 		FixedAt:      fault.FixedAt,
 		CancelReason: fault.CancelReason,
+		ReviewReason: fault.ReviewReason,
 		CableFaultID: fault.CableFaultID,
 		Notes:        fault.Notes,
 		Ticket:       fault.Ticket,

@@ -36,6 +36,9 @@ func appendNote(scope access.Scope, fault model.Fault, text string) error {
 	if err := insertNote(scope, fault.ID, text); err != nil {
 		return err
 	}
+	if err := flagForReview(scope, fault.ID); err != nil {
+		return err
+	}
 	return markAssetsChanged(scope, result)
 }
 

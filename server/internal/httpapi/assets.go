@@ -37,12 +37,12 @@ func (server *Server) ListAssetHistory(ctx context.Context, request ListAssetHis
 }
 
 func (server *Server) CreateAsset(ctx context.Context, request CreateAssetRequestObject) (CreateAssetResponseObject, error) {
-	record, err := asset.ValidateAndCreate(server.newScope(ctx), *request.Body)
+	record, err := asset.CreateOnline(server.newScope(ctx), *request.Body)
 	return CreateAsset201JSONResponse(record), err
 }
 
 func (server *Server) UpdateAsset(ctx context.Context, request UpdateAssetRequestObject) (UpdateAssetResponseObject, error) {
-	record, err := asset.ValidateAndUpdate(server.newScope(ctx), request.ID, *request.Body)
+	record, err := asset.UpdateOnline(server.newScope(ctx), request.ID, *request.Body)
 	return UpdateAsset200JSONResponse(record), err
 }
 

@@ -21,6 +21,7 @@ type Fault struct {
 	TicketID     *uuid.UUID
 	CableFaultID *uuid.UUID
 	CancelReason *string
+	ReviewReason *api.ReviewReason
 	RaisedBy     uuid.UUID
 	RaisedAt     time.Time
 	FixedAt      *time.Time

@@ -61,6 +61,7 @@ func toFault(row faultRow) api.Fault {
 		RaisedAt:     row.RaisedAt,
 		FixedAt:      row.FixedAt,
 		CancelReason: row.CancelReason,
+		ReviewReason: row.ReviewReason,
 		CableFaultID: row.CableFaultID,
 		Notes:        replaceNilSlice(row.Notes),
 	}

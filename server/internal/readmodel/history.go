@@ -22,7 +22,7 @@ const historyEntriesSQL = `
 	FROM ticket_assets AS links JOIN tickets ON tickets.id = links.ticket_id AND tickets.org_id = links.org_id
 	UNION ALL
 	SELECT org_id, asset_id, id, 'change', changed_at, 3, 0, changed_by, NULL::text, NULL::timestamptz,
-		json_build_object('field_key', field_key, 'before', before_value, 'after', after_value, 'source', source)
+		json_build_object('field_key', field_key, 'before', before_value, 'after', after_value, 'source', source, 'review_reason', review_reason)
 	FROM asset_changes
 	UNION ALL
 	SELECT org_id, asset_id, id, 'work', done_at, 4, 0, done_by, NULL::text, NULL::timestamptz, NULL::json

@@ -78,3 +78,12 @@ func markAssetsChanged(scope access.Scope, result idempotency.Result) error {
 	}
 	return asset.MarkChanged(scope, result.AssetIDs, topics...)
 }
+
+// flagForReview marks a fault that the actor changed, if the actor's writes need a review.
+func flagForReview(scope access.Scope, id uuid.UUID) error {
+	reason := scope.GetReviewReason()
+	if reason == nil {
+		return nil
+	}
+	return scope.InOrganisation().Model(&model.Fault{}).Where("id = ?", id).Update("review_reason", reason).Error
+}

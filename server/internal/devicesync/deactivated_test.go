@@ -1,0 +1,87 @@
+package devicesync_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"lampwright/server/api"
+	"lampwright/server/internal/apitest"
+	"lampwright/server/internal/model"
+)
+
+const day = 24 * time.Hour
+
+func deactivateOperative(organisation *apitest.Organisation) {
+	organisation.Admin.Patch("/users/"+organisation.Operative.User.ID.String(), apitest.JSON{"active": false}).RequireSuccess()
+}
+
+func syncAsDeactivated(organisation *apitest.Organisation, items ...api.SyncItem) []api.SyncResult {
+	return organisation.Operative.Post("/sync", api.SyncRequest{Items: items}).RequireRefusal(http.StatusUnauthorized, "user_deactivated").Results
+}
+
+func TestADeactivatedUsersFaultIsAppliedAndFlagged(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	deactivateOperative(organisation)
+
+	results := syncAsDeactivated(organisation, newFaultItem(organisation))
+
+	assert.Equal(t, new(api.ReviewReasonUserDeactivated), organisation.Supervisor.FetchFault(*results[0].RecordID).ReviewReason)
+}
+
+func TestADeactivatedUsersNoteOrUndoFlagsTheFault(t *testing.T) {
+	for _, kind := range []api.SyncKind{"add_fault_note", "cancel_fault"} {
+		organisation := apitest.NewOrganisation(t)
+		faultID := organisation.Operative.CreateFault(organisation.InsertAsset(model.Asset{}).ID, "OUT").ID
+		deactivateOperative(organisation)
+
+		syncAsDeactivated(organisation, organisation.NewSyncItem(kind, apitest.JSON{"fault_id": faultID, "note": "Dark"}))
+
+		assert.Equal(t, new(api.ReviewReasonUserDeactivated), organisation.Supervisor.FetchFault(faultID).ReviewReason, kind)
+	}
+}
+
+func TestADeactivatedUsersAssetWritesAreFlaggedInHistory(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	existing := organisation.InsertAsset(model.Asset{})
+	deactivateOperative(organisation)
+
+	for kind, payload := range map[api.SyncKind]any{
+		"create_asset": api.CreateAssetRequest{TypeID: existing.TypeID, Reference: "N1"},
+		"update_asset": api.UpdateAssetPayload{AssetID: existing.ID, Street: new("York Way")},
+	} {
+		results := syncAsDeactivated(organisation, organisation.NewSyncItem(kind, payload))
+
+		change := organisation.Supervisor.FetchAsset(*results[0].RecordID).History[0].Change
+		assert.Equal(t, new(api.ReviewReasonUserDeactivated), change.ReviewReason, kind)
+	}
+}
+
+func TestADeactivatedUsersRejectionQuotesNoRecordData(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	removed := organisation.InsertAsset(model.Asset{RemovedAt: &apitest.StartTime})
+	deactivateOperative(organisation)
+
+	results := syncAsDeactivated(organisation, organisation.NewSyncItem("create_fault", api.CreateFaultPayload{AssetID: removed.ID}))
+
+	assert.Equal(t, &api.SyncError{Code: "asset_removed", Message: "item was rejected"}, results[0].Error)
+}
+
+func TestADeactivatedUserUploadsWithAnExpiredToken(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	organisation.AdvanceTime(20 * day)
+	deactivateOperative(organisation)
+	organisation.AdvanceTime(29 * day)
+
+	assert.Equal(t, []string{"applied"}, listOutcomes(syncAsDeactivated(organisation, newFaultItem(organisation))))
+}
+
+func TestUploadsEnd30DaysAfterDeactivation(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	deactivateOperative(organisation)
+	organisation.AdvanceTime(31 * day)
+
+	assert.Empty(t, syncAsDeactivated(organisation, newFaultItem(organisation)))
+}

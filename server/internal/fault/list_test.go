@@ -1,0 +1,97 @@
+package fault_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"lampwright/server/api"
+	"lampwright/server/internal/apitest"
+	"lampwright/server/internal/model"
+)
+
+// newListFixture has faults 1 (fixed), 2 (ticketed, p2), and the open 3 (p3), 4 (p2), 5 (p1) and 6 (p2, Mill Lane).
+func newListFixture(t *testing.T) fixture {
+	fixture := newFixture(t)
+	fixture.createFaultWithStatus("fixed")
+	fixture.createFaultWithStatus("ticketed")
+	for _, code := range []string{"DAY", "FLK", "DOOR"} {
+		fixture.Operative.CreateFault(fixture.assetID, code)
+	}
+	fixture.AdvanceTime(time.Hour)
+	fixture.Clerk.CreateFault(fixture.InsertAsset(model.Asset{Street: "Mill Lane"}).ID, "OUT")
+	return fixture
+}
+
+func TestTheListHasUnticketedFaultsFirstByPriorityAndAge(t *testing.T) {
+	assert.Equal(t, []int{5, 4, 6, 3, 2}, listNumbers(newListFixture(t).listFaults("")))
+}
+
+func TestTheListContinuesFromItsCursor(t *testing.T) {
+	fixture := newListFixture(t)
+
+	cursor := fixture.listFaults("limit=2").NextCursor
+
+	assert.Equal(t, []int{6, 3, 2}, listNumbers(fixture.listFaults("cursor="+*cursor)))
+}
+
+func TestTheListAppliesEachFilter(t *testing.T) {
+	fixture := newListFixture(t)
+
+	for query, expectedNumbers := range map[string][]int{
+		"status=fixed":    {1},
+		"status=ticketed": {2},
+		"priority=p1":     {5},
+		"source=public":   {6},
+		"search=mill":     {6},
+		"search=F-4":      {4},
+		"search=5":        {5},
+		"fault_code_id=" + fixture.GetFaultCodeID("DAY").String(): {3},
+	} {
+		assert.Equal(t, expectedNumbers, listNumbers(fixture.listFaults(query)), query)
+	}
+}
+
+func TestResolvedFaultsArePagedNewestFirst(t *testing.T) {
+	fixture := newFixture(t)
+	for range 3 {
+		fixture.createFaultWithStatus("cancelled")
+	}
+
+	firstPage := fixture.listFaults("status=cancelled&limit=2")
+
+	assert.Equal(t, []int{3, 2}, listNumbers(firstPage))
+	assert.Equal(t, []int{1}, listNumbers(fixture.listFaults("status=cancelled&cursor="+*firstPage.NextCursor)))
+}
+
+func TestACableFaultIsOneItem(t *testing.T) {
+	fixture := newFixture(t)
+	fixture.createCableFault(fixture.InsertAssets(3, model.Asset{Street: "York Way"}))
+
+	items := fixture.listFaults("").Items
+
+	require.Len(t, items, 1)
+	assert.Equal(t, 3, items[0].CableFault.AssetCount)
+	assert.Equal(t, "York Way", items[0].CableFault.Street)
+}
+
+func TestSearchFindsACableFaultByAnyOfItsAssets(t *testing.T) {
+	fixture := newFixture(t)
+	first, second := fixture.InsertAsset(model.Asset{Street: "York Way"}), fixture.InsertAsset(model.Asset{Street: "Mill Lane"})
+	fixture.createCableFault([]uuid.UUID{first.ID, second.ID})
+
+	assert.Len(t, fixture.listFaults("search=york").Items, 1)
+	assert.Len(t, fixture.listFaults("search=mill").Items, 1)
+}
+
+func TestCountsIncludeACableFaultOnce(t *testing.T) {
+	fixture := newListFixture(t)
+	fixture.createCableFault(fixture.InsertAssets(3, model.Asset{}))
+
+	counts := apitest.Decode[api.FaultCounts](fixture.Clerk.Get("/faults/counts"))
+
+	assert.Equal(t, api.FaultCounts{OpenCount: 5, OpenP1Count: 1, TicketedCount: 1, CableFaultCount: 1}, counts)
+}
