@@ -12,9 +12,8 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/jackc/pgx/v5"
-
 	"lampwright/server/internal/database"
+	"lampwright/server/internal/devdatabase"
 )
 
 const defaultDatabaseURL = "postgres:///lampwright_dev"
@@ -46,35 +45,26 @@ func runWithDatabase(m *testing.M) error {
 	return errors.Join(sharedDatabase.Close(), dropDatabase())
 }
 
+// GetDatabaseURL returns the address of the database that the package's tests share.
+func GetDatabaseURL() string {
+	return sharedDatabaseURL
+}
+
 // CreateDatabase creates an empty database on the PostgreSQL server at DATABASE_URL.
 func CreateDatabase() (databaseURL string, dropDatabase func() error, err error) {
 	name := "lampwright_test_" + strings.ToLower(rand.Text())
-	if databaseURL, err = getDatabaseURL(name); err != nil {
+	if databaseURL, err = buildDatabaseURL(name); err != nil {
 		return "", nil, err
 	}
-	dropDatabase = func() error { return executeOnServer("DROP DATABASE " + name + " WITH (FORCE)") }
-	return databaseURL, dropDatabase, executeOnServer("CREATE DATABASE " + name)
+	dropDatabase = func() error { return devdatabase.Drop(context.Background(), databaseURL) }
+	return databaseURL, dropDatabase, devdatabase.CreateIfAbsent(context.Background(), databaseURL)
 }
 
-func getDatabaseURL(databaseName string) (string, error) {
+func buildDatabaseURL(databaseName string) (string, error) {
 	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
 	if err != nil {
 		return "", fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	databaseURL.Path = "/" + databaseName
 	return databaseURL.String(), nil
-}
-
-func executeOnServer(statement string) error {
-	ctx := context.Background()
-	maintenanceURL, err := getDatabaseURL("postgres")
-	if err != nil {
-		return err
-	}
-	connection, err := pgx.Connect(ctx, maintenanceURL)
-	if err != nil {
-		return fmt.Errorf("connect to PostgreSQL; start it or set DATABASE_URL: %w", err)
-	}
-	_, err = connection.Exec(ctx, statement)
-	return errors.Join(err, connection.Close(ctx))
 }

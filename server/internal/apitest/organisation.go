@@ -24,6 +24,9 @@ import (
 // Password is the password of every user that NewClient creates.
 const Password = "correct horse battery"
 
+// JWTSecret signs the token of every client.
+const JWTSecret = "test-secret-with-at-least-32-bytes"
+
 var (
 	// StartTime is the initial time of each organisation's clock.
 	StartTime = time.Date(2027, time.January, 8, 12, 0, 0, 0, time.UTC)
@@ -55,7 +58,7 @@ func NewOrganisation(t testing.TB) *Organisation {
 	record, err := settings.CreateOrganisation(sharedDatabase.DB,
 		settings.NewOrganisation{Name: "Test Council", Centre: Centre, Currency: "GBP", TimeZone: "Europe/London"})
 	require.NoError(t, err)
-	authenticator, err := auth.NewAuthenticator("test-secret-with-at-least-32-bytes")
+	authenticator, err := auth.NewAuthenticator(JWTSecret)
 	require.NoError(t, err)
 
 	organisation := &Organisation{ID: record.ID, t: t}

@@ -1,0 +1,11 @@
+package cablefault_test
+
+import (
+	"testing"
+
+	"lampwright/server/internal/apitest"
+)
+
+func TestMain(m *testing.M) {
+	apitest.Main(m)
+}

@@ -1,0 +1,11 @@
+package photo_test
+
+import (
+	"testing"
+
+	"lampwright/server/internal/apitest"
+)
+
+func TestMain(m *testing.M) {
+	apitest.Main(m)
+}

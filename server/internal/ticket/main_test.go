@@ -1,0 +1,11 @@
+package ticket_test
+
+import (
+	"testing"
+
+	"lampwright/server/internal/apitest"
+)
+
+func TestMain(m *testing.M) {
+	apitest.Main(m)
+}
