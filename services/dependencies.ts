@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Position } from '@/types/api';
 
 import type { LocalFile, Transport } from './api/transport';
+import type { MapDependencies } from './map/mapDependencies';
 
 /** Everything that the app takes from its platform. Each entry point creates one and passes it to AppRoot. */
 export interface Dependencies {
@@ -18,6 +19,7 @@ export interface Dependencies {
   photoPicker: PhotoPicker;
   location: LocationService;
   haptics: Haptics;
+  map: MapDependencies;
   /** Resolves to undefined when the user cancels. */
   pickDocument: () => Promise<PickedDocument | undefined>;
   openSettings: () => Promise<void>;
@@ -78,6 +80,8 @@ export interface LocationService {
   requestPermission: () => Promise<PermissionState>;
   /** Takes a new fix, never a cached one. Rejects when the position is unavailable. */
   getCurrentFix: () => Promise<LocationFix>;
+  /** Calls listener as the device moves, and never prompts. Returns the unsubscribe function. */
+  watchFixes: (listener: (fix: LocationFix) => void) => () => void;
 }
 
 export interface Haptics {

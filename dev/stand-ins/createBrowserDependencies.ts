@@ -9,6 +9,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSharing } from './fileSharing';
 import { browserFileStore } from './fileStore';
 import { browserLocation } from './location';
+import { browserMap } from './map/browserMap';
 import { browserTransport } from './transport';
 
 const browserConnectivity: Connectivity = {
@@ -35,6 +36,7 @@ export function createBrowserDependencies(apiBaseUrl: string | undefined): Depen
     photoPicker: devicePhotoPicker,
     location: browserLocation,
     haptics: { signalSuccess() {}, signalWarning() {}, signalSelection() {} },
+    map: browserMap,
     pickDocument,
     openSettings: async () => window.alert("Allow access in the browser's site settings."),
     createId: () => crypto.randomUUID(),

@@ -7,15 +7,18 @@ async function getPermission(): Promise<PermissionState> {
   return permissionStates[state];
 }
 
+function toLocationFix({ coords }: GeolocationPosition): LocationFix {
+  return { lat: coords.latitude, lng: coords.longitude, accuracyMetres: coords.accuracy };
+}
+
 // expo-location's browser build returns a cached position of any age.
 function getCurrentFix(): Promise<LocationFix> {
   return new Promise((resolve, reject) =>
-    navigator.geolocation.getCurrentPosition(
-      ({ coords }) =>
-        resolve({ lat: coords.latitude, lng: coords.longitude, accuracyMetres: coords.accuracy }),
-      reject,
-      { enableHighAccuracy: true, maximumAge: 0, timeout: 15_000 },
-    ),
+    navigator.geolocation.getCurrentPosition((position) => resolve(toLocationFix(position)), reject, {
+      enableHighAccuracy: true,
+      maximumAge: 0,
+      timeout: 15_000,
+    }),
   );
 }
 
@@ -28,4 +31,8 @@ export const browserLocation: LocationService = {
       (error: GeolocationPositionError) => (error.code === error.PERMISSION_DENIED ? 'blocked' : 'granted'),
     ),
   getCurrentFix,
+  watchFixes(listener) {
+    const watchId = navigator.geolocation.watchPosition((position) => listener(toLocationFix(position)));
+    return () => navigator.geolocation.clearWatch(watchId);
+  },
 };

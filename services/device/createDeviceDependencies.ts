@@ -9,6 +9,7 @@ import { openSettings } from 'expo-linking';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import type { Dependencies } from '@/services/dependencies';
+import { deviceMap } from '@/services/map/deviceMap';
 
 import { deviceFileSharing } from './fileSharing';
 import { deviceFileStore } from './fileStore';
@@ -37,6 +38,7 @@ export function createDeviceDependencies(): Omit<Dependencies, 'DatePicker'> {
     photoPicker: devicePhotoPicker,
     location: deviceLocation,
     haptics: deviceHaptics,
+    map: deviceMap,
     pickDocument,
     openSettings,
     createId: randomUUID,
