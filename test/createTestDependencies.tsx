@@ -5,6 +5,8 @@ import { TextInput } from 'react-native';
 import type { Transport } from '@/services/api/transport';
 import type { DatePickerProps, Dependencies, FileStore, KeyValueStore } from '@/services/dependencies';
 
+import { createTestMap } from './map/createTestMap';
+
 function createMemoryKeyValueStore(): KeyValueStore {
   const values = new Map<string, string>();
   return {
@@ -51,10 +53,12 @@ export function createTestDependencies(transport: Transport): Dependencies {
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),
       getCurrentFix: jest.fn(async () => ({ lat: 51.539, lng: -0.1426, accuracyMetres: 4 })),
+      watchFixes: () => () => {},
     },
     haptics: { signalSuccess: jest.fn(), signalWarning: jest.fn(), signalSelection: jest.fn() },
     pickDocument: jest.fn(async () => undefined),
     openSettings: jest.fn(async () => {}),
+    map: createTestMap(),
     createId: () => randomUUID(),
     DatePicker: TestDatePicker,
   };
