@@ -10,6 +10,7 @@ export interface PagedQuery<Item> {
   /** The items of every loaded page; undefined until the first page arrives. */
   data: Item[] | undefined;
   error: unknown;
+  hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
   refetch: () => Promise<unknown>;
@@ -32,6 +33,7 @@ export function usePagedQuery<Item>(
   return {
     data,
     error: query.error,
+    hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => {
       if (query.hasNextPage && !query.isFetching) {

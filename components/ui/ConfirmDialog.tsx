@@ -33,6 +33,7 @@ export function ConfirmDialog({
     <Dialog
       title={title}
       onClose={onCancel}
+      ignoresBackdropPress
       footer={
         <ButtonBar>
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />

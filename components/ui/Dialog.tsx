@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,13 +16,15 @@ interface DialogProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
+  /** Set while the dialog holds typed text, which a stray tap must not discard. */
+  ignoresBackdropPress?: boolean;
   /** Pinned below the content. Usually a ButtonBar. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
 /** A modal that is open while it is mounted: a bottom sheet on a phone and a centred card on a tablet. */
-export function Dialog({ title, subtitle, onClose, footer, children }: DialogProps) {
+export function Dialog({ title, subtitle, onClose, ignoresBackdropPress, footer, children }: DialogProps) {
   const styles = useStyles();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
@@ -43,7 +45,12 @@ export function Dialog({ title, subtitle, onClose, footer, children }: DialogPro
         behavior="padding"
         style={[styles.backdrop, isTablet && styles.centred, { paddingTop: insets.top + spacing.xl }]}
       >
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={ignoresBackdropPress ? Keyboard.dismiss : onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           style={[styles.surface, isTablet ? styles.card : [styles.sheet, { paddingBottom: bottomInset }]]}
         >

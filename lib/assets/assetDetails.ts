@@ -1,0 +1,41 @@
+import { formatWattage } from '@/lib/format/numbers';
+import { formatFieldValue, formatPosition } from '@/lib/format/text';
+import type { Asset, AssetType, FieldDefinition } from '@/types/api';
+
+import { calculateLoad } from './components';
+
+export interface AssetDetail {
+  label: string;
+  value: string;
+  color?: 'warning' | 'tertiary';
+}
+
+function describeCustomField(asset: Asset, { key, label, kind, required }: FieldDefinition): AssetDetail {
+  const value = Object.hasOwn(asset.custom, key) ? formatFieldValue(asset.custom[key], kind) : undefined;
+  if (value !== undefined) {
+    return { label, value };
+  }
+  return required
+    ? { label, value: 'Missing', color: 'warning' }
+    : { label, value: 'Not set', color: 'tertiary' };
+}
+
+/** Every field of an asset, most useful first: optional fields without a value come last. */
+export function listAssetDetails(asset: Asset, assetType: AssetType | undefined): AssetDetail[] {
+  const details: AssetDetail[] = [];
+  const load = calculateLoad(asset.components);
+  if (load !== undefined) {
+    details.push({ label: 'Load', value: formatWattage(load) });
+  } else if (assetType?.is_lighting) {
+    details.push({ label: 'Load', value: 'Unknown', color: 'tertiary' });
+  }
+
+  const visibleFields = assetType?.fields.filter((field) => !field.hidden) ?? [];
+  const customDetails = visibleFields.map((field) => describeCustomField(asset, field));
+  details.push(...customDetails.filter(({ color }) => color !== 'tertiary'));
+  if (asset.circuit_reference) {
+    details.push({ label: 'Circuit', value: asset.circuit_reference });
+  }
+  details.push({ label: 'Position', value: formatPosition(asset) });
+  return [...details, ...customDetails.filter(({ color }) => color === 'tertiary')];
+}
