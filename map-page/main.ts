@@ -8,7 +8,7 @@ import { createMap, markBusy } from './createMap';
 import { createLoopRenderer } from './loopRenderer';
 import { createMarkerRenderer } from './markerRenderer';
 import type { HostMessage } from './messages';
-import { drawCells, drawPositions } from './sources';
+import { drawCells, drawPosition } from './sources';
 import { registerArchiveProtocol } from './tileArchive';
 
 /** Defined by build/build-page.ts. */
@@ -36,7 +36,10 @@ function createMessageHandler(map: MapLibreMap): MessageHandler {
       case 'setOverlay':
         markerRenderer.setOverlay(message.overlay);
         drawLoops(message.overlay.loops ?? []);
-        drawPositions(map, message.overlay);
+        drawPosition(map, 'pin', message.overlay.pin);
+        break;
+      case 'setUserPosition':
+        drawPosition(map, 'user', message.position);
         break;
     }
   };

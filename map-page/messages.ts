@@ -52,7 +52,6 @@ export interface MapOverlay {
   /** Drawn at every zoom. While it is defined, all other markers are dimmed. */
   selectedMarkers?: Marker[];
   loops?: Position[][];
-  userPosition?: MeasuredPosition;
   pin?: MeasuredPosition;
 }
 
@@ -75,6 +74,7 @@ export type HostMessage =
   | { type: 'updateMarkers'; upserted: Marker[]; removedIds: string[] }
   | { type: 'setCells'; cells: CellMarker[] }
   | { type: 'setOverlay'; overlay: MapOverlay }
+  | { type: 'setUserPosition'; position?: MeasuredPosition }
   /** base64 is absent when the range could not be read. */
   | { type: 'archiveRange'; requestId: number; base64?: string };
 

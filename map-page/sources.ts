@@ -3,7 +3,7 @@ import type { GeoJSONSource, MapLibreMap } from 'maplibre-gl';
 
 import { measureParallelMetres } from '@/lib/geometry/mercator';
 
-import type { CellMarker, MapOverlay, MeasuredPosition } from './messages';
+import type { CellMarker, MeasuredPosition } from './messages';
 import { MAX_ZOOM, type SourceId, sourceIds } from './style/constants';
 
 const WORLD_SIZE_AT_MAX_ZOOM = 512 * 2 ** MAX_ZOOM;
@@ -27,14 +27,15 @@ export function drawCells(map: MapLibreMap, cells: CellMarker[]): void {
   setFeatures(map, sourceIds.cells, features);
 }
 
-function createPositionFeature(kind: 'user' | 'pin', { lat, lng, accuracyMetres = 0 }: MeasuredPosition) {
+function createPositionFeature({ lat, lng, accuracyMetres = 0 }: MeasuredPosition): Feature {
   const radiusAtMaxZoom = (accuracyMetres / measureParallelMetres(lat)) * WORLD_SIZE_AT_MAX_ZOOM;
-  return createPointFeature(lng, lat, { kind, radiusAtMaxZoom });
+  return createPointFeature(lng, lat, { radiusAtMaxZoom });
 }
 
-export function drawPositions(map: MapLibreMap, { userPosition, pin }: MapOverlay): void {
-  setFeatures(map, sourceIds.positions, [
-    ...(userPosition ? [createPositionFeature('user', userPosition)] : []),
-    ...(pin ? [createPositionFeature('pin', pin)] : []),
-  ]);
+export function drawPosition(
+  map: MapLibreMap,
+  sourceId: 'user' | 'pin',
+  position: MeasuredPosition | undefined,
+): void {
+  setFeatures(map, sourceId, position ? [createPositionFeature(position)] : []);
 }

@@ -13,7 +13,7 @@ export type SearchResult = { kind: 'asset'; asset: AssetSummary } | { kind: 'str
 /** A camera move that the Map screen makes once it is visible and knows the bounds. */
 export interface CameraRequest {
   kind: 'fit' | 'reveal';
-  /** Undefined for the bounds of the highlighted assets. */
+  /** Undefined for the bounds of the highlighted assets, or else of the selection. */
   bounds?: Bounds;
 }
 

@@ -15,3 +15,7 @@ export function calculateBounds(positions: readonly Position[]): Bounds {
 export function containsPosition(bounds: Bounds, { lat, lng }: Position): boolean {
   return lng >= bounds.west && lng <= bounds.east && lat >= bounds.south && lat <= bounds.north;
 }
+
+export function calculateCentre({ west, south, east, north }: Bounds): Position {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}

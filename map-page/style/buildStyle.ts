@@ -4,7 +4,7 @@ import type { Colors } from '@/constants/design/colors';
 
 import { ARCHIVE_URL } from '../tileArchive';
 import { buildBaseLayers } from './baseLayers';
-import { MAX_ZOOM, sourceIds } from './constants';
+import { MAX_ZOOM, type SourceId, sourceIds } from './constants';
 import { buildInventoryLayers } from './markerLayers';
 
 const emptySource: GeoJSONSourceSpecification = {
@@ -14,39 +14,25 @@ const emptySource: GeoJSONSourceSpecification = {
 
 const clusteredSource = { ...emptySource, cluster: true, clusterRadius: 72, clusterMaxZoom: 14 };
 
-function buildUserPositionLayers(colors: Colors): LayerSpecification[] {
-  return [
-    {
-      id: 'accuracy',
-      type: 'circle',
-      source: sourceIds.positions,
-      paint: {
-        'circle-radius': [
-          'interpolate',
-          ['exponential', 2],
-          ['zoom'],
-          0,
-          0,
-          MAX_ZOOM,
-          ['get', 'radiusAtMaxZoom'],
-        ],
-        'circle-color': colors.primary.fill,
-        'circle-opacity': 0.15,
-      },
+function buildAccuracyLayer(source: SourceId, colors: Colors): LayerSpecification {
+  return {
+    id: `${source}-accuracy`,
+    type: 'circle',
+    source,
+    paint: {
+      'circle-radius': [
+        'interpolate',
+        ['exponential', 2],
+        ['zoom'],
+        0,
+        0,
+        MAX_ZOOM,
+        ['get', 'radiusAtMaxZoom'],
+      ],
+      'circle-color': colors.primary.fill,
+      'circle-opacity': 0.15,
     },
-    {
-      id: 'user-position',
-      type: 'circle',
-      source: sourceIds.positions,
-      filter: ['==', ['get', 'kind'], 'user'],
-      paint: {
-        'circle-radius': 7,
-        'circle-color': colors.primary.fill,
-        'circle-stroke-color': colors.textOnFill,
-        'circle-stroke-width': 3,
-      },
-    },
-  ];
+  };
 }
 
 export function buildStyle(colors: Colors): StyleSpecification {
@@ -71,17 +57,29 @@ export function buildStyle(colors: Colors): StyleSpecification {
         },
       },
       [sourceIds.foreground]: emptySource,
-      [sourceIds.positions]: emptySource,
+      [sourceIds.user]: emptySource,
+      [sourceIds.pin]: emptySource,
     },
     layers: [
       ...buildBaseLayers(colors.map),
-      ...buildUserPositionLayers(colors),
+      buildAccuracyLayer(sourceIds.user, colors),
+      buildAccuracyLayer(sourceIds.pin, colors),
+      {
+        id: 'user',
+        type: 'circle',
+        source: sourceIds.user,
+        paint: {
+          'circle-radius': 7,
+          'circle-color': colors.primary.fill,
+          'circle-stroke-color': colors.textOnFill,
+          'circle-stroke-width': 3,
+        },
+      },
       ...buildInventoryLayers(colors),
       {
         id: 'pin',
         type: 'symbol',
-        source: sourceIds.positions,
-        filter: ['==', ['get', 'kind'], 'pin'],
+        source: sourceIds.pin,
         layout: {
           'icon-image': 'pin',
           'icon-anchor': 'bottom',

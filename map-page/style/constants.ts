@@ -5,7 +5,8 @@ export const sourceIds = {
   /** Focused, selected and just-changed markers, unclustered. An update is fast. */
   foreground: 'foreground',
   cells: 'cells',
-  positions: 'positions',
+  user: 'user',
+  pin: 'pin',
 } as const;
 
 export type SourceId = keyof typeof sourceIds;

@@ -7,6 +7,7 @@ import type {
   HostMessage,
   MapOverlay,
   Marker,
+  MeasuredPosition,
   PageOptions,
   Viewport,
 } from '@/map-page/messages';
@@ -34,6 +35,7 @@ export interface MapController {
   updateMarkers: (upserted: Marker[], removedIds: string[]) => void;
   setCells: (cells: CellMarker[]) => void;
   setOverlay: (overlay: MapOverlay) => void;
+  setUserPosition: (position: MeasuredPosition) => void;
 }
 
 function isSameMarker(marker: Marker, other: Marker | undefined): boolean {
@@ -45,6 +47,7 @@ export function createMapController(initialTarget: CameraTarget): MapController 
   const markersById = new Map<string, Marker>();
   let cells: CellMarker[] = [];
   let overlay: MapOverlay = {};
+  let userPosition: MeasuredPosition | undefined;
   let latestTarget = initialTarget;
   let sendToPage: SendMessage | undefined;
 
@@ -84,6 +87,7 @@ export function createMapController(initialTarget: CameraTarget): MapController 
       sendMessage({ type: 'updateMarkers', upserted: [...markersById.values()], removedIds: [] });
       sendMessage({ type: 'setCells', cells });
       sendMessage({ type: 'setOverlay', overlay });
+      sendMessage({ type: 'setUserPosition', position: userPosition });
     },
 
     disconnectPage() {
@@ -120,6 +124,11 @@ export function createMapController(initialTarget: CameraTarget): MapController 
     setOverlay(nextOverlay) {
       overlay = nextOverlay;
       sendToPage?.({ type: 'setOverlay', overlay });
+    },
+
+    setUserPosition(position) {
+      userPosition = position;
+      sendToPage?.({ type: 'setUserPosition', position });
     },
   };
 }

@@ -114,3 +114,17 @@ export async function selectAround(page: Page, assets: Position[], marginMetres?
   await dragThrough(page, buildLoopAround(assets, marginMetres));
   await page.mouse.up();
 }
+
+/** Zooms with the keyboard, in for a positive levelCount and out for a negative one. */
+export async function zoomMap(page: Page, levelCount: number) {
+  for (let level = 0; level < Math.abs(levelCount); level++) {
+    const { zoom } = await getViewport(page);
+    await getMapFrame(page)
+      .contentFrame()
+      .locator('canvas')
+      .press(levelCount > 0 ? '=' : '-');
+    await expect.poll(async () => (await getViewport(page)).zoom).not.toBe(zoom);
+    await waitForMap(page);
+  }
+  await getMapFrame(page).contentFrame().locator('canvas').blur();
+}

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
+import { calculateCentre } from '@/lib/geometry/bounds';
 import { projectPosition, unprojectPoint } from '@/lib/geometry/mercator';
 import type {
   Camera,
@@ -43,12 +44,7 @@ function moveCamera(page: TestMapPage, target: CameraTarget) {
     page.viewport = buildViewport(target);
     page.sendToHost({ type: 'viewportChanged', viewport: page.viewport });
   } else if (target.kind === 'fit') {
-    const { west, south, east, north } = target.bounds;
-    moveCamera(page, {
-      kind: 'centre',
-      centre: { lat: (south + north) / 2, lng: (west + east) / 2 },
-      zoom: FIT_ZOOM,
-    });
+    moveCamera(page, { kind: 'centre', centre: calculateCentre(target.bounds), zoom: FIT_ZOOM });
   }
 }
 

@@ -1,4 +1,4 @@
-import { calculateBounds } from '@/lib/geometry/bounds';
+import { calculateBounds, calculateCentre } from '@/lib/geometry/bounds';
 import {
   measureDistanceMetres,
   measureParallelMetres,
@@ -28,9 +28,9 @@ export function offsetPosition(origin: Position, eastMetres: number, northMetres
 
 /** A circle that passes marginMetres outside the bounding box of positions. */
 export function buildLoopAround(positions: Position[], marginMetres = 12, vertexCount = 24): Position[] {
-  const { west, south, east, north } = calculateBounds(positions);
-  const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
-  const radius = measureDistanceMetres(centre, { lat: north, lng: east }) + marginMetres;
+  const bounds = calculateBounds(positions);
+  const centre = calculateCentre(bounds);
+  const radius = measureDistanceMetres(centre, { lat: bounds.north, lng: bounds.east }) + marginMetres;
   return Array.from({ length: vertexCount }, (_, index) => {
     const angle = (2 * Math.PI * index) / vertexCount;
     return offsetPosition(centre, radius * Math.cos(angle), radius * Math.sin(angle));

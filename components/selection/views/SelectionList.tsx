@@ -1,0 +1,53 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AssetRow } from '@/components/assets/views/AssetRow';
+import { SectionHeader } from '@/components/ui/Section';
+import { spacing } from '@/constants/design/tokens';
+import { useMapStores } from '@/contexts/MapContext';
+import { useLayout } from '@/hooks/useLayout';
+
+import { SelectionActions } from './SelectionActions';
+import { SelectionSummary } from './SelectionSummary';
+import { useAssetToggle } from '../data/useAssetToggle';
+
+/** The content of the selection sheet: the summary, the actions, then a row to tick for each asset. */
+export function SelectionList({ onAddArea }: { onAddArea: () => void }) {
+  const { isTablet } = useLayout();
+  const selection = useStore(useMapStores().selectionStore);
+  const { listedAssets, selectedAssets, selectedIds, loops } = selection;
+  const toggleAsset = useAssetToggle(selection.toggleAsset);
+  const SheetScrollView = useBottomSheetScrollableCreator();
+
+  return (
+    <FlashList
+      data={listedAssets}
+      extraData={selectedIds}
+      keyExtractor={(asset) => asset.id}
+      renderItem={({ item }) => (
+        <AssetRow asset={item} isChecked={selectedIds.has(item.id)} onPress={() => toggleAsset(item)} />
+      )}
+      renderScrollComponent={isTablet ? undefined : SheetScrollView}
+      contentContainerStyle={isTablet ? styles.panelContent : styles.sheetContent}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <SelectionSummary
+            assets={selectedAssets}
+            onAddArea={onAddArea}
+            onClear={selection.clearSelection}
+          />
+          {selectedIds.size > 0 && <SelectionActions selectedIds={selectedIds} />}
+          <SectionHeader title={loops.length > 1 ? 'In these areas' : 'In this area'} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  panelContent: { paddingHorizontal: 20, paddingVertical: spacing.md },
+  sheetContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  header: { gap: spacing.lg, paddingBottom: spacing.xs },
+});
