@@ -18,8 +18,11 @@ import (
 	"lampwright/server/internal/model"
 )
 
-// maxOpenFileCount bounds the memory and the database connections that the imports of one process take.
-const maxOpenFileCount = 2
+const (
+	// maxOpenFileCount bounds the memory and the database connections that the imports of one process take.
+	maxOpenFileCount     = 2
+	minRowCountToAnalyse = 500
+)
 
 var openFileSemaphore = semaphore.NewWeighted(maxOpenFileCount)
 
@@ -91,6 +94,12 @@ func runApply(scope access.Scope, request Request, file *table.Table, progress *
 	result := job.report.toResult()
 	if result.CreatedCount+result.UpdatedCount == 0 {
 		return result, nil
+	}
+	// Until autovacuum runs, the planner would take the organisation for empty and scan it once for each asset.
+	if result.CreatedCount+result.UpdatedCount >= minRowCountToAnalyse {
+		if err := scope.DB.Exec("ANALYZE (SKIP_LOCKED) assets, components, asset_changes").Error; err != nil {
+			return api.ImportResult{}, err
+		}
 	}
 	return result, event.PublishTopics(scope, api.EventTopicAssets, api.EventTopicLookups)
 }
