@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"lampwright/server/api"
 	"lampwright/server/internal/model"
 )
 
@@ -29,9 +30,11 @@ func TestExportKeepsFormulasAndQuotesAsText(t *testing.T) {
 	assert.Equal(t, "\ufeffStreet,Status\r\n\"'=HYPERLINK(\"\"x\"\"), <b>\",OK\r\n", f.exportColumns("assets", "street", "status"))
 }
 
-func TestExportShowsLocalTimeAfterTheClockChange(t *testing.T) {
+func TestExportShowsTheDueTimeOfAP1TicketAcrossTheClockChange(t *testing.T) {
 	f := newFixture(t)
-	f.insertTicket(model.Ticket{DueAt: parseTime("2027-03-28T02:30:00Z")})
+	f.SetTime(parseTime("2027-03-28T00:30:00Z"))
+	f.Supervisor = f.NewClient(api.RoleSupervisor)
+	f.Supervisor.Post("/tickets", JSON{"asset_ids": f.InsertAssets(1, model.Asset{}), "grouping": "per_asset", "priority": "p1"}).RequireSuccess()
 
 	assert.Equal(t, "\ufeffTicket,Due (Europe/London)\r\nT-1,2027-03-28 03:30\r\n", f.exportColumns("tickets", "ticket_number", "due_at"))
 }
