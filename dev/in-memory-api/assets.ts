@@ -38,7 +38,7 @@ export const assetRoutes = [
     requireNoOpenTickets(asset.open_tickets);
     commitUpdate(scope, {
       assets: [{ ...asset, status: 'removed' }],
-      faults: asset.unresolved_faults.map((fault) => cancelFaultWithReason(fault, 'Asset removed')),
+      faults: asset.unresolved_faults.map((fault) => cancelFaultWithReason(fault, 'The asset was deleted')),
     });
   }),
 ];

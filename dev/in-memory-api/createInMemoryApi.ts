@@ -5,7 +5,7 @@ import type { Role } from '@/types/api';
 import { createSession } from './access';
 import { ABNORMAL_CLOSE_CODE, type EventSocket, openEventSocket } from './events';
 import { captureResult } from './idempotency';
-import { requireFound } from './refusals';
+import { getUserWithRole } from './queries';
 import { type ApiRequest, routeRequest } from './router';
 import { routes } from './routes';
 import { type ApiState, createState } from './state';
@@ -78,11 +78,7 @@ export function createInMemoryApi(state: ApiState = createState()): InMemoryApi 
 
 /** A client on another device that is always online, signed in as the first user with role. */
 export function createInMemoryClient(state: ApiState, role: Role): ApiClient {
-  const user = requireFound(
-    state.users.find((candidate) => candidate.role === role),
-    'user with role',
-    role,
-  );
+  const user = getUserWithRole(state, role);
   const { transport } = createInMemoryApi(state);
   return createApiClient({
     baseUrl: 'http://localhost',

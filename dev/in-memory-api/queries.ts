@@ -1,13 +1,13 @@
 import { groupBy } from '@/lib/collections';
 import { isTicketOpen, toTicketReference } from '@/lib/tickets/ticketRules';
 import { findFault, toAssetSummary } from '@/lib/writes/recordSet';
-import type { Asset, CableFault, Fault, FaultCode, Ticket, TicketReference } from '@/types/api';
+import type { Asset, CableFault, Fault, FaultCode, Role, Ticket, TicketReference } from '@/types/api';
 
 import { hasPermission } from './access';
 import { getPage } from './pagination';
 import { createConflictError, createForbiddenError, getById, requireFound } from './refusals';
 import type { Scope } from './router';
-import type { ApiState, StoredCableFault } from './state';
+import type { ApiState, StoredCableFault, StoredUser } from './state';
 
 const LATEST_HISTORY_COUNT = 10;
 
@@ -100,5 +100,13 @@ export function getCableFaultCode(state: ApiState): FaultCode {
     state.fault_codes.find((code) => code.is_cable_fault),
     'fault code',
     'CABLE',
+  );
+}
+
+export function getUserWithRole(state: ApiState, role: Role): StoredUser {
+  return requireFound(
+    state.users.find((user) => user.role === role),
+    'user with role',
+    role,
   );
 }

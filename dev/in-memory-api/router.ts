@@ -77,13 +77,16 @@ export function definePublicRoute<Method extends ApiMethod, Path extends ApiPath
   };
 }
 
-/** Returns the response body of the route that matches request. A literal path precedes one with an id. */
+const UUID_PATTERN = /[0-9a-f-]{36}/;
+
+/** Returns the response body of the route that matches request. */
 export function routeRequest(routes: Route[], state: ApiState, request: ApiRequest): unknown {
   const { pathname, searchParams } = new URL(request.url);
-  const [, resource, id, ...rest] = pathname.split('/');
-  const findRoute = (path: string) =>
-    routes.find((route) => route.method === request.method.toLowerCase() && route.path === path);
-  const route = findRoute(pathname) ?? findRoute(['', resource, '{id}', ...rest].join('/'));
+  const [id] = UUID_PATTERN.exec(pathname) ?? [];
+  const routePath = pathname.replace(UUID_PATTERN, '{id}');
+  const route = routes.find(
+    ({ method, path }) => method === request.method.toLowerCase() && path === routePath,
+  );
   const input = { path: { id }, query: parseQuery(searchParams), body: request.body, upload: request.upload };
   return requireFound(route, 'route', `${request.method} ${pathname}`).handle(state, request, input);
 }

@@ -1,3 +1,4 @@
+import { assetExportRoutes } from './assetExport';
 import { assetListRoutes } from './assetLists';
 import { assetRoutes } from './assets';
 import { assetTypeRoutes } from './assetTypes';
@@ -19,6 +20,7 @@ import { unsupportedRoutes } from './unsupported';
 import { userRoutes } from './users';
 
 export const routes: Route[] = [
+  ...assetExportRoutes,
   ...assetListRoutes,
   ...assetRoutes,
   ...assetTypeRoutes,

@@ -1,4 +1,3 @@
-import logins from '@/dev/demo/logins.json';
 import type { RecordSet } from '@/lib/writes/recordSet';
 import type { ApiError } from '@/services/api/errors';
 import type {
@@ -16,6 +15,8 @@ import type {
   Role,
   User,
 } from '@/types/api';
+
+import logins from '@/dev/demo/logins.json';
 
 export interface StoredUser extends User {
   password: string;

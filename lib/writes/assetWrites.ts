@@ -1,6 +1,6 @@
-import { toCalendarDate } from '@/lib/format/dates';
+import { formatDate, toCalendarDate } from '@/lib/format/dates';
 import { formatWattage } from '@/lib/format/numbers';
-import { formatPosition, joinDetails } from '@/lib/format/text';
+import { formatPosition } from '@/lib/format/text';
 import type { AppliedComponentChange, Asset, AssetPatch, Component } from '@/types/api';
 
 import { applyCustomValues, type ChangeOrigin, mergeCustomValues, recordChanges } from './assetFields';
@@ -120,6 +120,15 @@ function patchComponents(asset: Asset, patch: AssetPatch, origin: ChangeOrigin, 
   return recordChanges(applyComponentChanges(asset, componentChanges), changes, origin);
 }
 
-function describeComponent({ kind, make, wattage_w, supplier }: Component): string {
-  return joinDetails(kind, make, wattage_w !== undefined && formatWattage(wattage_w), supplier);
+function describeComponent(component: Component): string {
+  const { kind, make, wattage_w, supplier, installed_on, guarantee_months } = component;
+  const parts = [
+    kind,
+    make,
+    wattage_w !== undefined && formatWattage(wattage_w),
+    supplier,
+    installed_on && `installed ${formatDate(installed_on)}`,
+    guarantee_months > 0 && `${guarantee_months}-month guarantee`,
+  ];
+  return parts.filter(Boolean).join(', ');
 }

@@ -11,6 +11,10 @@ import type {
   ComponentInput,
 } from '@/types/api';
 
+export function isLantern({ kind }: Pick<Component, 'kind'>): boolean {
+  return /lantern/i.test(kind);
+}
+
 /** Whether component is installed and its guarantee ends after calendarDate. */
 export function isUnderGuarantee(component: Component, calendarDate: string): boolean {
   return !component.removed_on && (component.guarantee_ends_on ?? '') > calendarDate;
