@@ -11,8 +11,8 @@ import { formatNumber } from '@/lib/format/numbers';
 import { describeComponentChange } from '@/lib/tickets/ticketText';
 import type { WorkRecord } from '@/types/api';
 
-import { reviewReasonMessages } from '../data/ticketMessages';
 import { PhotoStrip } from './PhotoStrip';
+import { reviewReasonMessages } from '../data/ticketMessages';
 
 /** The notes, components, readings and photos of workRecord. Its parent shows the work type, author and time. */
 export function WorkRecordDetails({ workRecord }: { workRecord: WorkRecord }) {

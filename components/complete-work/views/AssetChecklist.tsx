@@ -1,0 +1,52 @@
+import { AssetRow } from '@/components/assets/views/AssetRow';
+import { Button } from '@/components/ui/Button';
+import { ExpandableList } from '@/components/ui/ExpandableList';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { formatNumber } from '@/lib/format/numbers';
+import type { AssetSummary } from '@/types/api';
+
+interface AssetChecklistProps {
+  assets: AssetSummary[];
+  checkedIds: ReadonlySet<string>;
+  onChange: (checkedIds: string[]) => void;
+  error: string | undefined;
+}
+
+export function AssetChecklist({ assets, checkedIds, onChange, error }: AssetChecklistProps) {
+  const isEveryAssetChecked = checkedIds.size === assets.length;
+
+  function toggleAsset(id: string): void {
+    onChange(
+      checkedIds.has(id) ? [...checkedIds].filter((checkedId) => checkedId !== id) : [...checkedIds, id],
+    );
+  }
+
+  return (
+    <Section
+      title={`Assets worked on · ${formatNumber(checkedIds.size)} of ${formatNumber(assets.length)}`}
+      action={
+        <Button
+          label={isEveryAssetChecked ? 'Untick all' : 'Tick all'}
+          variant="ghost"
+          onPress={() => onChange(isEveryAssetChecked ? [] : assets.map((asset) => asset.id))}
+        />
+      }
+    >
+      <ExpandableList
+        items={assets}
+        renderItem={(asset) => (
+          <AssetRow
+            key={asset.id}
+            asset={asset}
+            isChecked={checkedIds.has(asset.id)}
+            onPress={() => toggleAsset(asset.id)}
+          />
+        )}
+      />
+      <Text role={error ? 'alert' : undefined} variant="caption" color={error ? 'danger' : 'tertiary'}>
+        {error ?? 'Unticked assets stay on the ticket for later.'}
+      </Text>
+    </Section>
+  );
+}

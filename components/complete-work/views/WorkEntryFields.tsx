@@ -1,0 +1,59 @@
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TextField } from '@/components/ui/TextField';
+import { chooseWorkType, type ComponentSlot } from '@/lib/work/componentSlots';
+import type { PhotoSource } from '@/services/dependencies';
+
+import { ComponentSection } from './ComponentSection';
+import { CustomFieldSection } from './CustomFieldSection';
+import type { EntrySectionProps } from './entrySectionProps';
+import { PhotoSection } from './PhotoSection';
+import { ReadingSection } from './ReadingSection';
+import { WorkTypeSection } from './WorkTypeSection';
+
+interface WorkEntryFieldsProps extends EntrySectionProps {
+  slots: ComponentSlot[];
+  isAddingPhotos: boolean;
+  onAddPhotos: (source: PhotoSource) => void;
+}
+
+export function WorkEntryFields({
+  slots,
+  isAddingPhotos,
+  onAddPhotos,
+  ...sectionProps
+}: WorkEntryFieldsProps) {
+  const { entry, errors, onChange, assets } = sectionProps;
+  const assetIds = new Set(assets.map((asset) => asset.id));
+  return (
+    <>
+      <WorkTypeSection
+        value={entry.workType}
+        error={errors?.workType?.message}
+        onChange={(workType) => onChange(chooseWorkType(entry, workType, slots, assetIds))}
+      />
+      <ComponentSection {...sectionProps} slots={slots} assetIds={assetIds} />
+      <PhotoSection
+        fileNames={entry.photoFileNames}
+        isAdding={isAddingPhotos}
+        onAdd={onAddPhotos}
+        onChange={(photoFileNames) => onChange({ photoFileNames })}
+      />
+      <TextField
+        label="Notes"
+        placeholder="What you found and what you did"
+        multiline
+        value={entry.notes}
+        error={errors?.notes?.message}
+        onChangeText={(notes) => onChange({ notes })}
+      />
+      <SwitchRow
+        label="Needs a return visit"
+        hint="Records this visit and leaves the faults open for a new ticket."
+        value={entry.needsReturnVisit}
+        onChange={(needsReturnVisit) => onChange({ needsReturnVisit })}
+      />
+      <ReadingSection {...sectionProps} />
+      <CustomFieldSection {...sectionProps} />
+    </>
+  );
+}

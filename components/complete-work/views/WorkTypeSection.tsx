@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { COMMON_WORK_TYPES } from '@/lib/work/componentSlots';
+
+interface WorkTypeSectionProps {
+  value: string;
+  error: string | undefined;
+  onChange: (workType: string) => void;
+}
+
+export function WorkTypeSection({ value, error, onChange }: WorkTypeSectionProps) {
+  const [isOther, setIsOther] = useState(value !== '' && !COMMON_WORK_TYPES.includes(value));
+
+  function selectCommonType(workType: string): void {
+    setIsOther(false);
+    onChange(workType);
+  }
+
+  function selectOther(): void {
+    setIsOther(true);
+    onChange(isOther ? value : '');
+  }
+
+  return (
+    <Section title="Work type">
+      <Row wraps style={styles.chips}>
+        {COMMON_WORK_TYPES.map((workType) => (
+          <Chip
+            key={workType}
+            label={workType}
+            isSelected={!isOther && workType === value}
+            onPress={() => selectCommonType(workType)}
+          />
+        ))}
+        <Chip label="Other" isSelected={isOther} onPress={selectOther} />
+      </Row>
+      {isOther && (
+        <TextField
+          label="Other work"
+          isRequired
+          placeholder="Column painted"
+          value={value}
+          error={error}
+          onChangeText={onChange}
+        />
+      )}
+      {!isOther && !!error && (
+        <Text role="alert" variant="caption" color="danger">
+          {error}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });
