@@ -3,30 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 
 import type { Transport } from '@/services/api/transport';
-import type { DatePickerProps, Dependencies, FileStore, KeyValueStore } from '@/services/dependencies';
+import type { DatePickerProps, Dependencies } from '@/services/dependencies';
 
 import { createTestMap } from './map/createTestMap';
-
-function createMemoryKeyValueStore(): KeyValueStore {
-  const values = new Map<string, string>();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-    getAllKeys: async () => [...values.keys()],
-    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
-    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
-  };
-}
-
-function createMemoryFileStore(): FileStore {
-  const urisByName = new Map<string, string>();
-  return {
-    saveFile: async (name, sourceUri) => void urisByName.set(name, sourceUri),
-    getFileUri: async (name) => urisByName.get(name),
-    deleteFile: async (name) => void urisByName.delete(name),
-  };
-}
+import { createMemoryFileStore, createMemoryKeyValueStore } from './memoryStores';
 
 /** A test picks a date with fireEvent.changeText on the input labelled "Date". */
 function TestDatePicker({ onPick }: DatePickerProps) {

@@ -10,6 +10,7 @@ export interface TemporaryServer {
   baseUrl: string;
   databaseUrl: string;
   storageDirectory: string;
+  jwtSecret: string;
   /** Kills the process without a shutdown and starts it again on the same port and data. */
   killAndRestart: () => Promise<void>;
   /** Stops the process and deletes its database and files. */
@@ -35,6 +36,7 @@ export async function startTemporaryServer(corsOrigins: string[] = []): Promise<
     baseUrl: `http://127.0.0.1:${settings.port}`,
     databaseUrl: settings.databaseUrl,
     storageDirectory: settings.storageDirectory,
+    jwtSecret: settings.jwtSecret,
     async killAndRestart() {
       await stopProcess(server, 'SIGKILL');
       server = await startServer(settings);
