@@ -9,20 +9,26 @@ import { Touchable } from './Touchable';
 interface CardProps {
   children: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   /** Marks the card whose detail is open beside the list. */
   isSelected?: boolean;
+  /** Makes the card a checkbox to screen readers. */
+  isChecked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, onLongPress, isSelected, style }: CardProps) {
+export function Card({ children, onPress, isSelected, isChecked, style }: CardProps) {
   const styles = useStyles();
   const cardStyle = [styles.card, style, isSelected && styles.selected];
   if (!onPress) {
     return <View style={cardStyle}>{children}</View>;
   }
   return (
-    <Touchable onPress={() => onPress()} onLongPress={onLongPress} style={cardStyle}>
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      onPress={() => onPress()}
+      style={cardStyle}
+    >
       {children}
     </Touchable>
   );

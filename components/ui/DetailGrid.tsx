@@ -10,6 +10,10 @@ export interface Detail {
   color?: TextColor;
 }
 
+export function buildOptionalDetail(label: string, value: string | undefined): Detail {
+  return value ? { label, value } : { label, value: 'Not set', color: 'tertiary' };
+}
+
 interface DetailGridProps {
   details: Detail[];
   columnCount?: number;

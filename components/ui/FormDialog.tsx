@@ -13,6 +13,8 @@ interface FormDialogProps<Values extends FieldValues, Output> {
   title: string;
   subtitle?: string;
   submitLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
   form: UseFormReturn<Values, unknown, Output>;
   /** The state of the request that saves the form. */
   mutation?: { isPending: boolean; error: unknown };
@@ -25,6 +27,8 @@ interface FormDialogProps<Values extends FieldValues, Output> {
 /** A dialog around a short form. It asks before closing with unsaved edits. */
 export function FormDialog<Values extends FieldValues, Output>({
   submitLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
   form,
   mutation,
   errorMessages,
@@ -44,9 +48,10 @@ export function FormDialog<Values extends FieldValues, Output>({
         <>
           <ErrorBanner error={mutation?.error} messages={errorMessages} />
           <ButtonBar>
-            <Button label="Cancel" variant="secondary" onPress={requestClose} />
+            <Button label={cancelLabel} variant="secondary" onPress={requestClose} />
             <Button
               label={submitLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
               isLoading={mutation?.isPending}
               onPress={form.handleSubmit((output) => onSubmit(output))}
             />

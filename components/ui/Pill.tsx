@@ -14,6 +14,8 @@ export interface PillProps {
   icon?: LucideIcon;
 }
 
+export type PillAppearance = Required<Pick<PillProps, 'tone' | 'icon'>>;
+
 /** A status label. It is as wide as its text inside a row. */
 export function Pill({ label, tone = 'neutral', icon }: PillProps) {
   const { colors } = useTheme();

@@ -125,7 +125,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   titles: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   titleRow: { rowGap: 0 },
   title: { flexShrink: 1 },
-  toolbar: { gap: spacing.xs, paddingBottom: spacing.xs },
+  toolbar: { gap: 6, paddingBottom: spacing.xs },
   content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
   footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   footer: { gap: spacing.sm, paddingVertical: spacing.md },

@@ -10,11 +10,13 @@ interface SectionHeaderProps {
   title: string;
   color?: TextColor;
   action?: ReactNode;
+  /** Adds space above a header that is a row of a list. */
+  isInList?: boolean;
 }
 
-export function SectionHeader({ title, color = 'tertiary', action }: SectionHeaderProps) {
+export function SectionHeader({ title, color = 'tertiary', action, isInList }: SectionHeaderProps) {
   return (
-    <Row>
+    <Row style={isInList && styles.listHeader}>
       <Text role="heading" aria-level={2} variant="overline" color={color} style={styles.title}>
         {title}
       </Text>
@@ -38,4 +40,4 @@ export function Section({ children, gap, ...headerProps }: SectionProps) {
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({ title: { flex: 1 }, listHeader: { paddingTop: spacing.sm } });

@@ -5,10 +5,7 @@ import { z } from 'zod';
 
 import type { ErrorMessages } from '@/services/api/describeError';
 
-import { Button } from './Button';
-import { ButtonBar } from './ButtonBar';
-import { Dialog } from './Dialog';
-import { ErrorBanner } from './ErrorBanner';
+import { FormDialog } from './FormDialog';
 import { FormTextField } from './FormTextField';
 import type { TextFieldProps } from './TextField';
 
@@ -17,7 +14,7 @@ interface TextPromptDialogProps {
   subtitle?: string;
   field: Omit<TextFieldProps, 'value' | 'error' | 'ref'>;
   schema: z.ZodType<string, string>;
-  confirmLabel: string;
+  submitLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
   errorMessages?: ErrorMessages;
@@ -26,47 +23,18 @@ interface TextPromptDialogProps {
   onClose: () => void;
 }
 
-const MAX_TEXT_LENGTH = 4000;
-
 /** Asks for one value, such as a note, a reason or an amount, and saves it. */
-export function TextPromptDialog({
-  title,
-  subtitle,
-  field,
-  schema,
-  confirmLabel,
-  cancelLabel = 'Cancel',
-  isDestructive,
-  errorMessages,
-  onSubmit,
-  onClose,
-}: TextPromptDialogProps) {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ text: schema })),
-    defaultValues: { text: '' },
-  });
-  const submission = useMutation({ mutationFn: onSubmit, onSuccess: onClose });
-
+export function TextPromptDialog({ field, schema, onSubmit, ...dialogProps }: TextPromptDialogProps) {
+  const form = useForm({ resolver: zodResolver(z.object({ text: schema })), defaultValues: { text: '' } });
+  const submission = useMutation({ mutationFn: onSubmit, onSuccess: dialogProps.onClose });
   return (
-    <Dialog
-      title={title}
-      subtitle={subtitle}
-      ignoresBackdropPress={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <ButtonBar>
-          <Button label={cancelLabel} variant="secondary" onPress={onClose} />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isLoading={submission.isPending}
-            onPress={handleSubmit(({ text }) => submission.mutate(text))}
-          />
-        </ButtonBar>
-      }
+    <FormDialog
+      form={form}
+      mutation={submission}
+      onSubmit={({ text }) => submission.mutate(text)}
+      {...dialogProps}
     >
-      <FormTextField control={control} name="text" autoFocus maxLength={MAX_TEXT_LENGTH} {...field} />
-      <ErrorBanner error={submission.error} messages={errorMessages} />
-    </Dialog>
+      <FormTextField control={form.control} name="text" autoFocus {...field} />
+    </FormDialog>
   );
 }

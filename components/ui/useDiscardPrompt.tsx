@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useRef, useState } from 'react';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 interface DiscardPrompt {
   /** Render this anywhere in the form. */
@@ -30,13 +30,8 @@ export function useDiscardPrompt(isDirty: boolean): DiscardPrompt {
       isLeavingAllowed.current = true;
     },
     discardPrompt: blockedAction && (
-      <ConfirmDialog
-        title="Discard your changes?"
-        message="What you have entered will not be saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={() => {
+      <DiscardDialog
+        onDiscard={() => {
           setBlockedAction(undefined);
           navigation.dispatch(blockedAction);
         }}

@@ -1,14 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FormPasswordField } from '@/components/ui/FormPasswordField';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/design/tokens';
 import { useAuth } from '@/contexts/AuthContext';
@@ -26,7 +23,6 @@ export function SignInForm() {
   const styles = useStyles();
   const { signIn, signOutReason, serverAddress } = useAuth();
   const needsServerAddress = useDependencies().apiBaseUrl === undefined;
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: {
@@ -78,24 +74,13 @@ export function SignInForm() {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormTextField
+      <FormPasswordField
         control={control}
         name="password"
         label="Password"
-        secureTextEntry={!isPasswordVisible}
         autoComplete="current-password"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={() => submit()}
-        suffix={
-          <IconButton
-            icon={isPasswordVisible ? EyeOff : Eye}
-            label={isPasswordVisible ? 'Hide password' : 'Show password'}
-            color="tertiary"
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-          />
-        }
       />
       <Button label="Sign in" isLoading={formState.isSubmitting} onPress={submit} />
       <Text variant="caption" color="tertiary" style={styles.help}>
