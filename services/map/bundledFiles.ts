@@ -1,5 +1,7 @@
 import { Asset } from 'expo-asset';
 
+import bundledArchive from '../../assets/map/default-area.pmtiles';
+
 /** Android packs assets inside the APK; downloadAsync copies one to a file that can be opened. */
 async function resolveAssetUri(assetModule: number): Promise<string> {
   const asset = await Asset.fromModule(assetModule).downloadAsync();
@@ -11,5 +13,5 @@ export function resolvePageUri(): Promise<string> {
 }
 
 export function resolveBundledArchiveUri(): Promise<string> {
-  return resolveAssetUri(require('../../assets/map/default-area.pmtiles'));
+  return resolveAssetUri(bundledArchive);
 }

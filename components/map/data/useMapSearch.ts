@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { useMapStores } from '@/contexts/MapContext';
+import { useAssetSearch } from '@/hooks/useAssetSearch';
+import { useAssetStore } from '@/hooks/useAssetStore';
+import type { AssetSearchResult } from '@/lib/assets/searchAssets';
+import type { SearchResult } from '@/stores/mapStore';
+
+const SEARCH_DELAY_MS = 200;
+
+interface MapSearch {
+  text: string;
+  setText: (text: string) => void;
+  /** Undefined until the first results for the text arrive. */
+  results: SearchResult[] | undefined;
+  error: unknown;
+  retry: () => void;
+  chooseResult: (result: SearchResult) => void;
+  /** Opens the asset whose reference is exactly the text, if there is one. */
+  submitText: () => Promise<void>;
+  closeSearch: () => void;
+}
+
+function listResults({ streets, items }: AssetSearchResult): SearchResult[] {
+  return [
+    ...streets.map((street): SearchResult => ({ kind: 'street', street })),
+    ...items.map((asset): SearchResult => ({ kind: 'asset', asset })),
+  ];
+}
+
+export function useMapSearch(onClose: () => void): MapSearch {
+  const assetStore = useAssetStore();
+  const { saveRecentResult, openAsset, clearHighlight, setCameraRequest } =
+    useMapStores().mapStore.getState();
+  const [text, setText] = useState('');
+  const [debouncedText] = useDebounce(text, SEARCH_DELAY_MS);
+  const { data, error, refetch } = useAssetSearch(debouncedText);
+
+  function closeSearch(): void {
+    Keyboard.dismiss();
+    setText('');
+    onClose();
+  }
+
+  function chooseResult(result: SearchResult): void {
+    closeSearch();
+    saveRecentResult(result);
+    if (result.kind === 'asset') {
+      openAsset(result.asset.id, 'fit');
+    } else {
+      clearHighlight();
+      setCameraRequest({ kind: 'fit', bounds: result.street.bounds });
+    }
+  }
+
+  async function submitText(): Promise<void> {
+    const reference = text.trim().toLowerCase();
+    // The results list shows a failure of the same search.
+    const matches = reference === '' ? undefined : await assetStore.search(reference).catch(() => undefined);
+    const asset = matches?.items.find((item) => item.reference.toLowerCase() === reference);
+    if (asset) {
+      chooseResult({ kind: 'asset', asset });
+    }
+  }
+
+  return {
+    text,
+    setText,
+    results: data && listResults(data),
+    error,
+    retry: refetch,
+    chooseResult,
+    submitText,
+    closeSearch,
+  };
+}

@@ -1,0 +1,18 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { ScrollView } from 'react-native';
+
+import { AssetOverview } from '@/components/assets/views/AssetOverview';
+import { useLayout } from '@/hooks/useLayout';
+
+import { MapPanel } from './MapPanel';
+
+export function AssetPanel({ assetId, onClose }: { assetId: string; onClose: () => void }) {
+  const PanelScrollView = useLayout().isTablet ? ScrollView : BottomSheetScrollView;
+  return (
+    <MapPanel contentKind="details" onClose={onClose}>
+      <PanelScrollView key={assetId} keyboardShouldPersistTaps="handled">
+        <AssetOverview assetId={assetId} onClose={onClose} />
+      </PanelScrollView>
+    </MapPanel>
+  );
+}
