@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useDependencies } from '@/contexts/DependenciesContext';
+import type { LocationFix } from '@/services/dependencies';
+
+export interface GpsFix {
+  /** Takes a new fix and passes it to the hook's onFix. */
+  requestFix: () => void;
+  /** Ignores a fix that is still on its way, and clears a failure. */
+  cancelFix: () => void;
+  isLocating: boolean;
+  failure: 'denied' | 'unavailable' | undefined;
+}
+
+export function useGpsFix(onFix: (fix: LocationFix) => void): GpsFix {
+  const { location } = useDependencies();
+  const mutation = useMutation({
+    mutationFn: async () =>
+      (await location.requestPermission()) === 'granted' ? location.getCurrentFix() : null,
+  });
+  const isDenied = mutation.data === null;
+
+  return {
+    requestFix: () => mutation.mutate(undefined, { onSuccess: (fix) => fix && onFix(fix) }),
+    cancelFix: mutation.reset,
+    isLocating: mutation.isPending,
+    failure: isDenied ? 'denied' : mutation.isError ? 'unavailable' : undefined,
+  };
+}
