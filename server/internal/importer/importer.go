@@ -5,7 +5,9 @@
 package importer
 
 import (
+	"context"
 	"slices"
+	"time"
 
 	"golang.org/x/sync/semaphore"
 
@@ -22,6 +24,7 @@ const (
 	// maxOpenFileCount bounds the memory and the database connections that the imports of one process take.
 	maxOpenFileCount     = 2
 	minRowCountToAnalyse = 500
+	applyTimeout         = 15 * time.Minute
 )
 
 var openFileSemaphore = semaphore.NewWeighted(maxOpenFileCount)
@@ -58,7 +61,12 @@ func Preview(scope access.Scope, request Request) (api.ImportResult, error) {
 }
 
 // Apply imports the rows that have no error, in one transaction.
+// It continues when the caller disconnects, because iOS and Android abandon an upload's reply after 60 seconds.
 func Apply(scope access.Scope, request Request) (api.ImportResult, error) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(scope.DB.Statement.Context), applyTimeout)
+	defer cancel()
+	scope.DB = scope.DB.WithContext(ctx)
+
 	return withTable(scope, request, func(file *table.Table) (result api.ImportResult, err error) {
 		progress := progressRecorder{scope: scope, rowCount: file.RowCount}
 		err = scope.Transact(func(scope access.Scope) error {
