@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { MapProvider } from '@/contexts/MapContext';
+import { OfflineMapProvider } from '@/contexts/OfflineMapContext';
 import { SessionProvider } from '@/contexts/SessionContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 
@@ -10,7 +12,9 @@ export function SignedInProviders({ children }: { children: ReactNode }) {
   return (
     <ToastProvider>
       <SessionProvider renderFallback={(fallbackProps) => <SessionFallback {...fallbackProps} />}>
-        {children}
+        <OfflineMapProvider>
+          <MapProvider>{children}</MapProvider>
+        </OfflineMapProvider>
       </SessionProvider>
     </ToastProvider>
   );
