@@ -124,7 +124,10 @@ export function createApiClient({ baseUrl, transport, getToken, onSettled }: Api
         });
         return parseResponse(response.status, response.body);
       }),
-    getResource: (path) => ({ uri: baseUrl + path, headers: getHeaders() }),
+    getResource: (path) => {
+      const url = baseUrl + path;
+      return { uri: transport.resolveResourceUri?.(url) ?? url, headers: getHeaders() };
+    },
   };
 }
 

@@ -4,6 +4,8 @@ export interface Transport {
   /** Posts a file as the multipart part "file" without reading it into JavaScript memory. */
   uploadFile: (upload: FileUpload) => Promise<{ status: number; body: string }>;
   openSocket: (url: string, listeners: SocketListeners) => Socket;
+  /** Where a native loader finds the resource at url, for a transport that is not the network. */
+  resolveResourceUri?: (url: string) => string | undefined;
 }
 
 export interface FileUpload {
