@@ -2,6 +2,7 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"errors"
@@ -35,6 +36,8 @@ func Open(ctx context.Context, url string) (*Database, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	// Without a timeout, a host that drops packets holds every request for minutes.
+	connectionConfig.ConnectTimeout = cmp.Or(connectionConfig.ConnectTimeout, 10*time.Second)
 	// A field write that waits behind an import fails with a retryable error instead of holding a connection.
 	connectionConfig.RuntimeParams["lock_timeout"] = "5s"
 	// Compiling a report query takes longer than running it.

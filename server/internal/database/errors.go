@@ -3,6 +3,8 @@ package database
 import (
 	"database/sql/driver"
 	"errors"
+	"io"
+	"net"
 	"slices"
 
 	"github.com/jackc/pgx/v5/pgconn"
@@ -31,8 +33,13 @@ func IsInvalidText(err error) bool {
 
 // IsTransient reports whether the same request can succeed later.
 func IsTransient(err error) bool {
+	return isConnectionFailure(err) || hasCode(err, lockNotAvailable, deadlockDetected, adminShutdown)
+}
+
+func isConnectionFailure(err error) bool {
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	return isConnectError || errors.Is(err, driver.ErrBadConn) || hasCode(err, lockNotAvailable, deadlockDetected, adminShutdown)
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isConnectError || isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, driver.ErrBadConn)
 }
 
 func hasCode(err error, codes ...string) bool {
