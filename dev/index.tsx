@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { use } from 'react';
 
 import { AppRoot } from '@/components/shell/AppRoot';
 
@@ -10,6 +11,10 @@ const apiBaseUrl =
   document.querySelector<HTMLMetaElement>('meta[name="api-base-url"]')?.content ??
   process.env.EXPO_PUBLIC_API_BASE_URL;
 
-const dependencies = createBrowserDependencies(apiBaseUrl);
+const dependencies = apiBaseUrl
+  ? Promise.resolve(createBrowserDependencies(apiBaseUrl))
+  : import('./stand-ins/createInMemoryDependencies').then((module) => module.createInMemoryDependencies());
 
-registerRootComponent(() => <AppRoot dependencies={dependencies} />);
+registerRootComponent(function Preview() {
+  return <AppRoot dependencies={use(dependencies)} />;
+});
