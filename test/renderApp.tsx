@@ -80,3 +80,8 @@ export async function renderApp({ device = createTestDevice(), role = 'admin' as
   await openPath(path);
   return device;
 }
+
+export async function pressText(text: string | RegExp) {
+  const element = await screen.findByText(text);
+  await act(async () => fireEvent.press(element));
+}

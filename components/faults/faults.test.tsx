@@ -1,0 +1,183 @@
+import { randomUUID } from 'node:crypto';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getMarkerStatus, tapMarker } from '@/test/map/mapActions';
+import { createTestDevice, openPath, pressText, renderApp, type TestDevice } from '@/test/renderApp';
+
+async function openColumn(role = 'operative') {
+  const device = createTestDevice();
+  const asset = await device.addAsset({ reference: '7001' });
+  await renderApp({ device, role });
+  await tapMarker('7001');
+  await screen.findByText('No faults or work yet.');
+  return { device, asset };
+}
+
+async function listFaults(device: TestDevice, query = {}) {
+  return (await device.getApi('admin').get('/faults', { query })).items;
+}
+
+async function addFault(device: TestDevice, asset, code = 'OUT') {
+  const { id: asset_id } = await device.addAsset(asset);
+  const fault_code_id = device.state.fault_codes.find((faultCode) => faultCode.code === code).id;
+  return device
+    .getApi('clerk')
+    .post('/faults', { body: { device_created_id: randomUUID(), asset_id, fault_code_id } });
+}
+
+describe('Report fault', () => {
+  test('recolours the marker without a connection', async () => {
+    const { device } = await openColumn();
+    await device.setOnline(false);
+
+    await pressText('Report fault');
+
+    await waitFor(() => expect(getMarkerStatus('7001')).toBe('faulty'));
+  });
+
+  test('Undo cancels the fault', async () => {
+    const { device } = await openColumn();
+    await pressText('Report fault');
+
+    await pressText('Undo');
+
+    await waitFor(async () => expect(await listFaults(device, { status: 'cancelled' })).toHaveLength(1));
+  });
+
+  test('Add note stores the note on the new fault', async () => {
+    const { device } = await openColumn('clerk');
+    await pressText('Report fault');
+    await pressText('Add note');
+
+    fireEvent.changeText(await screen.findByLabelText('Note'), 'Dark since Monday');
+    await pressText('Save note');
+
+    await waitFor(async () =>
+      expect(await listFaults(device)).toMatchObject([{ notes: [{ text: 'Dark since Monday' }] }]),
+    );
+  });
+
+  test('a long press reports another code', async () => {
+    const { device } = await openColumn();
+
+    fireEvent(screen.getByText('Report fault'), 'longPress');
+    await pressText('Door missing');
+
+    await waitFor(async () => expect(await listFaults(device)).toMatchObject([{ priority: 'p1' }]));
+  });
+
+  test('the picked source applies to the next single tap', async () => {
+    const { device } = await openColumn();
+    fireEvent.press(screen.getByLabelText('Choose another fault'));
+    await pressText('Inspection');
+    await pressText('Flickering');
+
+    await pressText('Report fault');
+
+    await waitFor(async () =>
+      expect((await listFaults(device)).map(({ source }) => source)).toEqual(['inspection', 'inspection']),
+    );
+  });
+
+  test('a report that cannot be stored says so', async () => {
+    const { device } = await openColumn();
+    jest.spyOn(device.dependencies.keyValueStore, 'setItem').mockRejectedValue(new Error('disk is full'));
+
+    await pressText('Report fault');
+
+    expect(await screen.findByText(/That was not saved/)).toBeVisible();
+  });
+
+  test('a queued report is listed in the Faults tab', async () => {
+    const { device } = await openColumn();
+    await device.setOnline(false);
+    await pressText('Report fault');
+
+    await openPath('/faults');
+
+    expect(await screen.findByText('New fault · 7001 · High Street')).toBeVisible();
+  });
+});
+
+describe('Faults tab', () => {
+  test('lists an emergency before an older routine fault', async () => {
+    const device = createTestDevice();
+    await addFault(device, { reference: '7001' }, 'OUT');
+    await addFault(device, { reference: '7002' }, 'DOOR');
+
+    await renderApp({ device, role: 'clerk', path: '/faults' });
+
+    const titles = await screen.findAllByText(/^(Lamp out|Door missing)$/);
+    expect(titles.map((title) => title.props.children)).toEqual(['Door missing', 'Lamp out']);
+  });
+
+  test('the badge counts only unticketed faults', async () => {
+    const device = createTestDevice();
+    await addFault(device, { reference: '7001' });
+    const { asset_id } = await addFault(device, { reference: '7002' });
+    await device.getApi('admin').post('/tickets', { body: { asset_ids: [asset_id], grouping: 'per_asset' } });
+
+    await renderApp({ device, role: 'clerk' });
+
+    expect(await screen.findByLabelText('Faults, 1 waiting')).toBeVisible();
+  });
+
+  test('search narrows the list to a street', async () => {
+    const device = createTestDevice();
+    await addFault(device, { reference: '7001' });
+    await addFault(device, { reference: '7002', street: 'Parkway' });
+    await renderApp({ device, role: 'clerk', path: '/faults' });
+
+    fireEvent.changeText(await screen.findByLabelText('Street, reference or fault number'), 'parkway');
+
+    await waitFor(() => expect(screen.getByText(/^F-\d/)).toHaveTextContent('F-2 · 7002 · Parkway'));
+  });
+
+  test('a supervisor cancels several faults with one reason', async () => {
+    const device = createTestDevice();
+    await addFault(device, { reference: '7001' });
+    await addFault(device, { reference: '7002' });
+    await renderApp({ device, role: 'supervisor', path: '/faults' });
+    await pressText('Select');
+    await pressText('Select 2');
+    await pressText('Cancel faults');
+
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Power cut');
+    await pressText('Cancel 2 faults');
+
+    await screen.findByText('2 faults cancelled');
+    expect(
+      (await listFaults(device, { status: 'cancelled' })).map(({ cancel_reason }) => cancel_reason),
+    ).toEqual(['Power cut', 'Power cut']);
+  });
+
+  test("a clerk reads the number of a fault's ticket", async () => {
+    const device = createTestDevice();
+    const fault = await addFault(device, { reference: '7001' });
+    await device
+      .getApi('admin')
+      .post('/tickets', { body: { asset_ids: [fault.asset_id], grouping: 'per_asset' } });
+
+    await renderApp({ device, role: 'clerk', path: `/fault/${fault.id}` });
+
+    expect(await screen.findByText('T-1')).toBeVisible();
+  });
+});
+
+test("an affected asset's sheet leads to its cable fault", async () => {
+  const device = createTestDevice();
+  const assets = [
+    await device.addAsset({ reference: '7001' }),
+    await device.addAsset({ reference: '7002', lat: 51.5395 }),
+  ];
+  await device
+    .getApi('admin')
+    .post('/cable-faults', { body: { asset_ids: assets.map(({ id }) => id), authority_ref: 'DNO-5521' } });
+  await renderApp({ device, role: 'operative' });
+  await tapMarker('7001');
+
+  await pressText('View');
+
+  expect(await screen.findByText('DNO-5521')).toBeVisible();
+});
