@@ -66,7 +66,7 @@ func (demo *demo) scheduleCableFault(cableCase cableFaultCase) {
 		return
 	}
 
-	demo.scheduleWork(raisedAt.Add(3*day+4*time.Hour), job, assets, work{workType: "Cable repair", notes: "Joint remade and supply restored.", isTested: true})
+	demo.scheduleWork(raisedAt.Add(3*day+4*time.Hour), job, assets, work{workType: "Repaired", notes: "Joint remade and supply restored.", isTested: true})
 	scheduleStatus(4*day, api.CableFaultStatusRepaired)
 	if cableCase.status == api.CableFaultStatusClosed {
 		scheduleStatus(5*day, api.CableFaultStatusClosed)

@@ -102,7 +102,7 @@ func (demo *demo) scheduleReturnVisit() {
 	damage := defect{assetType: "column", faultCode: "DMG", callerNotes: []string{"The column is leaning after a lorry reversed into it."}}
 	job := demo.scheduleFaultTicket(2*day, damage, &demo.operatives[0])
 	demo.scheduleWork(demo.now.Add(-2*day+3*time.Hour), job, job.assets,
-		work{workType: "Make safe", notes: "Isolated and fenced off. Needs a new column.", needsReturnVisit: true})
+		work{workType: "Made safe", notes: "Isolated and fenced off. Needs a new column.", needsReturnVisit: true})
 }
 
 // scheduleLateWork has an operative upload work after their ticket was reassigned, which flags it for review.

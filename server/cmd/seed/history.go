@@ -38,7 +38,7 @@ func (demo *demo) schedulePastRepair(defect defect, doneDaysAgo, repairDays int)
 	}
 	asset := demo.reserveAsset(defect.assetType, doneDaysAgo+repairDays)
 	repair := demo.pickRepair(defect)
-	repair.hasPhotos = defect.assetType == "column" && defect.replacedKind == "Lantern" && doneDaysAgo <= 14
+	repair.hasPhotos = defect.assetType == "column" && defect.replacedKind == "Lantern" && doneDaysAgo <= 8
 
 	faultID := demo.scheduleFault(raisedAt, asset, defect, demo.pickSource())
 	job := demo.scheduleTicket(createdAt, job{assets: []*demoAsset{asset}, operative: new(pickItem(demo.random, demo.operatives...))})
@@ -93,4 +93,4 @@ func (demo *demo) scheduleElectricalTests() {
 
 const electricalTestInstructions = "Periodic electrical test. Record the readings for each column."
 
-var electricalTest = work{workType: "Electrical test", notes: "Passed.", isTested: true}
+var electricalTest = work{workType: "Tested", notes: "Passed.", isTested: true}

@@ -119,7 +119,7 @@ func (demo *demo) buildWorkRecord(scope access.Scope, asset *demoAsset, work wor
 	if work.isTested {
 		record.Custom = api.FieldValues{"last_tested": scope.Today().Format(time.DateOnly)}
 		record.Readings = []api.Reading{
-			{Name: "Voltage", Value: float64(226 + demo.random.IntN(12)), Unit: "V"},
+			{Name: "Supply voltage", Value: float64(226 + demo.random.IntN(12)), Unit: "V"},
 			{Name: "Earth loop impedance", Value: float64(30+demo.random.IntN(60)) / 100, Unit: "Ω"},
 			{Name: "Insulation resistance", Value: float64(120 + 10*demo.random.IntN(18)), Unit: "MΩ"},
 		}

@@ -9,6 +9,7 @@ import (
 	"math/rand/v2"
 	"os"
 	"path/filepath"
+	"runtime"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,6 +23,8 @@ import (
 func main() {
 	directory := flag.String("directory", "../dev/demo", "directory that holds logins.json and inventory.json")
 	flag.Parse()
+	// The load is one long sequence of small statements. Waking further threads for each nearly doubles its CPU time.
+	runtime.GOMAXPROCS(1)
 	// Ids repeat from one database to the next, so links to demo records stay valid.
 	uuid.SetRand(rand.NewChaCha8([32]byte{}))
 	if err := run(context.Background(), *directory); err != nil {
