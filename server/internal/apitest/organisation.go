@@ -55,6 +55,12 @@ type Organisation struct {
 // NewOrganisation creates an organisation with the starter fault codes and no asset types.
 func NewOrganisation(t testing.TB) *Organisation {
 	t.Helper()
+	return NewOrganisationAt(t, StartTime)
+}
+
+// NewOrganisationAt is NewOrganisation with a clock that starts at now.
+func NewOrganisationAt(t testing.TB, now time.Time) *Organisation {
+	t.Helper()
 	record, err := settings.CreateOrganisation(sharedDatabase.DB,
 		settings.NewOrganisation{Name: "Test Council", Centre: Centre, Currency: "GBP", TimeZone: "Europe/London"})
 	require.NoError(t, err)
@@ -62,7 +68,7 @@ func NewOrganisation(t testing.TB) *Organisation {
 	require.NoError(t, err)
 
 	organisation := &Organisation{ID: record.ID, t: t}
-	organisation.SetTime(StartTime)
+	organisation.SetTime(now)
 	organisation.Server = &httpapi.Server{
 		DB:            sharedDatabase.DB,
 		Store:         storage.Disk{Directory: t.TempDir()},

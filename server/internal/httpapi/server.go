@@ -18,8 +18,6 @@ import (
 
 // Server implements the generated StrictServerInterface, with one file per resource.
 type Server struct {
-	StrictServerInterface
-
 	DB            *gorm.DB
 	Store         storage.Store
 	Authenticator auth.Authenticator

@@ -1,0 +1,76 @@
+package httpapi_test
+
+import (
+	"crypto/rand"
+	"io"
+	"net/http"
+	"net/http/httptest"
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"lampwright/server/internal/apitest"
+)
+
+const filePartHeader = "--boundary\r\nContent-Disposition: form-data; name=\"file\"; filename=\"file\"\r\n\r\n"
+
+// newStreamedRequest returns a request whose body is prefix and then 1 GB, and a function that counts the bytes read.
+func newStreamedRequest(path, contentType, prefix string) (request *http.Request, countReadBytes func() int64) {
+	const sizeBytes = 1 << 30
+	content := &io.LimitedReader{R: rand.Reader, N: sizeBytes}
+	request = httptest.NewRequest(http.MethodPost, path, io.MultiReader(strings.NewReader(prefix), content))
+	request.Header.Set("Content-Type", contentType)
+	return request, func() int64 { return sizeBytes - content.N }
+}
+
+func postPaddedJSON(client *apitest.Client, sizeBytes int) *apitest.Response {
+	const body = `{"items": []}`
+	request := httptest.NewRequest(http.MethodPost, "/sync", strings.NewReader(body+strings.Repeat(" ", sizeBytes-len(body))))
+	request.Header.Set("Content-Type", "application/json")
+	return client.Send(request)
+}
+
+func TestJSONBodyIsLimitedTo5MB(t *testing.T) {
+	client := apitest.NewOrganisation(t).Clerk
+
+	postPaddedJSON(client, 5_242_880).RequireSuccess()
+	refusal := postPaddedJSON(client, 5_242_881).RequireRefusal(http.StatusRequestEntityTooLarge, "too_large")
+
+	assert.Equal(t, new(5_242_880), refusal.Limit)
+}
+
+func TestJSONBodyOfUndeclaredSizeIsReadOnlyUpToItsLimit(t *testing.T) {
+	request, countReadBytes := newStreamedRequest("/sync", "application/json", "")
+
+	apitest.NewOrganisation(t).Clerk.Send(request).RequireRefusal(http.StatusRequestEntityTooLarge, "too_large")
+
+	assert.Equal(t, int64(5_242_881), countReadBytes())
+}
+
+func TestUploadThatDeclaresTooLargeASizeIsRefusedUnread(t *testing.T) {
+	admin := apitest.NewOrganisation(t).Admin
+	for path, expectedLimit := range map[string]int{
+		"/work-records/" + uuid.NewString() + "/photos": 10_485_760,
+		"/imports/preview": 104_857_600,
+		"/imports/apply":   104_857_600,
+		"/tile-archive":    524_288_000,
+	} {
+		request, countReadBytes := newStreamedRequest(path, "multipart/form-data; boundary=boundary", filePartHeader)
+		request.ContentLength = 1 << 30
+
+		refusal := admin.Send(request).RequireRefusal(http.StatusRequestEntityTooLarge, "too_large")
+
+		assert.Equal(t, &expectedLimit, refusal.Limit, path)
+		assert.Zero(t, countReadBytes(), path)
+	}
+}
+
+func TestUploadOfUndeclaredSizeIsReadOnlyUpToItsLimit(t *testing.T) {
+	request, countReadBytes := newStreamedRequest("/work-records/"+uuid.NewString()+"/photos", "multipart/form-data; boundary=boundary", filePartHeader)
+
+	apitest.NewOrganisation(t).Operative.Send(request).RequireRefusal(http.StatusRequestEntityTooLarge, "too_large")
+
+	assert.Less(t, countReadBytes(), int64(12<<20))
+}
