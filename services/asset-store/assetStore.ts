@@ -34,8 +34,9 @@ export interface AssetStore {
   retainAssets: ServerAssets['retainAssets'];
   findAssetOfFault: (faultId: string) => Asset | undefined;
   subscribeToDetails: (listener: () => void) => () => void;
-  /** Searches on the server, or the cached assets when it is unreachable. */
-  search: (text: string) => Promise<AssetSearchResult>;
+  searchCache: (text: string) => Promise<AssetSearchResult>;
+  /** Falls back to searchCache when the server is unreachable. */
+  searchServer: (text: string) => Promise<AssetSearchResult>;
 }
 
 export function createAssetStore(
@@ -100,20 +101,23 @@ export function createAssetStore(
     }
   }
 
-  async function search(text: string): Promise<AssetSearchResult> {
-    const isMatch = createAssetMatcher(text);
+  async function searchCache(text: string): Promise<AssetSearchResult> {
+    const cachedMatches = await serverAssets.findSummaries(createAssetMatcher(text));
+    const candidates = upsertById(cachedMatches, listOverlaySummaries()).filter(
+      ({ status }) => status !== 'removed',
+    );
+    return searchAssets(candidates, text);
+  }
+
+  async function searchServer(text: string): Promise<AssetSearchResult> {
     try {
       const { items, streets = [] } = await api.get('/assets', { query: { search: text } });
-      return { items: upsertById(items, listOverlaySummaries().filter(isMatch)), streets };
+      return { items: upsertById(items, listOverlaySummaries().filter(createAssetMatcher(text))), streets };
     } catch (error) {
-      if (!(error instanceof ConnectionError)) {
-        throw error;
+      if (error instanceof ConnectionError) {
+        return searchCache(text);
       }
-      const candidates = upsertById(await serverAssets.findSummaries(isMatch), listOverlaySummaries());
-      return searchAssets(
-        candidates.filter((summary) => summary.status !== 'removed'),
-        text,
-      );
+      throw error;
     }
   }
 
@@ -137,6 +141,7 @@ export function createAssetStore(
         findAssetFault(asset, faultId),
       ),
     subscribeToDetails: detailChanges.subscribe,
-    search,
+    searchCache,
+    searchServer,
   };
 }

@@ -14,6 +14,7 @@ export interface CellCache<Item> {
   getCellSize: (cellId: CellId) => number;
   readCell: (cellId: CellId) => Promise<CachedCell<Item>>;
   writeCells: (cells: [CellId, CachedCell<Item>][]) => Promise<void>;
+  markCellsUsed: (cellIds: CellId[]) => void;
   pinCells: (listPinnedCellIds: () => CellId[]) => void;
 }
 
@@ -27,6 +28,7 @@ export function createCellCache<Item>(cache: OfflineCache, kind: 'summaries' | '
       (await cache.readEntry<CachedCell<Item>>(getEntryName(cellId))) ?? { isComplete: false, items: [] },
     writeCells: (cells) =>
       cache.writeEntries(Object.fromEntries(cells.map(([cellId, cell]) => [getEntryName(cellId), cell]))),
+    markCellsUsed: (cellIds) => cache.markEntriesUsed(cellIds.map(getEntryName)),
     pinCells: (listPinnedCellIds) => cache.pinEntries(() => listPinnedCellIds().map(getEntryName)),
   };
 }

@@ -125,6 +125,7 @@ export function createCellTable<Item extends AssetSummary>(options: CellTableOpt
   }
 
   async function restoreCells(cellIds: CellId[]): Promise<void> {
+    cellCache.markCellsUsed(cellIds);
     const missingIds = cellIds.filter((cellId) => !markCellUsed(cellId).isRestored);
     const cachedCells = await Promise.all(missingIds.map(cellCache.readCell));
     cachedCells.forEach(({ isComplete, items }, index) => {

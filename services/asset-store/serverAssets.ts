@@ -27,6 +27,8 @@ export interface ServerAssets {
   /** Resolves once the assets are in the offline cache. */
   saveAssets: (assets: Asset[]) => Promise<void>;
   fetchAssets: (ids: string[]) => Promise<void>;
+  /** Writes fetched assets to the offline cache now instead of shortly afterwards. */
+  flushTables: () => Promise<void>;
   /** Loads the details of ids from the cache, and from the server unless their cell is fresh. */
   loadAssets: (ids: string[]) => Promise<void>;
   /** Loads the cached summaries and details at positions, without a request. */
@@ -84,6 +86,15 @@ export function createServerAssets({ api, cache, listPinnedAssets }: ServerAsset
     summaries.mergeItems(assets.map(toAssetSummary));
   }
 
+  async function flushTables(): Promise<void> {
+    await Promise.all(tables.map((table) => table.flush()));
+  }
+
+  function saveAssets(assets: Asset[]): Promise<void> {
+    mergeAssets(assets);
+    return flushTables();
+  }
+
   async function fetchAssets(ids: string[]): Promise<void> {
     for (let start = 0; start < ids.length; start += MAX_IDS_PER_REQUEST) {
       const body = { asset_ids: ids.slice(start, start + MAX_IDS_PER_REQUEST) };
@@ -137,11 +148,9 @@ export function createServerAssets({ api, cache, listPinnedAssets }: ServerAsset
     details,
     summaryFetcher,
     detailFetcher,
-    async saveAssets(assets) {
-      mergeAssets(assets);
-      await Promise.all(tables.map((table) => table.flush()));
-    },
+    saveAssets,
     fetchAssets,
+    flushTables,
     loadAssets,
     async restoreAssets(positions) {
       await Promise.all(tables.map((table) => table.restoreCells(listCellIdsAt(positions, table.zoom))));

@@ -72,7 +72,8 @@ export function createConnectionMonitor(options: ConnectionMonitorOptions): Conn
 
   function start(): () => void {
     isStarted = true;
-    const unsubscribe = connectivity.subscribe(probeServer);
+    // A probe that is already in flight describes the previous network.
+    const unsubscribe = connectivity.subscribe(() => activeProbe?.then(probeServer) ?? probeServer());
     return () => {
       isStarted = false;
       clearTimeout(timer);

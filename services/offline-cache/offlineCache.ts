@@ -22,6 +22,8 @@ export interface OfflineCache {
   listNames: (prefix: string) => string[];
   /** The length of the entry's JSON, or 0 without an entry. */
   getEntrySize: (name: string) => number;
+  /** Counts a use of entries that were served from memory. */
+  markEntriesUsed: (names: string[]) => void;
   /** Exempts entries from the budget. listPinnedNames is called at each eviction. */
   pinEntries: (listPinnedNames: () => string[]) => void;
   /** Evicts the older half of the unpinned entries, or else of the pinned ones. False when already empty. */
@@ -57,7 +59,7 @@ export async function openOfflineCache(
 
   const getEntrySize = (name: string) => sizesByName.get(name) ?? 0;
 
-  function markUsed(name: string, size: number): void {
+  function markUsed(name: string, size = getEntrySize(name)): void {
     sizesByName.delete(name);
     sizesByName.set(name, size);
   }
@@ -135,7 +137,7 @@ export async function openOfflineCache(
       if (!sizesByName.has(name)) {
         return undefined;
       }
-      markUsed(name, getEntrySize(name));
+      markUsed(name);
       return runSerially(() => readChunkedJson(storage, keyPrefix + name))
         .then((json) => (json === undefined ? undefined : JSON.parse(json)))
         .catch(() => undefined);
@@ -149,6 +151,8 @@ export async function openOfflineCache(
     removeEntries: (names) => applyChange(() => removeEntries(names)),
     listNames: (prefix) => [...sizesByName.keys()].filter((name) => name.startsWith(prefix)),
     getEntrySize,
+    markEntriesUsed: (names) =>
+      names.filter((name) => sizesByName.has(name)).forEach((name) => markUsed(name)),
     pinEntries: (listPinnedNames) => void pinnedNameSources.push(listPinnedNames),
     freeSpace: () =>
       runSerially(

@@ -8,12 +8,17 @@ import type { Dependencies } from '@/services/dependencies';
 import { createInvalidator, type Invalidator } from '@/services/live-events/invalidator';
 import { createLiveEvents } from '@/services/live-events/liveEvents';
 import { type OfflineCache, openOfflineCache } from '@/services/offline-cache/offlineCache';
+import type { EventTopic, SyncKind } from '@/types/api';
 
 import type { Author } from './author';
 import { createQueryClient } from './queryClient';
 import { openRecordStores, type RecordStores } from './recordStores';
 
 const LAST_ONLINE_ENTRY_NAME = 'last-online-at';
+
+const WRITE_TOPICS: EventTopic[] = ['assets', 'faults', 'tickets', 'cable_faults', 'claims'];
+/** The lookups include the latest references and components. */
+const LOOKUP_CHANGING_KINDS: SyncKind[] = ['create_asset', 'update_asset', 'complete_ticket'];
 
 /** Everything that holds the signed-in user's data. Only the queue and its uploader outlive the sign-out. */
 export interface SessionServices
@@ -93,9 +98,10 @@ export async function startSessionServices(options: SessionServicesOptions): Pro
   }
 
   uploader.setObserver({
-    async cacheRecords({ assets, tickets }) {
+    async cacheRecords({ assets, tickets }, batch) {
       await Promise.all([serverAssets.saveAssets(assets), serverTickets.saveTickets(tickets)]);
-      invalidator.scheduleRefetch(['assets', 'faults', 'tickets', 'cable_faults', 'claims', 'lookups']);
+      const changesLookups = batch.some(({ kind }) => LOOKUP_CHANGING_KINDS.includes(kind));
+      invalidator.scheduleRefetch(changesLookups ? [...WRITE_TOPICS, 'lookups'] : WRITE_TOPICS);
     },
     onError: handleRequestError,
   });

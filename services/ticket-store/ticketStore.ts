@@ -56,6 +56,7 @@ export function createTicketStore({
     await serverAssets.fetchAssets(
       [...versions.keys()].filter((id) => prefetchedAssetVersions.get(id) !== versions.get(id)),
     );
+    await serverAssets.flushTables();
     prefetchedAssetVersions = versions;
   }
 

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createRetryingTask } from '@/lib/async/retryingTask';
+import type { PendingWrite } from '@/lib/writes/fieldWrite';
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/errors';
 import type { FileStore } from '@/services/dependencies';
@@ -20,7 +21,7 @@ export interface UploaderState {
 /** The session of the queue's author, while they are signed in. */
 export interface UploadObserver {
   /** Awaited before the answered writes leave the queue, so that screens never show the old records again. */
-  cacheRecords: (response: SyncResponse) => Promise<void>;
+  cacheRecords: (response: SyncResponse, batch: PendingWrite[]) => Promise<void>;
   onError: (error: unknown) => void;
 }
 
@@ -46,9 +47,10 @@ export function startUploader({ queue, fileStore, getApi }: UploaderOptions): Up
   let photoFailureCount = 0;
 
   async function fetchNextResults(): Promise<SyncResult[]> {
+    const batch = selectBatch(queue.store.getState().pendingWrites);
     try {
-      const response = await sendBatch(getApi(), selectBatch(queue.store.getState().pendingWrites));
-      await observer?.cacheRecords(response);
+      const response = await sendBatch(getApi(), batch);
+      await observer?.cacheRecords(response, batch);
       return response.results;
     } catch (error) {
       // The server applies a deactivated user's writes and returns their results in its 401.
