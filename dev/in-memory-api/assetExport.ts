@@ -24,7 +24,7 @@ const standardColumns: Column[] = [
   ['Lantern make', (asset) => getLanternValue(asset, 'make')],
   ['Lantern supplier', (asset) => getLanternValue(asset, 'supplier')],
   ['Lantern install date', (asset) => getLanternValue(asset, 'installed_on')],
-  ['Lantern guarantee (months)', (asset) => getLanternValue(asset, 'guarantee_months') || undefined],
+  ['Lantern guarantee (months)', (asset) => getLanternValue(asset, 'guarantee_months')],
 ];
 
 export const assetExportRoutes = [
