@@ -66,6 +66,7 @@ export function createInMemoryApi(state: ApiState = createState()): InMemoryApi 
       closeSocketsIfOffline();
       return socket;
     },
+    resolveResourceUri: (url) => state.photoUrisById.get(url.slice(url.lastIndexOf('/') + 1)),
   };
 
   function setOnline(nextIsOnline: boolean): void {

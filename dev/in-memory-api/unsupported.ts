@@ -10,8 +10,11 @@ function refuseOperation(): never {
 }
 
 export const unsupportedRoutes = [
+  defineRoute('post', '/imports/inspect', 'import_assets', refuseOperation),
   defineRoute('post', '/imports/preview', 'import_assets', refuseOperation),
   defineRoute('post', '/imports/apply', 'import_assets', refuseOperation),
+  defineRoute('post', '/imports/failed-rows', 'import_assets', refuseOperation),
+  defineRoute('get', '/imports/progress', 'import_assets', refuseOperation),
   defineRoute('get', '/tile-archive', 'read_assets', refuseOperation),
   defineRoute('post', '/tile-archive', 'manage_settings', refuseOperation),
   defineRoute('delete', '/tile-archive', 'manage_settings', refuseOperation),
