@@ -1,0 +1,90 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { StyleSheet, View } from 'react-native';
+
+import { PriorityPill } from '@/components/faults/views/PriorityPill';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { QueuedPill } from '@/components/ui/QueuedPill';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { usePermission } from '@/contexts/SessionContext';
+import { useDateFormat } from '@/hooks/useDateFormat';
+import { useLookups } from '@/hooks/useLookups';
+import { useTicket } from '@/hooks/useTicket';
+import { useQueuedIds } from '@/hooks/useWriteQueue';
+import { formatTicketNumber, joinDetails } from '@/lib/format/text';
+import { measureDistanceMetres } from '@/lib/geometry/mercator';
+import { formatDistance, formatTicketTitle } from '@/lib/tickets/ticketText';
+import type { Position, TicketSummary } from '@/types/api';
+
+import { DuePill } from './DuePill';
+import { TicketStatusPill } from './TicketStatusPill';
+
+interface TicketCardProps {
+  ticket: TicketSummary;
+  /** The position from which to show the ticket's distance. */
+  origin?: Position;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TicketCard(props: TicketCardProps) {
+  return useQueuedIds().has(props.ticket.id) ? <QueuedCard {...props} /> : <CardLayout {...props} />;
+}
+
+/** The server's list does not reflect queued writes, so this card reads the ticket with them applied. */
+function QueuedCard(props: TicketCardProps) {
+  const { data: ticket = props.ticket } = useTicket(props.ticket.id);
+  return <CardLayout {...props} ticket={ticket} isQueued />;
+}
+
+function CardLayout({
+  ticket,
+  origin,
+  isSelected,
+  onPress,
+  isQueued,
+}: TicketCardProps & { isQueued?: boolean }) {
+  const { getFaultCode, getUserName } = useLookups();
+  const { formatDay } = useDateFormat();
+  const canManage = usePermission('manage_tickets');
+  const { first_asset: asset, assignee_id, closed_at, status } = ticket;
+
+  return (
+    <Card isSelected={isSelected} onPress={onPress}>
+      <View>
+        <Row>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {formatTicketTitle(ticket, getFaultCode)}
+          </Text>
+          <PriorityPill priority={ticket.priority} />
+        </Row>
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          {joinDetails(
+            formatTicketNumber(ticket.number),
+            ticket.asset_ids.length === 1 && asset.reference,
+            asset.street,
+          )}
+        </Text>
+      </View>
+      <Row wraps>
+        <DuePill ticket={ticket} />
+        {status !== 'new' && status !== 'assigned' && <TicketStatusPill status={status} />}
+        {ticket.needs_review && canManage && <Pill label="To review" tone="warning" icon={Flag} />}
+        {isQueued && <QueuedPill />}
+        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.trailing}>
+          {joinDetails(
+            origin && formatDistance(measureDistanceMetres(origin, asset)),
+            closed_at && formatDay(closed_at),
+            canManage && (assignee_id ? getUserName(assignee_id) : 'Unassigned'),
+          )}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  trailing: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});
