@@ -41,7 +41,7 @@ func loadComponentEditor(scope access.Scope, assetIDs ...uuid.UUID) (*componentE
 		return editor, nil
 	}
 	var components []*model.Component
-	err := scope.InOrganisation().Find(&components, "asset_id = ANY(?)", database.UUIDArray(assetIDs)).Error
+	err := scope.InOrganisation().Find(&components, "asset_id = ?", database.AnyUUID(assetIDs)).Error
 	for _, component := range components {
 		editor.componentsByAssetID[component.AssetID] = append(editor.componentsByAssetID[component.AssetID], component)
 	}

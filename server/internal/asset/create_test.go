@@ -140,6 +140,7 @@ func TestAnotherOrganisationsAssetIDsAreNotFound(t *testing.T) {
 		organisation.Admin.Patch(path, apitest.JSON{"street": "York Way"}),
 		organisation.Admin.Delete(path),
 		organisation.Admin.Post("/assets/details", api.AssetDetailsRequest{AssetIDs: []uuid.UUID{pillar.ID}}),
+		selectAssets(organisation, square, pillar.TypeID),
 		createAsset(organisation, apitest.JSON{"type_id": pillar.TypeID}),
 		createAsset(organisation, apitest.JSON{"circuit_id": pillar.ID}),
 		patchAsset(organisation, ownAsset.ID, api.AssetPatch{ComponentChanges: []api.ComponentChange{{RemovedComponentID: &component.ID}}}),

@@ -18,7 +18,7 @@ import (
 func Lock(scope access.Scope, ids []uuid.UUID) ([]model.Asset, error) {
 	var assets []model.Asset
 	err := scope.InOrganisation().
-		Where("id = ANY(?)", database.UUIDArray(ids)).
+		Where("id = ?", database.AnyUUID(ids)).
 		Order("id").
 		Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
 		Find(&assets).Error

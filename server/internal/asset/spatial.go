@@ -6,12 +6,15 @@ import (
 	"strconv"
 	"strings"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
+	"lampwright/server/internal/model"
+	"lampwright/server/internal/readmodel"
 )
 
 const (
@@ -43,6 +46,9 @@ func buildBoundsCondition(bounds api.Bounds) clause.Expr {
 
 // SelectInPolygon returns the assets that a loop encloses by the nonzero winding rule, which PostgreSQL's <@ applies.
 func SelectInPolygon(scope access.Scope, request api.SelectAssetsRequest) (api.AssetSummaryList, error) {
+	if err := requireAssetTypes(scope, request.TypeIDs); err != nil {
+		return api.AssetSummaryList{}, err
+	}
 	bounds := api.Bounds{West: math.Inf(1), South: math.Inf(1), East: math.Inf(-1), North: math.Inf(-1)}
 	vertices := make([]string, len(request.Polygon))
 	for index, vertex := range request.Polygon {
@@ -54,6 +60,17 @@ func SelectInPolygon(scope access.Scope, request api.SelectAssetsRequest) (api.A
 		Where(buildBoundsCondition(bounds)).
 		Where("point(lng * ?, lat * ?) <@ ?::polygon", polygonScale, polygonScale, "("+strings.Join(vertices, ",")+")")
 	return listAll(query, "polygon selection", maxSelectionCount)
+}
+
+func requireAssetTypes(scope access.Scope, ids []uuid.UUID) error {
+	if len(ids) == 0 {
+		return nil
+	}
+	var assetTypes []model.AssetType
+	if err := scope.InOrganisation().Find(&assetTypes).Error; err != nil {
+		return err
+	}
+	return readmodel.RequireAllFound("asset type", ids, assetTypes, func(assetType model.AssetType) uuid.UUID { return assetType.ID })
 }
 
 // CountByCell returns status counts for each Web Mercator tile that has assets in a bounding box.

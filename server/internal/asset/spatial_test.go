@@ -160,6 +160,14 @@ func TestSelectionRefuses2001Assets(t *testing.T) {
 	assert.Equal(t, "polygon selection has 2001 items, maximum is 2000", refusal.Message)
 }
 
+func TestAPolygonHasAtMost2000Vertices(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	polygon := slices.Repeat(square, 500)
+
+	selectAssets(organisation, polygon).RequireSuccess()
+	selectAssets(organisation, append(polygon, square[0])).RequireRefusal(http.StatusUnprocessableEntity, "too_many_items")
+}
+
 func TestDetailsOfABoundingBoxGiveEachAssetItsOwnRecords(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	ids := organisation.InsertAssets(2, model.Asset{})

@@ -40,11 +40,11 @@ func MarkChanged(scope access.Scope, ids []uuid.UUID, otherTopics ...api.EventTo
 	err := scope.DB.Raw(`
 		WITH changed AS (
 			UPDATE assets SET status = `+derivedStatusSQL+`, version = version + 1, updated_at = greatest(updated_at, ?)
-			WHERE org_id = ? AND id = ANY(?)
+			WHERE org_id = ? AND id = ?
 			RETURNING lat, lng
 		)
 		SELECT min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north FROM changed`,
-		scope.Now, scope.OrgID, database.UUIDArray(ids)).Scan(&bounds).Error
+		scope.Now, scope.OrgID, database.AnyUUID(ids)).Scan(&bounds).Error
 	if err != nil {
 		return err
 	}

@@ -17,10 +17,10 @@ func FlagForFaults(scope access.Scope, faultIDs []uuid.UUID) error {
 		FROM faults
 		JOIN fault_codes ON fault_codes.id = faults.fault_code_id
 		JOIN components ON components.asset_id = faults.asset_id AND components.org_id = faults.org_id
-		WHERE faults.org_id = @org_id AND faults.id = ANY(@fault_ids) AND fault_codes.check_guarantees
+		WHERE faults.org_id = @org_id AND faults.id = @fault_ids AND fault_codes.check_guarantees
 			AND components.installed_on <= @today AND components.guarantee_ends_on > @today
 			AND (components.removed_on IS NULL OR components.removed_on > @today)`,
-		map[string]any{"org_id": scope.OrgID, "fault_ids": database.UUIDArray(faultIDs), "today": scope.Today()}).Error
+		map[string]any{"org_id": scope.OrgID, "fault_ids": database.AnyUUID(faultIDs), "today": scope.Today()}).Error
 }
 
 // DeleteFlagged deletes the claims of cancelled faults that nobody has decided. The caller publishes the claims topic.
@@ -28,6 +28,6 @@ func DeleteFlagged(scope access.Scope, faultIDs []uuid.UUID) error {
 	// Locking in the order that Decide uses prevents a deadlock with it.
 	return scope.DB.Exec(`
 		DELETE FROM claims WHERE id IN (
-			SELECT id FROM claims WHERE org_id = ? AND fault_id = ANY(?) AND status = 'flagged' ORDER BY id FOR UPDATE
-		)`, scope.OrgID, database.UUIDArray(faultIDs)).Error
+			SELECT id FROM claims WHERE org_id = ? AND fault_id = ? AND status = 'flagged' ORDER BY id FOR UPDATE
+		)`, scope.OrgID, database.AnyUUID(faultIDs)).Error
 }

@@ -66,6 +66,14 @@ func TestAnInvalidPayloadRejectsOnlyItsItem(t *testing.T) {
 	}
 }
 
+func TestABatchHasAtMost200Items(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	items := slices.Repeat([]api.SyncItem{newFaultItem(organisation)}, 201)
+
+	assert.Len(t, organisation.Operative.SyncItems(items[:200]...).Results, 200)
+	organisation.Operative.Post("/sync", api.SyncRequest{Items: items}).RequireRefusal(http.StatusUnprocessableEntity, "too_many_items")
+}
+
 func TestAClerkCannotSyncAssetOrTicketWrites(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 

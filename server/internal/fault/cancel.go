@@ -68,7 +68,7 @@ func cancelLocked(scope access.Scope, faults []model.Fault, reason *string) erro
 	}
 	ids := readmodel.CollectIDs(faults, func(fault model.Fault) uuid.UUID { return fault.ID })
 	err := scope.InOrganisation().Model(&model.Fault{}).
-		Where("id = ANY(?)", database.UUIDArray(ids)).
+		Where("id = ?", database.AnyUUID(ids)).
 		Updates(map[string]any{"status": api.FaultStatusCancelled, "cancel_reason": reason, "ticket_id": nil}).Error
 	if err != nil {
 		return err

@@ -15,7 +15,7 @@ import (
 // lockFaults locks the assets of the faults with ids, which guards the faults too, and returns the faults.
 func lockFaults(scope access.Scope, ids ...uuid.UUID) ([]model.Fault, error) {
 	var assetIDs []uuid.UUID
-	err := scope.InOrganisation().Model(&model.Fault{}).Where("id = ANY(?)", database.UUIDArray(ids)).Pluck("asset_id", &assetIDs).Error
+	err := scope.InOrganisation().Model(&model.Fault{}).Where("id = ?", database.AnyUUID(ids)).Pluck("asset_id", &assetIDs).Error
 	if err != nil {
 		return nil, err
 	}
@@ -23,7 +23,7 @@ func lockFaults(scope access.Scope, ids ...uuid.UUID) ([]model.Fault, error) {
 		return nil, err
 	}
 	var faults []model.Fault
-	if err := scope.InOrganisation().Order("number").Find(&faults, "id = ANY(?)", database.UUIDArray(ids)).Error; err != nil {
+	if err := scope.InOrganisation().Order("number").Find(&faults, "id = ?", database.AnyUUID(ids)).Error; err != nil {
 		return nil, err
 	}
 	return faults, readmodel.RequireAllFound("fault", ids, faults, func(fault model.Fault) uuid.UUID { return fault.ID })
@@ -67,8 +67,8 @@ func incrementTicketVersions(scope access.Scope, ticketIDs []uuid.UUID) error {
 	}
 	return scope.DB.Exec(`
 		UPDATE tickets SET version = version + 1
-		WHERE (id, org_id) IN (SELECT id, org_id FROM tickets WHERE org_id = ? AND id = ANY(?) ORDER BY id FOR NO KEY UPDATE)`,
-		scope.OrgID, database.UUIDArray(ticketIDs)).Error
+		WHERE (id, org_id) IN (SELECT id, org_id FROM tickets WHERE org_id = ? AND id = ? ORDER BY id FOR NO KEY UPDATE)`,
+		scope.OrgID, database.AnyUUID(ticketIDs)).Error
 }
 
 func markAssetsChanged(scope access.Scope, result idempotency.Result) error {

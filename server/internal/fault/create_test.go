@@ -155,6 +155,18 @@ func TestAReportOnADeletedAssetIsRefused(t *testing.T) {
 	fixture.postFault(fixture.Clerk, api.CreateFaultRequest{}).RequireRefusal(http.StatusConflict, "asset_removed")
 }
 
+func TestAClerkSeesTheNumberStatusAndDueDateOfTheRepair(t *testing.T) {
+	fixture := newFixture(t)
+	fixture.createFaultWithStatus("open")
+	ticketID := fixture.raiseTicket()
+
+	asset := fixture.Clerk.FetchAsset(fixture.assetID)
+
+	expected := api.TicketReference{ID: ticketID, Number: 1, Status: "assigned", DueAt: time.Date(2027, time.January, 11, 12, 0, 0, 0, time.UTC)}
+	assert.Equal(t, &expected, asset.UnresolvedFaults[0].Ticket)
+	assert.Equal(t, []api.TicketReference{expected}, asset.OpenTickets)
+}
+
 func TestHistoryListsWorkTicketAndFaultNewestFirst(t *testing.T) {
 	fixture := newFixture(t)
 	fixture.createFaultWithStatus("fixed")

@@ -14,7 +14,8 @@ const embeddedHistorySize = 10
 type assetRow struct {
 	model.Asset
 	CircuitReference   *string
-	UnresolvedFaultIDs []uuid.UUID `gorm:"column:unresolved_fault_ids;serializer:json"`
+	UnresolvedFaultIDs []uuid.UUID           `gorm:"column:unresolved_fault_ids;serializer:json"`
+	OpenTickets        []api.TicketReference `gorm:"serializer:json"`
 }
 
 // LoadAssets returns assets, removed or not, with their components, unresolved faults, open tickets and latest history.
@@ -31,25 +32,25 @@ func LoadAssets(scope access.Scope, ids []uuid.UUID) ([]api.Asset, error) {
 	if err != nil {
 		return nil, err
 	}
-	openTicketsByAssetID, err := loadOpenTicketsByAssetID(scope, ids)
+	history, err := loadHistory(scope, ids, nil, embeddedHistorySize)
 	if err != nil {
 		return nil, err
 	}
-	historyByAssetID, err := loadHistoryByAssetID(scope, ids, nil, embeddedHistorySize)
-	if err != nil {
-		return nil, err
-	}
-	var unresolvedFaultIDs []uuid.UUID
+	faultIDs := history.faultIDs
 	for _, row := range rows {
-		unresolvedFaultIDs = append(unresolvedFaultIDs, row.UnresolvedFaultIDs...)
+		faultIDs = append(faultIDs, row.UnresolvedFaultIDs...)
 	}
-	faultsByID, err := LoadFaultsByID(scope, unresolvedFaultIDs)
+	faultsByID, err := LoadFaultsByID(scope, faultIDs)
 	if err != nil {
 		return nil, err
 	}
 
 	assetsByID := make(map[uuid.UUID]api.Asset, len(rows))
 	for _, row := range rows {
+		historyPage, err := history.buildPage(row.ID, faultsByID)
+		if err != nil {
+			return nil, err
+		}
 		assetsByID[row.ID] = api.Asset{
 			ID:                  row.ID,
 			TypeID:              row.TypeID,
@@ -67,9 +68,9 @@ func LoadAssets(scope access.Scope, ids []uuid.UUID) ([]api.Asset, error) {
 			UpdatedAt:           row.UpdatedAt,
 			Components:          replaceNilSlice(componentsByAssetID[row.ID]),
 			UnresolvedFaults:    orderByIDs(faultsByID, row.UnresolvedFaultIDs),
-			OpenTickets:         replaceNilSlice(openTicketsByAssetID[row.ID]),
-			History:             replaceNilSlice(historyByAssetID[row.ID].Items),
-			HistoryNextCursor:   historyByAssetID[row.ID].NextCursor,
+			OpenTickets:         toUTCTickets(row.OpenTickets),
+			History:             historyPage.Items,
+			HistoryNextCursor:   historyPage.NextCursor,
 		}
 	}
 	return orderByIDs(assetsByID, ids), nil
@@ -86,28 +87,22 @@ func loadAssetRows(scope access.Scope, ids []uuid.UUID) ([]assetRow, error) {
 			(
 				SELECT json_agg(id ORDER BY raised_at DESC, number DESC) FILTER (WHERE status IN ('open', 'ticketed'))
 				FROM faults WHERE asset_id = assets.id AND org_id = assets.org_id
-			) AS unresolved_fault_ids
+			) AS unresolved_fault_ids,
+			(
+				SELECT json_agg(json_build_object('id', id, 'number', number, 'status', status, 'due_at', due_at) ORDER BY due_at, number)
+					FILTER (WHERE closed_at IS NULL)
+				FROM ticket_assets AS links JOIN tickets ON tickets.id = links.ticket_id AND tickets.org_id = links.org_id
+				WHERE links.asset_id = assets.id AND links.org_id = assets.org_id AND links.done_at IS NULL
+			) AS open_tickets
 		FROM assets
-		WHERE org_id = ? AND id = ANY(?)`, scope.OrgID, database.UUIDArray(ids)).Scan(&rows).Error
+		WHERE org_id = ? AND id = ?`, scope.OrgID, database.AnyUUID(ids)).Scan(&rows).Error
 	return rows, err
 }
 
-func loadOpenTicketsByAssetID(scope access.Scope, assetIDs []uuid.UUID) (map[uuid.UUID][]api.TicketReference, error) {
-	var rows []struct {
-		api.TicketReference
-		AssetID uuid.UUID
+// toUTCTickets undoes the session's time zone, in which json_agg formats timestamps.
+func toUTCTickets(tickets []api.TicketReference) []api.TicketReference {
+	for index, ticket := range tickets {
+		tickets[index].DueAt = ticket.DueAt.UTC()
 	}
-	err := scope.DB.Raw(`
-		SELECT ticket_assets.asset_id, tickets.id, tickets.number, tickets.status, tickets.due_at
-		FROM ticket_assets
-		JOIN tickets ON tickets.id = ticket_assets.ticket_id AND tickets.org_id = ticket_assets.org_id
-		WHERE ticket_assets.org_id = ? AND ticket_assets.asset_id = ANY(?)
-			AND ticket_assets.done_at IS NULL AND tickets.status NOT IN ('completed', 'cancelled')
-		ORDER BY tickets.due_at, tickets.number`, scope.OrgID, database.UUIDArray(assetIDs)).Scan(&rows).Error
-
-	ticketsByAssetID := map[uuid.UUID][]api.TicketReference{}
-	for _, row := range rows {
-		ticketsByAssetID[row.AssetID] = append(ticketsByAssetID[row.AssetID], row.TicketReference)
-	}
-	return ticketsByAssetID, err
+	return replaceNilSlice(tickets)
 }

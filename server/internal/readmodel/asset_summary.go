@@ -36,7 +36,7 @@ func LoadAssetSummariesByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]
 	if len(ids) == 0 {
 		return nil, nil
 	}
-	summaries, err := ScanAssetSummaries(scope.InOrganisation().Where("id = ANY(?)", database.UUIDArray(ids)))
+	summaries, err := ScanAssetSummaries(scope.InOrganisation().Where("id = ?", database.AnyUUID(ids)))
 	return IndexByID(summaries, func(summary api.AssetSummary) uuid.UUID { return summary.ID }), err
 }
 

@@ -29,6 +29,6 @@ func LoadCableFaultSummariesByID(scope access.Scope, ids []uuid.UUID) (map[uuid.
 			JOIN assets ON assets.id = links.asset_id AND assets.org_id = links.org_id
 			WHERE links.cable_fault_id = cable_faults.id AND links.org_id = cable_faults.org_id
 		) AS affected
-		WHERE cable_faults.org_id = ? AND cable_faults.id = ANY(?)`, scope.OrgID, database.UUIDArray(ids)).Scan(&summaries).Error
+		WHERE cable_faults.org_id = ? AND cable_faults.id = ?`, scope.OrgID, database.AnyUUID(ids)).Scan(&summaries).Error
 	return IndexByID(summaries, func(summary api.CableFaultSummary) uuid.UUID { return summary.ID }), err
 }

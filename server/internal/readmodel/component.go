@@ -39,7 +39,7 @@ func toDate(date *time.Time) *types.Date {
 func loadComponentsByAssetID(scope access.Scope, assetIDs []uuid.UUID) (map[uuid.UUID][]api.Component, error) {
 	var components []model.Component
 	err := scope.InOrganisation().
-		Where("asset_id = ANY(?)", database.UUIDArray(assetIDs)).
+		Where("asset_id = ?", database.AnyUUID(assetIDs)).
 		Order("removed_on DESC NULLS FIRST, is_lantern DESC, kind, created_at DESC, id").
 		Find(&components).Error
 

@@ -39,7 +39,7 @@ func LoadFaultsByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]api.Faul
 			) AS notes
 		FROM faults
 		LEFT JOIN tickets ON tickets.id = faults.ticket_id AND tickets.org_id = faults.org_id
-		WHERE faults.org_id = ? AND faults.id = ANY(?)`, scope.OrgID, database.UUIDArray(ids)).Scan(&rows).Error
+		WHERE faults.org_id = ? AND faults.id = ?`, scope.OrgID, database.AnyUUID(ids)).Scan(&rows).Error
 
 	faultsByID := make(map[uuid.UUID]api.Fault, len(rows))
 	for _, row := range rows {

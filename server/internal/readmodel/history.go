@@ -1,6 +1,7 @@
 package readmodel
 
 import (
+	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -58,45 +59,48 @@ func LoadHistoryPage(scope access.Scope, assetID uuid.UUID, cursor *string, page
 	if err != nil {
 		return api.HistoryList{}, err
 	}
-	pagesByAssetID, err := loadHistoryByAssetID(scope, []uuid.UUID{assetID}, lastKey, pageSize)
-	page := pagesByAssetID[assetID]
-	page.Items = replaceNilSlice(page.Items)
-	return page, err
+	history, err := loadHistory(scope, []uuid.UUID{assetID}, lastKey, pageSize)
+	if err != nil {
+		return api.HistoryList{}, err
+	}
+	faultsByID, err := LoadFaultsByID(scope, history.faultIDs)
+	if err != nil {
+		return api.HistoryList{}, err
+	}
+	return history.buildPage(assetID, faultsByID)
 }
 
-func loadHistoryByAssetID(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyKey, pageSize int) (map[uuid.UUID]api.HistoryList, error) {
+// loadedHistory holds one page for each of several assets. Its caller loads the faults, together with any others it needs.
+type loadedHistory struct {
+	pageSize        int
+	rowsByAssetID   map[uuid.UUID][]historyRow
+	workRecordsByID map[uuid.UUID]api.WorkRecord
+	faultIDs        []uuid.UUID
+}
+
+func loadHistory(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyKey, pageSize int) (loadedHistory, error) {
 	rows, err := loadHistoryRows(scope, assetIDs, lastKey, pageSize+1)
 	if err != nil {
-		return nil, err
+		return loadedHistory{}, err
 	}
-	rowsByAssetID := map[uuid.UUID][]historyRow{}
+	history := loadedHistory{pageSize: pageSize, rowsByAssetID: map[uuid.UUID][]historyRow{}}
 	idsByKind := map[api.HistoryKind][]uuid.UUID{}
 	for _, row := range rows {
-		rowsByAssetID[row.AssetID] = append(rowsByAssetID[row.AssetID], row)
+		history.rowsByAssetID[row.AssetID] = append(history.rowsByAssetID[row.AssetID], row)
 		idsByKind[row.Kind] = append(idsByKind[row.Kind], row.ID)
 	}
-	faultsByID, err := LoadFaultsByID(scope, idsByKind[api.HistoryKindFault])
-	if err != nil {
-		return nil, err
-	}
-	workRecordsByID, err := loadWorkRecordsByID(scope, idsByKind[api.HistoryKindWork])
-	if err != nil {
-		return nil, err
-	}
+	history.faultIDs = idsByKind[api.HistoryKindFault]
+	history.workRecordsByID, err = loadWorkRecordsByID(scope, idsByKind[api.HistoryKindWork])
+	return history, err
+}
 
-	pagesByAssetID := make(map[uuid.UUID]api.HistoryList, len(rowsByAssetID))
-	for assetID, assetRows := range rowsByAssetID {
-		pageRows, nextCursor, err := pagination.TrimPage(assetRows, pageSize, getHistoryKey)
-		if err != nil {
-			return nil, err
-		}
-		entries := make([]api.HistoryEntry, len(pageRows))
-		for index, row := range pageRows {
-			entries[index] = toHistoryEntry(row, faultsByID, workRecordsByID)
-		}
-		pagesByAssetID[assetID] = api.HistoryList{Items: entries, NextCursor: nextCursor}
+func (history loadedHistory) buildPage(assetID uuid.UUID, faultsByID map[uuid.UUID]api.Fault) (api.HistoryList, error) {
+	rows, nextCursor, err := pagination.TrimPage(history.rowsByAssetID[assetID], history.pageSize, getHistoryKey)
+	entries := make([]api.HistoryEntry, len(rows))
+	for index, row := range rows {
+		entries[index] = toHistoryEntry(row, faultsByID, history.workRecordsByID)
 	}
-	return pagesByAssetID, nil
+	return api.HistoryList{Items: entries, NextCursor: nextCursor}, err
 }
 
 func loadHistoryRows(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyKey, limitPerAsset int) ([]historyRow, error) {
@@ -109,13 +113,14 @@ func loadHistoryRows(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyK
 	var rows []historyRow
 	err := scope.DB.Raw(`
 		SELECT latest.*
-		FROM (SELECT DISTINCT unnest(?::uuid[]) AS asset_id) AS requested
+		FROM assets
 		CROSS JOIN LATERAL (
 			SELECT * FROM (`+historyEntriesSQL+`) AS entries
-			WHERE org_id = ? AND asset_id = requested.asset_id AND ?
-			ORDER BY `+newestFirst+` LIMIT ?
+			WHERE org_id = assets.org_id AND asset_id = assets.id AND ?
+			ORDER BY `+newestFirst+` LIMIT `+strconv.Itoa(limitPerAsset)+`
 		) AS latest
-		ORDER BY `+newestFirst, database.UUIDArray(assetIDs), scope.OrgID, cursorCondition, limitPerAsset).Scan(&rows).Error
+		WHERE assets.org_id = ? AND assets.id = ?
+		ORDER BY `+newestFirst, cursorCondition, scope.OrgID, database.AnyUUID(assetIDs)).Scan(&rows).Error
 	return rows, err
 }
 

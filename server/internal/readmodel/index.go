@@ -42,13 +42,14 @@ func RequireAllFound[Record any](resource string, ids []uuid.UUID, records []Rec
 	return nil
 }
 
-// orderByIDs lists the values of recordsByID in the order of ids. It empties the map to skip repeated ids.
+// orderByIDs lists the values of recordsByID in the order of ids, without repeats.
 func orderByIDs[Record any](recordsByID map[uuid.UUID]Record, ids []uuid.UUID) []Record {
 	records := make([]Record, 0, len(ids))
+	isListed := make(map[uuid.UUID]bool, len(ids))
 	for _, id := range ids {
-		if record, isFound := recordsByID[id]; isFound {
+		if record, isFound := recordsByID[id]; isFound && !isListed[id] {
 			records = append(records, record)
-			delete(recordsByID, id)
+			isListed[id] = true
 		}
 	}
 	return records

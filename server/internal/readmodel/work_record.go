@@ -34,7 +34,7 @@ func loadWorkRecordsByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]api
 			) AS photos
 		FROM work_records
 		JOIN tickets ON tickets.id = work_records.ticket_id AND tickets.org_id = work_records.org_id
-		WHERE work_records.org_id = ? AND work_records.id = ANY(?)`, scope.OrgID, database.UUIDArray(ids)).Scan(&rows).Error
+		WHERE work_records.org_id = ? AND work_records.id = ?`, scope.OrgID, database.AnyUUID(ids)).Scan(&rows).Error
 
 	recordsByID := make(map[uuid.UUID]api.WorkRecord, len(rows))
 	for _, row := range rows {
