@@ -24,6 +24,8 @@ export interface UploadOptions {
   fields?: Record<string, string>;
   timeoutMs?: number;
   onProgress?: (fraction: number) => void;
+  /** Set for an operation that answers with CSV. */
+  expectsCsv?: boolean;
 }
 
 /**
@@ -122,6 +124,10 @@ export function createApiClient({ baseUrl, transport, getToken, onSettled }: Api
           signal,
           onProgress,
         });
+        // An upload's reply arrives as text, and only some platforms keep its byte-order mark.
+        if (options.expectsCsv && response.status === 200) {
+          return new TextEncoder().encode(response.body.replace(/^\ufeff?/, '\ufeff'));
+        }
         return parseResponse(response.status, response.body);
       }),
     getResource: (path) => {
