@@ -16,6 +16,7 @@ import (
 	"lampwright/server/internal/asset"
 	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
+	"lampwright/server/internal/readmodel"
 )
 
 const (
@@ -37,11 +38,9 @@ func matchAssets(scope access.Scope, request api.BulkUpdateRequest, locking ...c
 	if err := query.Find(&assets, "id = ANY(?)", database.UUIDArray(request.AssetIDs)).Error; err != nil {
 		return nil, err
 	}
-	assetsByID := indexAssetsByID(assets)
-	for _, id := range request.AssetIDs {
-		if _, isFound := assetsByID[id]; !isFound {
-			return nil, apperror.NotFound("asset", id)
-		}
+	getID := func(matchedAsset model.Asset) uuid.UUID { return matchedAsset.ID }
+	if err := readmodel.RequireAllFound("asset", request.AssetIDs, assets, getID); err != nil {
+		return nil, err
 	}
 	return slices.DeleteFunc(assets, func(matchedAsset model.Asset) bool { return matchedAsset.RemovedAt != nil }), nil
 }

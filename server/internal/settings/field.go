@@ -12,6 +12,7 @@ import (
 	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
 	"lampwright/server/internal/optional"
+	"lampwright/server/internal/readmodel"
 )
 
 // CreateField adds a custom field to the asset type with assetTypeID, by default after its other fields.
@@ -129,6 +130,10 @@ func containsOption(options []string, option string) bool {
 func reorderFields(scope access.Scope, assetTypeID uuid.UUID, fieldIDs []uuid.UUID) error {
 	organisationFields, err := listFields(scope)
 	if err != nil {
+		return err
+	}
+	getID := func(field model.FieldDefinition) uuid.UUID { return field.ID }
+	if err := readmodel.RequireAllFound("field", fieldIDs, organisationFields, getID); err != nil {
 		return err
 	}
 	fields := filterFieldsByType(organisationFields, assetTypeID)
