@@ -75,10 +75,12 @@ export function createMarkerRenderer(map: MapLibreMap): MarkerRenderer {
 
   return {
     updateMarkers(upserted, removedIds) {
+      if (upserted.length === 0 && removedIds.length === 0) {
+        return;
+      }
       const upsertedIds = upserted.map(([assetId]) => assetId);
       const isSmallChange =
         removedIds.length === 0 &&
-        upserted.length > 0 &&
         upserted.length <= MAX_FOREGROUND_CHANGE_COUNT &&
         upsertedIds.every((assetId) => knownIds.has(assetId));
       if (isSmallChange) {

@@ -8,6 +8,8 @@ import { MAX_ZOOM, type SourceId, sourceIds } from './style/constants';
 
 const WORLD_SIZE_AT_MAX_ZOOM = 512 * 2 ** MAX_ZOOM;
 
+const featureCounts = new Map<SourceId, number>();
+
 export function createPointFeature(lng: number, lat: number, properties: GeoJsonProperties): Feature<Point> {
   return { type: 'Feature', geometry: { type: 'Point', coordinates: [lng, lat] }, properties };
 }
@@ -17,7 +19,11 @@ export function getGeoJsonSource(map: MapLibreMap, sourceId: SourceId): GeoJSONS
 }
 
 export function setFeatures(map: MapLibreMap, sourceId: SourceId, features: Feature[]): void {
-  void getGeoJsonSource(map, sourceId).setData({ type: 'FeatureCollection', features });
+  // Emptying a source that is already empty would still reload and redraw its tiles.
+  if (features.length > 0 || featureCounts.get(sourceId)) {
+    featureCounts.set(sourceId, features.length);
+    void getGeoJsonSource(map, sourceId).setData({ type: 'FeatureCollection', features });
+  }
 }
 
 export function drawCells(map: MapLibreMap, cells: CellMarker[]): void {

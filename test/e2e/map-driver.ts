@@ -9,6 +9,8 @@ export { offsetPosition } from '@/test/map/screenGeometry';
 
 /** The side of the square around a position in which a marker's colour is looked for. */
 const SAMPLE_SIZE = 20;
+/** Without a GPU, the first frame also compiles the shaders in software. */
+const DRAW_TIMEOUT_MS = 120_000;
 
 const statusColors = Object.values(colorsByScheme).flatMap((colors) => [
   { status: 'ok' as const, color: colors.success.fill },
@@ -29,12 +31,12 @@ export async function getViewport(page: Page): Promise<Viewport> {
 /** Waits until the visible map has loaded its assets, drawn them and stopped moving. */
 export async function waitForMap(page: Page) {
   const idleMap = getMapFrame(page).contentFrame().locator('#map[aria-busy="false"]');
-  await idleMap.waitFor();
+  await idleMap.waitFor({ timeout: DRAW_TIMEOUT_MS });
   const loadingMarkers = page.locator(
     '[data-testid="asset-markers"][aria-busy="true"]:not([aria-hidden="true"] *)',
   );
-  await loadingMarkers.waitFor({ state: 'detached' });
-  await idleMap.waitFor();
+  await loadingMarkers.waitFor({ state: 'detached', timeout: DRAW_TIMEOUT_MS });
+  await idleMap.waitFor({ timeout: DRAW_TIMEOUT_MS });
 }
 
 export async function projectToPage(page: Page, positions: Position[]) {
