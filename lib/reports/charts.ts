@@ -5,7 +5,14 @@ import type { FieldValue, ReportColumn, ReportResult } from '@/types/api';
 
 import { formatEnergy } from './energy';
 import { listMonths } from './period';
-import { formatGroupLabel, formatMonth, getValueTone, listGroupColumns, type ReportLocale } from './values';
+import {
+  formatGroupLabel,
+  formatMonth,
+  getValueTone,
+  isCustomField,
+  listGroupColumns,
+  type ReportLocale,
+} from './values';
 
 const MAX_SHARE_COUNT = 6;
 const MAX_RANKED_COUNT = 8;
@@ -47,13 +54,13 @@ export function buildCharts(result: ReportResult, locale: ReportLocale): Chart[]
 function buildChart(result: ReportResult, column: ReportColumn, locale: ReportLocale): Chart {
   const [measure] = result.total_columns;
   const isEnergy = result.energy_basis !== undefined;
-  const title = `${isEnergy ? 'Energy' : measure.label} by ${column.kind === 'month' ? 'month' : column.label.toLowerCase()}`;
+  const title = `${isEnergy ? 'Energy' : measure.label} by ${describeGrouping(column)}`;
   const total = Number(result.totals[measure.key]);
   const rowsByValue = groupBy(result.rows, (row) => row.values[column.key]);
 
   function measureGroup(groupValue: FieldValue): Pick<ChartItem, 'value' | 'valueText'> {
     const rows = rowsByValue.get(groupValue) ?? [];
-    const value = rows.reduce((sum, row) => sum + Number(row.values[measure.key]), 0);
+    const value = rows.reduce((sum, row) => sum + Number(row.values[measure.key] ?? 0), 0);
     return { value, valueText: isEnergy ? formatEnergy(value) : formatNumber(value) };
   }
 
@@ -86,6 +93,14 @@ function buildChart(result: ReportResult, column: ReportColumn, locale: ReportLo
     total,
     items: items.slice(0, MAX_RANKED_COUNT),
   };
+}
+
+/** The column's label as part of a sentence: "asset type". A custom label keeps its case. */
+function describeGrouping({ key, kind, label }: ReportColumn): string {
+  if (kind === 'month') {
+    return 'month';
+  }
+  return isCustomField(key) ? label : label.replace(' (W)', '').toLowerCase();
 }
 
 /** Rounds towards the middle at the ends, so that only none gives "0%" and only all gives "100%". */

@@ -7,7 +7,7 @@ const TABLE_TITLE_HEIGHT = 46;
 export const LINE_HEIGHT = 13;
 export const CELL_PADDING = 4;
 
-const MAX_REGULAR_COLUMN_COUNT = 8;
+const MAX_REGULAR_COLUMN_COUNT = 9;
 const MAX_COLUMN_CHARACTERS = 40;
 const MAX_UNBROKEN_CHARACTERS = 11;
 const CHARACTER_WIDTH_EM = 0.55;
@@ -57,8 +57,10 @@ export function layOutTables(tables: DocumentTable[], usedHeight: number): Table
 /** Gives short values, such as dates, a whole line, and shares the remaining width among the longer ones. */
 function calculateColumnWidths({ columns, rows, totalRow }: DocumentTable, characterWidth: number): number[] {
   const lengths = columns.map(({ label }, index) => {
-    const texts = [...label.split(' '), ...rows.map((row) => row[index]), totalRow?.[index] ?? ''];
-    return Math.min(MAX_COLUMN_CHARACTERS, Math.max(...texts.map((text) => text.length)));
+    // A bold heading needs about one more character.
+    const headingLength = Math.max(...label.split(' ').map((word) => word.length)) + 1;
+    const texts = [...rows.map((row) => row[index]), totalRow?.[index] ?? ''];
+    return Math.min(MAX_COLUMN_CHARACTERS, Math.max(headingLength, ...texts.map((text) => text.length)));
   });
   const baseWidths = lengths.map(
     (length) => Math.min(length, MAX_UNBROKEN_CHARACTERS) * characterWidth + 2 * CELL_PADDING,

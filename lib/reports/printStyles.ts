@@ -9,6 +9,11 @@ export const printStyles = html`<style>
   @page {
     size: A4;
     margin: 14mm;
+    @bottom-right {
+      content: 'Page ' counter(page) ' of ' counter(pages);
+      font: 9px sans-serif;
+      color: ${colors.textSecondary};
+    }
   }
   * {
     box-sizing: border-box;

@@ -27,6 +27,9 @@ const tonesByOption: Record<string, Tone | undefined> = {
   p2: 'warning',
 };
 
+// A fixed number of decimals keeps the digits of a column in line.
+const tenthsFormat = new Intl.NumberFormat('en-GB', { minimumFractionDigits: 1, maximumFractionDigits: 1 });
+
 export function isCustomField(key: string): boolean {
   return key.startsWith('custom.');
 }
@@ -41,7 +44,7 @@ export function formatReportValue(
     return column.empty_label ?? '';
   }
   if (typeof value === 'number' && !isCustomField(column.key)) {
-    return formatNumber(value, column.key.endsWith('kwh') ? 1 : 2);
+    return /(kwh|days)$/.test(column.key) ? tenthsFormat.format(value) : formatNumber(value, 2);
   }
   switch (column.kind) {
     case 'money':

@@ -19,7 +19,7 @@ func buildEnergySubject(context subjectContext) subject {
 		return fmt.Sprintf("CAST(%s AS numeric) * %d * %d / %d",
 			watts, context.AnnualBurningHours, context.dayCount, wattsPerKilowatt*daysPerYear)
 	}
-	assetKWh, totalKWh := buildKWh("loads.wattage_w"), buildKWh("coalesce(%s, 0)")
+	assetKWh, totalKWh := buildKWh("loads.wattage_w"), buildKWh("%s")
 	const totalWatts = "sum(loads.wattage_w)"
 
 	energy := buildAssetSubject(context)

@@ -34,7 +34,7 @@ func TestEnergyIsGroupedByTypeAndWattage(t *testing.T) {
 	assert.Equal(t, []JSON{
 		{"type": "Column", "wattage_w": 70.0, "total_kwh": 574.0, "count": 2.0, "unknown_count": 0.0},
 		{"type": "Sign", "wattage_w": 10.0, "total_kwh": 41.0, "count": 1.0, "unknown_count": 0.0},
-		{"type": "Column", "total_kwh": 0.0, "count": 1.0, "unknown_count": 1.0},
+		{"type": "Column", "count": 1.0, "unknown_count": 1.0},
 	}, getValues(f.runReport(energyReport)))
 }
 

@@ -44,6 +44,6 @@ func TestExportOfGroupsHasTheMeasures(t *testing.T) {
 	f.insertLight(model.Asset{}, 70)
 	f.insertLight(model.Asset{})
 
-	assert.Equal(t, "\ufeffAsset type,Wattage (W),Energy (kWh),Lights,Unknown wattage\r\nColumn,70,287,1,0\r\nColumn,Unknown,0,1,1\r\n",
+	assert.Equal(t, "\ufeffAsset type,Wattage (W),Energy (kWh),Lights,Unknown wattage\r\nColumn,70,287,1,0\r\nColumn,Unknown,,1,1\r\n",
 		f.Supervisor.Post("/reports/export", energyReport).Body.String())
 }

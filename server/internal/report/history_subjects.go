@@ -132,7 +132,7 @@ func buildClaimSubject(context subjectContext) subject {
 		measures: []measure{
 			countRecords("Claims"),
 			countMatches("outstanding_count", "Outstanding", "claims.status IN ('flagged', 'accepted')"),
-			newMoneyMeasure("recovered_amount", "Recovered", "coalesce(%s, 0)", "sum(claims.amount)"),
+			newMoneyMeasure("recovered_amount", "Recovered", "%s", "sum(claims.amount)"),
 		},
 	}
 }

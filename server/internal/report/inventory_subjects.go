@@ -70,7 +70,7 @@ func buildComponentSubject(context subjectContext) subject {
 		defaultColumns: []string{"reference", "component_kind", "make", "wattage_w", "installed_on", "guarantee_ends_on"},
 		measures: []measure{
 			countRecords("Components"),
-			newMeasure("total_wattage_w", "Total load (W)", "round(CAST(coalesce(%s, 0) AS numeric), 3)", "sum(components.wattage_w)"),
+			newMeasure("total_wattage_w", "Total load (W)", "round(CAST(%s AS numeric), 3)", "sum(components.wattage_w)"),
 		},
 	}
 }

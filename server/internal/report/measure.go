@@ -13,18 +13,18 @@ type measure struct {
 	formula string
 	// aggregates are counts and sums only, so the total is the same formula over their sums.
 	aggregates []string
-}
-
-func newMeasure(key, label, formula string, aggregates ...string) measure {
-	return measure{
-		ReportColumn: api.ReportColumn{Key: key, Label: label, Kind: api.ReportValueKindNumber},
-		formula:      "CAST(" + formula + " AS float8)",
-		aggregates:   aggregates,
-	}
+	// emptyTotal is the SQL value of the total when no record has a value. Such a group has NULL.
+	emptyTotal string
 }
 
 func newMoneyMeasure(key, label, formula string, aggregates ...string) measure {
-	return measure{api.ReportColumn{Key: key, Label: label, Kind: api.ReportValueKindMoney}, formula, aggregates}
+	column := api.ReportColumn{Key: key, Label: label, Kind: api.ReportValueKindMoney}
+	return measure{ReportColumn: column, formula: formula, aggregates: aggregates, emptyTotal: "0"}
+}
+
+func newMeasure(key, label, formula string, aggregates ...string) measure {
+	column := api.ReportColumn{Key: key, Label: label, Kind: api.ReportValueKindNumber}
+	return measure{ReportColumn: column, formula: "CAST(" + formula + " AS float8)", aggregates: aggregates, emptyTotal: "0"}
 }
 
 func countRecords(label string) measure {
@@ -36,16 +36,22 @@ func countMatches(key, label, condition string) measure {
 }
 
 func averageValues(key, label, expression string) measure {
-	return newMeasure(key, label, roundToTenth("%s / NULLIF(%s, 0)"), "sum("+expression+")", "count("+expression+")")
+	average := newMeasure(key, label, roundToTenth("%s / NULLIF(%s, 0)"), "sum("+expression+")", "count("+expression+")")
+	average.emptyTotal = "NULL"
+	return average
 }
 
-func (m measure) buildExpression() string {
+func (m measure) buildGroupExpression() string {
 	return m.applyFormula("%s")
 }
 
-// buildTotalExpression gives the total in each row of a grouped statement, which saves a second scan.
 func (m measure) buildTotalExpression() string {
-	return m.applyFormula("sum(%s) OVER ()")
+	return "coalesce(" + m.applyFormula("%s") + ", " + m.emptyTotal + ")"
+}
+
+// buildWindowTotalExpression gives the total in each row of a grouped statement, which saves a second scan.
+func (m measure) buildWindowTotalExpression() string {
+	return "coalesce(" + m.applyFormula("sum(%s) OVER ()") + ", " + m.emptyTotal + ")"
 }
 
 func (m measure) applyFormula(aggregateFormat string) string {

@@ -59,7 +59,7 @@ func (q *query) buildDefaultGroupOrder() string {
 	first := q.fields[0]
 	isEnum := first.Kind == api.ReportValueKindChoice && first.sqlType == "text" && !first.isCustom
 	if !isEnum && first.Kind != api.ReportValueKindMonth {
-		terms = append(terms, getColumnAlias(len(q.fields))+" DESC")
+		terms = append(terms, getColumnAlias(len(q.fields))+" DESC NULLS LAST")
 	}
 	for index := range q.fields {
 		terms = append(terms, q.buildSortKey(index), getColumnAlias(index))
@@ -113,8 +113,8 @@ func (q *query) buildRowsSQL() string {
 
 	totals := []string{"count(*) OVER ()"}
 	for _, measure := range q.subject.measures {
-		expressions = append(expressions, measure.buildExpression())
-		totals = append(totals, measure.buildTotalExpression())
+		expressions = append(expressions, measure.buildGroupExpression())
+		totals = append(totals, measure.buildWindowTotalExpression())
 	}
 	var selections, aliases []string
 	for index, expression := range slices.Concat(expressions, totals) {
@@ -132,7 +132,7 @@ func (q *query) buildTotalsSQL() string {
 		totals = []string{"count(DISTINCT ROW(" + strings.Join(q.listFieldExpressions(), ", ") + "))"}
 	}
 	for _, measure := range q.subject.measures {
-		totals = append(totals, measure.buildExpression())
+		totals = append(totals, measure.buildTotalExpression())
 	}
 	return "SELECT " + strings.Join(totals, ", ") + " FROM " + q.subject.from + q.buildWhere()
 }
