@@ -36,7 +36,11 @@ var (
 )
 
 func openWorkbook(file *io.SectionReader, options Options) (*Table, error) {
-	if err := validateUnpackedSize(file); err != nil {
+	archive, err := zip.NewReader(file, file.Size())
+	if err != nil {
+		return nil, newUnsupportedFormatError()
+	}
+	if err := validateUnpackedSize(archive); err != nil {
 		return nil, err
 	}
 	workbook, err := excelize.OpenReader(io.NewSectionReader(file, 0, file.Size()), excelize.Options{
@@ -65,15 +69,15 @@ func openWorkbook(file *io.SectionReader, options Options) (*Table, error) {
 	if !slices.Contains(sheetNames, sheetName) {
 		return nil, apperror.InvalidField("sheet_name", "must be one of %q", sheetNames)
 	}
+	merges, err := readVerticalMerges(archive, sheetName)
+	if err != nil {
+		return nil, newMalformedFileError(1, err)
+	}
 	description := Description{Format: FormatXLSX, HasDecimalPoints: true, SheetNames: sheetNames, SheetName: sheetName}
-	return buildTable(description, readSheet(workbook, sheetName), options)
+	return buildTable(description, fillMergedCells(readSheet(workbook, sheetName), merges), options)
 }
 
-func validateUnpackedSize(file *io.SectionReader) error {
-	archive, err := zip.NewReader(file, file.Size())
-	if err != nil {
-		return newUnsupportedFormatError()
-	}
+func validateUnpackedSize(archive *zip.Reader) error {
 	var unpackedBytes, inMemoryBytes uint64
 	for _, part := range archive.File {
 		name := strings.ToLower(part.Name)
@@ -132,7 +136,7 @@ func readSheet(workbook *excelize.File, sheetName string) rowSource {
 				yield(Row{}, newMalformedFileError(line, err))
 				return
 			}
-			if !yield(Row{Line: line, Cells: mergeCells(formattedValues, rawValues, uses1904Dates)}, nil) {
+			if !yield(Row{Line: line, Cells: buildCells(formattedValues, rawValues, uses1904Dates)}, nil) {
 				return
 			}
 		}
@@ -142,19 +146,19 @@ func readSheet(workbook *excelize.File, sheetName string) rowSource {
 	}
 }
 
-func mergeCells(formattedValues, rawValues []string, uses1904Dates bool) []Cell {
+func buildCells(formattedValues, rawValues []string, uses1904Dates bool) []Cell {
 	cells := make([]Cell, len(rawValues))
 	for index, raw := range rawValues {
 		formatted := raw
 		if index < len(formattedValues) && formattedValues[index] != "" {
 			formatted = formattedValues[index]
 		}
-		cells[index] = mergeCell(formatted, raw, uses1904Dates)
+		cells[index] = buildCell(formatted, raw, uses1904Dates)
 	}
 	return cells
 }
 
-func mergeCell(formatted, raw string, uses1904Dates bool) Cell {
+func buildCell(formatted, raw string, uses1904Dates bool) Cell {
 	text := CleanText(csvexport.UnescapeText(formatted))
 	if formatted == raw || text == "TRUE" || text == "FALSE" {
 		return Cell{Text: text}

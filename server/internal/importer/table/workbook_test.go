@@ -68,6 +68,14 @@ func TestWorkbookDateUsesThe1904SystemWhenTheWorkbookDoes(t *testing.T) {
 	assert.Equal(t, "2021-04-03", listRows(t, openTable(t, content))[0].GetCell(2).Exact)
 }
 
+func TestMergedCellHasItsValueInEachRow(t *testing.T) {
+	content := buildWorkbook(t, func(workbook *excelize.File) error {
+		return errors.Join(workbook.SetSheetCol("Lights", "A5", &[]any{"A-2", "A-3"}), workbook.MergeCell("Lights", "B4", "B5"))
+	})
+
+	assert.Equal(t, [][]string{{"A-1", "Parkway", ""}, {"A-2", "Parkway", ""}, {"A-3", "", ""}}, readTexts(t, content)[1:])
+}
+
 func TestWorkbookLineIsTheRowNumberOfTheSheet(t *testing.T) {
 	assert.Equal(t, 4, listRows(t, openTable(t, buildWorkbook(t, leaveUnchanged)))[0].Line)
 }
