@@ -13,6 +13,7 @@ import type {
   Organisation,
   Priority,
   Role,
+  SavedReport,
   User,
 } from '@/types/api';
 
@@ -50,6 +51,7 @@ export interface ApiState extends RecordSet {
   fault_codes: FaultCode[];
   cableFaults: StoredCableFault[];
   claims: StoredClaim[];
+  savedReports: SavedReport[];
   bulkBatches: StoredBulkBatch[];
   photoUrisById: Map<string, string>;
   /** The first result of each write, by user id and device_created_id. */
@@ -88,6 +90,7 @@ export function createState(): ApiState {
     faultIdsByDuplicateId: new Map(),
     cableFaults: [],
     claims: [],
+    savedReports: [],
     bulkBatches: [],
     photoUrisById: new Map(),
     writeResults: new Map(),
