@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -103,17 +104,19 @@ func (ticket *lockedTicket) markAssetsDone(scope access.Scope, records []model.W
 		}
 	}
 	workTime := ticket.getWorkTime(scope)
-	err := scope.DB.Exec("UPDATE ticket_assets SET done_at = ? WHERE org_id = ? AND ticket_id = ? AND asset_id = ANY(?)",
-		workTime, scope.OrgID, ticket.ID, database.UUIDArray(doneAssetIDs)).Error
-	if err != nil {
-		return err
-	}
-	err = scope.DB.Exec(`
-		UPDATE faults SET status = 'fixed', fixed_at = ?
-		WHERE org_id = ? AND asset_id = ANY(?) AND ticket_id = ? AND status = 'ticketed' AND raised_at <= ?`,
-		workTime, scope.OrgID, database.UUIDArray(repairedAssetIDs), ticket.ID, workTime).Error
-	if err != nil {
-		return err
-	}
-	return ticket.reopenFaults(scope, doneAssetIDs)
+	isFixed := gorm.Expr("faults.asset_id = ? AND faults.raised_at <= ?", database.AnyUUID(repairedAssetIDs), workTime)
+	return scope.DB.Exec(`
+		WITH done AS (
+			UPDATE ticket_assets SET done_at = ? WHERE org_id = ? AND ticket_id = ? AND asset_id = ? RETURNING *
+		)
+		UPDATE faults SET (status, fixed_at, ticket_id) = (
+			SELECT CASE WHEN is_fixed THEN 'fixed' ELSE 'open' END,
+				CASE WHEN is_fixed THEN done.done_at END,
+				CASE WHEN is_fixed THEN done.ticket_id END
+			FROM (SELECT ? AS is_fixed) AS outcome
+		)
+		FROM done
+		WHERE faults.org_id = done.org_id AND faults.asset_id = done.asset_id
+			AND faults.ticket_id = done.ticket_id AND faults.status = 'ticketed'`,
+		workTime, scope.OrgID, ticket.ID, database.AnyUUID(doneAssetIDs), isFixed).Error
 }

@@ -45,9 +45,9 @@ func loadCandidates(scope access.Scope, assetIDs []uuid.UUID, cableFaultID *uuid
 			FROM faults
 			WHERE faults.asset_id = assets.id AND faults.org_id = assets.org_id
 		) AS unresolved
-		WHERE assets.org_id = ? AND assets.id = ANY(?)
+		WHERE assets.org_id = ? AND assets.id = ?
 		ORDER BY assets.reference`,
-		cableFaultID, cableFaultID, scope.Now, scope.OrgID, database.UUIDArray(assetIDs)).Scan(&candidates).Error
+		cableFaultID, cableFaultID, scope.Now, scope.OrgID, database.AnyUUID(assetIDs)).Scan(&candidates).Error
 	return candidates, err
 }
 

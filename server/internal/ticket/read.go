@@ -66,7 +66,7 @@ func findVisible(scope access.Scope, ids []uuid.UUID) ([]model.Ticket, error) {
 		return nil, nil
 	}
 	var tickets []model.Ticket
-	err := scope.InOrganisation().Order("number").Find(&tickets, "id = ANY(?)", database.UUIDArray(ids)).Error
+	err := scope.InOrganisation().Order("number").Find(&tickets, "id = ?", database.AnyUUID(ids)).Error
 	return slices.DeleteFunc(tickets, func(ticket model.Ticket) bool { return !canAccess(scope.Actor, ticket) }), err
 }
 
@@ -128,7 +128,7 @@ func buildTickets(scope access.Scope, tickets []model.Ticket) ([]api.Ticket, err
 // loadWorkByTicketID returns the work records of each ticket, newest first.
 func loadWorkByTicketID(scope access.Scope, ticketIDs []uuid.UUID) (map[uuid.UUID][]api.WorkRecord, error) {
 	var recordIDs []uuid.UUID
-	err := scope.InOrganisation().Model(&model.WorkRecord{}).Where("ticket_id = ANY(?)", database.UUIDArray(ticketIDs)).
+	err := scope.InOrganisation().Model(&model.WorkRecord{}).Where("ticket_id = ?", database.AnyUUID(ticketIDs)).
 		Order("done_at DESC, id").Pluck("id", &recordIDs).Error
 	if err != nil {
 		return nil, err

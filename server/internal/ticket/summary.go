@@ -97,8 +97,8 @@ func loadAssetsByTicketID(scope access.Scope, ticketIDs []uuid.UUID) (map[uuid.U
 			) AS is_under_guarantee
 		FROM ticket_assets AS links
 		JOIN assets ON assets.id = links.asset_id AND assets.org_id = links.org_id
-		WHERE links.org_id = ? AND links.ticket_id = ANY(?)
-		ORDER BY assets.reference`, scope.Today(), scope.OrgID, database.UUIDArray(ticketIDs)).Scan(&rows).Error
+		WHERE links.org_id = ? AND links.ticket_id = ?
+		ORDER BY assets.reference`, scope.Today(), scope.OrgID, database.AnyUUID(ticketIDs)).Scan(&rows).Error
 
 	assetsByTicketID := make(map[uuid.UUID][]api.TicketAsset, len(ticketIDs))
 	for _, row := range rows {
@@ -114,8 +114,8 @@ func loadFaultLinksByTicketID(scope access.Scope, ticketIDs []uuid.UUID) (map[uu
 		SELECT links.ticket_id, links.fault_id, faults.fault_code_id
 		FROM ticket_faults AS links
 		JOIN faults ON faults.id = links.fault_id AND faults.org_id = links.org_id
-		WHERE links.org_id = ? AND links.ticket_id = ANY(?)
-		ORDER BY faults.priority, faults.number`, scope.OrgID, database.UUIDArray(ticketIDs)).Scan(&links).Error
+		WHERE links.org_id = ? AND links.ticket_id = ?
+		ORDER BY faults.priority, faults.number`, scope.OrgID, database.AnyUUID(ticketIDs)).Scan(&links).Error
 
 	linksByTicketID := make(map[uuid.UUID][]faultLink, len(ticketIDs))
 	for _, link := range links {

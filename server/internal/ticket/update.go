@@ -82,7 +82,7 @@ func Cancel(scope access.Scope, id uuid.UUID, request api.CancelTicketRequest) (
 		if reason := optional.GetTrimmed(request.Reason); reason != "" {
 			ticket.CancelReason = &reason
 		}
-		if err := ticket.reopenFaults(scope, ticket.assetIDs); err != nil {
+		if err := ticket.reopenFaults(scope); err != nil {
 			return err
 		}
 		return ticket.save(scope)
@@ -93,10 +93,10 @@ func Cancel(scope access.Scope, id uuid.UUID, request api.CancelTicketRequest) (
 	return Get(scope, id)
 }
 
-// reopenFaults returns to open the faults that the ticket still holds for the assets with assetIDs.
-func (ticket *lockedTicket) reopenFaults(scope access.Scope, assetIDs []uuid.UUID) error {
+// reopenFaults returns to open the faults that the ticket still holds.
+func (ticket *lockedTicket) reopenFaults(scope access.Scope) error {
 	return scope.DB.Exec(`
 		UPDATE faults SET status = 'open', ticket_id = NULL
-		WHERE org_id = ? AND asset_id = ANY(?) AND ticket_id = ? AND status = 'ticketed'`,
-		scope.OrgID, database.UUIDArray(assetIDs), ticket.ID).Error
+		WHERE org_id = ? AND asset_id = ? AND ticket_id = ? AND status = 'ticketed'`,
+		scope.OrgID, database.AnyUUID(ticket.assetIDs), ticket.ID).Error
 }
