@@ -4,7 +4,6 @@ package validation
 import (
 	"encoding/json"
 	"errors"
-	"strconv"
 	"strings"
 	"time"
 
@@ -37,8 +36,8 @@ func ValidateJSON(schema *openapi3.Schema, document []byte) error {
 	if err := json.Unmarshal(document, &value); err != nil {
 		return apperror.InvalidField("body", "is not valid JSON: %v", err)
 	}
-	if path, isFound := findNUL(schema, value); isFound {
-		return apperror.InvalidField(formatPath(path), "contains a NUL character")
+	if path, cause := findUnsafeInput(schema, value); cause != "" {
+		return apperror.InvalidField(formatPath(path), "%s", cause)
 	}
 
 	err := schema.VisitJSON(value, openapi3.MultiErrors())
@@ -79,43 +78,6 @@ func flattenSchemaErrors(err error) []*openapi3.SchemaError {
 	default:
 		return flattenSchemaErrors(errors.Unwrap(err))
 	}
-}
-
-// findNUL returns the path of a string or key that PostgreSQL cannot store.
-// It skips raw JSON, such as the payload of a sync item, which is validated and refused on its own.
-func findNUL(schema *openapi3.Schema, value any) (path []string, isFound bool) {
-	if schema.Extensions["x-go-type"] == "json.RawMessage" {
-		return nil, false
-	}
-	switch typedValue := value.(type) {
-	case string:
-		return nil, strings.ContainsRune(typedValue, 0)
-	case []any:
-		for index, item := range typedValue {
-			if path, isFound := findNUL(resolveSchema(schema.Items), item); isFound {
-				return append([]string{strconv.Itoa(index)}, path...), true
-			}
-		}
-	case map[string]any:
-		for key, item := range typedValue {
-			if strings.ContainsRune(key, 0) {
-				return nil, true
-			}
-			if path, isFound := findNUL(resolveSchema(schema.Properties[key]), item); isFound {
-				return append([]string{key}, path...), true
-			}
-		}
-	}
-	return nil, false
-}
-
-var emptySchema = openapi3.NewSchema()
-
-func resolveSchema(reference *openapi3.SchemaRef) *openapi3.Schema {
-	if reference == nil {
-		return emptySchema
-	}
-	return reference.Value
 }
 
 func formatPath(path []string) string {
