@@ -69,7 +69,7 @@ export async function submitSignIn(email: string, password = logins.password) {
 
 /** Waits for the signed-in navigation and opens path on top of the visible screen. */
 export async function openPath(path: string) {
-  await screen.findByLabelText('More', { includeHiddenElements: true });
+  await screen.findByLabelText(/^More(,|$)/, { includeHiddenElements: true });
   await act(async () => router.navigate(path));
 }
 
