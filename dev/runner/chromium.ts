@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell has no browser interface, so it opens a page in a fraction of the time.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function getChromiumLaunchOptions(): LaunchOptions {
   const candidates = (process.env.PATH ?? '')
@@ -13,5 +14,6 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   if (!executablePath) {
     throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
   }
-  return { executablePath, args: ['--disable-quic'] };
+  // Without a GPU, compositing the whole page through the WebGL emulator is far slower than plain software.
+  return { executablePath, args: ['--disable-quic', '--disable-gpu-compositing'] };
 }
