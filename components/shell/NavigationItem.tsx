@@ -41,15 +41,6 @@ export function NavigationItem({
     >
       <View aria-hidden>
         <DestinationIcon size={22} color={iconColor} strokeWidth={1.8} />
-        {badge && (
-          <View style={styles.badgeAnchor}>
-            <View style={[styles.badge, { backgroundColor: colors[badge.tone].fill }]}>
-              <Text variant="smallStrong" color="onFill" maxFontSizeMultiplier={1}>
-                {badge.count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badge.count}
-              </Text>
-            </View>
-          </View>
-        )}
       </View>
       <Text
         variant={isActive ? 'smallStrong' : 'small'}
@@ -59,13 +50,29 @@ export function NavigationItem({
       >
         {label}
       </Text>
+      {badge && (
+        <View style={styles.badgeAnchor}>
+          <View style={[styles.badge, { backgroundColor: colors[badge.tone].fill }]}>
+            <Text variant="smallStrong" color="onFill" maxFontSizeMultiplier={1}>
+              {badge.count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badge.count}
+            </Text>
+          </View>
+        </View>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   item: { minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  badgeAnchor: { position: 'absolute', top: -7, left: 14, width: 40, alignItems: 'flex-start' },
+  badgeAnchor: {
+    position: 'absolute',
+    top: 2,
+    left: '50%',
+    width: 40,
+    marginLeft: 3,
+    alignItems: 'flex-start',
+  },
   badge: {
     minWidth: 18,
     alignItems: 'center',

@@ -8,6 +8,7 @@ export interface Detail {
   label: string;
   value: string;
   color?: TextColor;
+  columnSpan?: number;
 }
 
 export function buildOptionalDetail(label: string, value: string | undefined): Detail {
@@ -23,11 +24,11 @@ interface DetailGridProps {
 export function DetailGrid({ details, columnCount = 3 }: DetailGridProps) {
   return (
     <View style={styles.grid}>
-      {details.map(({ label, value, color }, index) => (
+      {details.map(({ label, value, color, columnSpan = 1 }, index) => (
         <View
           key={index}
           accessible
-          style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}
+          style={[styles.cell, { width: `${Math.floor((1000 * columnSpan) / columnCount) / 10}%` }]}
         >
           <Text variant="caption" color="secondary" numberOfLines={2}>
             {label}

@@ -8,6 +8,7 @@ export interface AssetDetail {
   label: string;
   value: string;
   color?: 'warning' | 'tertiary';
+  columnSpan?: number;
 }
 
 function describeCustomField(asset: Asset, { key, label, kind, required }: FieldDefinition): AssetDetail {
@@ -36,6 +37,6 @@ export function listAssetDetails(asset: Asset, assetType: AssetType | undefined)
   if (asset.circuit_reference) {
     details.push({ label: 'Circuit', value: asset.circuit_reference });
   }
-  details.push({ label: 'Position', value: formatPosition(asset) });
+  details.push({ label: 'Position', value: formatPosition(asset), columnSpan: 2 });
   return [...details, ...customDetails.filter(({ color }) => color === 'tertiary')];
 }

@@ -1,12 +1,19 @@
 import type { Page } from '@playwright/test';
 
+import { TABLET_MIN_WIDTH } from '@/constants/design/tokens';
+import { signIn } from '@/test/e2e/fixtures';
 import { tapMarker, waitForMap } from '@/test/e2e/map-driver';
 
-import { signIn } from '../e2e/fixtures';
 import { expect, openFromMore, openTab, signInToDemo, test } from './fixtures';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
+}
+
+async function waitForVisibleMaps(page: Page) {
+  if (page.viewportSize()!.width >= TABLET_MIN_WIDTH) {
+    await waitForMap(page);
+  }
 }
 
 /** A phone opens a detail over its list; a tablet shows both. */
@@ -20,6 +27,7 @@ test('fault list and detail', async ({ page, capture }) => {
   await signInToDemo(page, 'supervisor');
   await openTab(page, 'Faults');
   await getButton(page, 'Select').waitFor();
+  await waitForVisibleMaps(page);
   await capture('fault-list');
 
   await getButton(page, 'Select').click();
@@ -81,6 +89,7 @@ test('cable faults', async ({ page, capture }) => {
   await getButton(page, /^Cable fault · /)
     .first()
     .waitFor();
+  await waitForVisibleMaps(page);
   await capture('cable-fault-list');
 
   await getButton(page, /^Cable fault · /)
