@@ -58,6 +58,7 @@ func TestAnInvalidPayloadRejectsOnlyItsItem(t *testing.T) {
 	for expectedField, payload := range map[string]apitest.JSON{
 		"asset_id": {"asset_id": "17"},
 		"note":     {"asset_id": uuid.New(), "note": "\x00"},
+		"Source":   {"asset_id": organisation.InsertAsset(model.Asset{}).ID, "Source": "radio"},
 	} {
 		results := organisation.Operative.SyncItems(organisation.NewSyncItem("create_fault", payload), newFaultItem(organisation)).Results
 
