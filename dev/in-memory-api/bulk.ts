@@ -40,7 +40,10 @@ function planUpdate(state: ApiState, { asset_ids, filter = {}, field_key, new_va
     (asset) => asset_ids?.includes(asset.id) ?? matchesFilter(state, asset, filter),
   );
   requireAssetLimit(assets, 'result of filter', MAX_BULK_ASSET_COUNT);
-  const values = assets.flatMap((asset) => readValues(state, asset, field_key));
+  // A pillar is not put on its own circuit.
+  const values = assets.flatMap((asset) =>
+    asset.id === new_value ? [] : readValues(state, asset, field_key),
+  );
   return {
     assets,
     values,
@@ -63,7 +66,8 @@ export const bulkRoutes = [
 
   defineRoute('post', '/bulk/preview', 'bulk_update_assets', ({ state }, { body }) => {
     const { assets, values, changedValues, token } = planUpdate(state, body);
-    const skippedAssets = assets.filter((asset) => readValues(state, asset, body.field_key).length === 0);
+    const includedIds = new Set(values.map(({ assetId }) => assetId));
+    const skippedAssets = assets.filter(({ id }) => !includedIds.has(id));
     return {
       asset_count: countAssets(values),
       unchanged_count: countAssets(values) - countAssets(changedValues),

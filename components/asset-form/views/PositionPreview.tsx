@@ -1,8 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { MapFrame } from '@/components/map/views/MapFrame';
 import { PositionPicker } from '@/components/map/views/PositionPicker';
-import { radii } from '@/constants/design/tokens';
-import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { Position } from '@/types/api';
 
 interface PositionPreviewProps {
@@ -11,22 +10,15 @@ interface PositionPreviewProps {
   height: number;
 }
 
-/** A map with a pin that takes no touches, so the page scrolls over it. */
+/** A map with a pin. It takes no touches, so the page scrolls over it. */
 export function PositionPreview({ position, accuracyMetres, height }: PositionPreviewProps) {
-  const styles = useStyles();
   return (
-    <View style={[styles.frame, { height }]}>
-      <PositionPicker value={position} accuracyMetres={accuracyMetres} onChange={() => {}} />
-    </View>
+    <MapFrame height={height}>
+      <View style={styles.inert}>
+        <PositionPicker value={position} accuracyMetres={accuracyMetres} onChange={() => {}} />
+      </View>
+    </MapFrame>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  frame: {
-    overflow: 'hidden',
-    pointerEvents: 'none',
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-}));
+const styles = StyleSheet.create({ inert: { flex: 1, pointerEvents: 'none' } });

@@ -13,6 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/design/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { formatReferences } from '@/lib/bulk/bulkFields';
 import type { BulkUpdate } from '@/lib/bulk/bulkForm';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
@@ -30,7 +31,12 @@ export function countChangedAssets(preview: BulkPreview): number {
   return preview.asset_count - preview.unchanged_count;
 }
 
-export function BulkPreviewDetails({ update, preview }: BulkPreviewDetailsProps) {
+export function BulkPreviewDetails({
+  update,
+  preview,
+  onBack,
+}: BulkPreviewDetailsProps & { onBack: () => void }) {
+  useHardwareBack(onBack);
   const { asset_count, unchanged_count, skipped_count, skipped_references } = preview;
   const changedCount = countChangedAssets(preview);
 

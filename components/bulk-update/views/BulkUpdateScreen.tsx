@@ -67,7 +67,9 @@ export function BulkUpdateScreen({ usesSelection }: { usesSelection: boolean }) 
             <BulkChangeSection {...bulkForm} />
           </View>
         )}
-        {isPreview && <BulkPreviewDetails update={step.update} preview={step.preview} />}
+        {isPreview && (
+          <BulkPreviewDetails update={step.update} preview={step.preview} onBack={steps.showForm} />
+        )}
         {step.name === 'result' && (
           <BulkResult batch={step.batch} onUndo={() => setBatchToUndo(step.batch)} />
         )}

@@ -1,0 +1,148 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { addField } from '@/dev/in-memory-api/fields';
+import { addAssetType } from '@/dev/in-memory-api/state';
+import { enterText, pressButton, selectOption, setSwitch } from '@/test/formActions';
+import { tapMap } from '@/test/map/mapActions';
+import { createTestDevice, renderApp } from '@/test/renderApp';
+
+/** Opens a type whose field Owner holds a value and whose field Height holds none. */
+async function openColumnType() {
+  const device = createTestDevice();
+  const columnType = addAssetType(device.state, { name: 'Column' });
+  addField(device.state, columnType.id, { label: 'Owner', kind: 'text' });
+  addField(device.state, columnType.id, { label: 'Height', kind: 'number' });
+  await device.addAsset({ reference: 'C-1', custom: { owner: 'Council' } });
+  await renderApp({ device, path: `/settings/asset-type/${columnType.id}` });
+  return columnType;
+}
+
+test('a supervisor cannot open Settings by its path', async () => {
+  await renderApp({ role: 'supervisor', path: '/settings/users' });
+
+  expect(await screen.findByText('Your role does not include this')).toBeOnTheScreen();
+});
+
+test('the organisation takes new burning hours and a centre picked on the map', async () => {
+  const { state } = await renderApp({ path: '/settings/edit-organisation' });
+  await enterText('Burning hours', '3900');
+  await pressButton(/^Where the map opens:/);
+  await tapMap({ lat: 51.55, lng: -0.15 });
+  await pressButton('Use this position');
+
+  await pressButton('Save');
+
+  await screen.findByText('Organisation saved');
+  expect(state.organisation).toMatchObject({
+    annual_burning_hours: 3900,
+    default_centre: { lat: 51.55, lng: -0.15 },
+  });
+});
+
+test('a field moves up the order', async () => {
+  const columnType = await openColumnType();
+
+  await pressButton('Move Height up');
+
+  await waitFor(() => expect(screen.getByLabelText('Move Height down')).toBeEnabled());
+  expect(columnType.fields.map(({ label }) => label)).toEqual(['Height', 'Owner']);
+});
+
+test('deleting a field that holds values is refused with the alternative', async () => {
+  await openColumnType();
+  await pressButton(/^Owner/);
+
+  await pressButton('Delete field');
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/You can hide it instead/)).toBeOnTheScreen();
+});
+
+test('a field that holds values can be hidden', async () => {
+  const columnType = await openColumnType();
+  await pressButton(/^Owner/);
+  await setSwitch('Hidden', true);
+
+  await pressButton('Save field');
+
+  await waitFor(() => expect(screen.queryByText('Edit field')).toBeNull());
+  expect(columnType.fields[0].hidden).toBe(true);
+});
+
+test('a new fault code appears in the list', async () => {
+  await renderApp({ path: '/settings/fault-codes' });
+  await pressButton('Add code');
+  await enterText('Fault', 'Leaning column');
+  await enterText('Short code', 'LEAN');
+
+  await pressButton('Save code');
+
+  expect(await screen.findByText('LEAN · Due in 3 days')).toBeOnTheScreen();
+});
+
+test('a save without a connection says so and keeps the input', async () => {
+  const device = await renderApp({ path: '/settings/asset-types' });
+  await pressButton('Add type');
+  await enterText('Name', 'Tree');
+  await device.setOnline(false);
+
+  await pressButton('Save type');
+
+  expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tree');
+});
+
+test('closing a dialog with unsaved input asks first', async () => {
+  await renderApp({ path: '/settings/asset-types' });
+  await pressButton('Add type');
+  await enterText('Name', 'Tree');
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a new user appears under their role', async () => {
+  await renderApp({ path: '/settings/users' });
+  await pressButton('Add user');
+  await enterText('Name', 'Sam Okoro');
+  await enterText('Email', 'sam@example.test ');
+  await enterText('First password', 'a first password');
+
+  await pressButton('Save user');
+
+  expect(await screen.findByText('Operatives · 2')).toBeOnTheScreen();
+});
+
+test('a deactivated user is marked in the list', async () => {
+  await renderApp({ path: '/settings/users' });
+  await pressButton(/^Clara Nyman/);
+  await setSwitch('Active', false);
+
+  await pressButton('Save user');
+
+  expect(await screen.findByText('Deactivated')).toBeOnTheScreen();
+});
+
+test('the last administrator cannot take another role', async () => {
+  await renderApp({ path: '/settings/users' });
+  await pressButton(/^Aino Lehtonen/);
+  await selectOption('Role', 'Clerk');
+
+  await pressButton('Save user');
+
+  expect(await screen.findByText(/There must always be an active administrator/)).toBeOnTheScreen();
+});
+
+test('a clerk changes their password and stays signed in', async () => {
+  const { state } = await renderApp({ role: 'clerk', path: '/account' });
+  await pressButton('Change password');
+  await enterText('Current password', 'lampwright-demo');
+  await enterText('New password', 'a new password');
+
+  await pressButton('Save password');
+
+  await screen.findByText('Password changed');
+  expect(state.users.find(({ role }) => role === 'clerk').password).toBe('a new password');
+  expect(screen.getByText('Clara Nyman')).toBeOnTheScreen();
+});
