@@ -26,8 +26,12 @@ const maxOpenConnections = 20
 // Database is a connection pool.
 type Database struct {
 	*gorm.DB
-	// Close closes every connection of the pool.
-	Close func() error
+	pool *sql.DB
+}
+
+// Close closes every connection of the pool.
+func (database *Database) Close() error {
+	return database.pool.Close()
 }
 
 // Open connects to the database at url and applies pending migrations. Concurrent callers are serialised.
@@ -59,7 +63,7 @@ func Open(ctx context.Context, url string) (*Database, error) {
 	if err := migrate(ctx, pool); err != nil {
 		return nil, errors.Join(fmt.Errorf("migrate database: %w", err), pool.Close())
 	}
-	return &Database{DB: db, Close: pool.Close}, nil
+	return &Database{DB: db, pool: pool}, nil
 }
 
 func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
