@@ -12,7 +12,9 @@ function toLocationFix({ coords }: GeolocationPosition): LocationFix {
 }
 
 // expo-location's browser build returns a cached position of any age.
-function getCurrentFix(): Promise<LocationFix> {
+async function getCurrentFix(): Promise<LocationFix> {
+  // Chromium times out a request made in the task that delivered the previous position, as after requestPermission.
+  await new Promise((resolve) => setTimeout(resolve));
   return new Promise((resolve, reject) =>
     navigator.geolocation.getCurrentPosition((position) => resolve(toLocationFix(position)), reject, {
       enableHighAccuracy: true,
