@@ -5,6 +5,7 @@ import { use } from 'react';
 import { AppRoot } from '@/components/shell/AppRoot';
 
 import { createBrowserDependencies } from './stand-ins/createBrowserDependencies';
+import './stand-ins/switch.css';
 
 // The server of a static export names the API in a meta tag, so one export works with any port.
 const apiBaseUrl =

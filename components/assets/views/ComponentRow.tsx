@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Cpu from 'lucide-react-native/icons/cpu';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -16,6 +17,10 @@ const iconsByKindPattern = [
   { pattern: /photocell/i, icon: Sun },
 ];
 
+export function getComponentIcon(kind: string): LucideIcon {
+  return iconsByKindPattern.find(({ pattern }) => pattern.test(kind))?.icon ?? Cpu;
+}
+
 export function ComponentRow({ component }: { component: Component }) {
   const { today } = useDateFormat();
   const { kind, removed_on } = component;
@@ -23,7 +28,7 @@ export function ComponentRow({ component }: { component: Component }) {
     <ListRow
       title={describeComponent(component)}
       subtitle={removed_on ? `Removed ${formatDate(removed_on)}` : describeGuarantee(component, today)}
-      icon={iconsByKindPattern.find(({ pattern }) => pattern.test(kind))?.icon ?? Cpu}
+      icon={getComponentIcon(kind)}
       trailing={
         !removed_on &&
         isUnderGuarantee(component, today) && <Pill label="Covered" tone="primary" icon={ShieldCheck} />
