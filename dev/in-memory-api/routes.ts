@@ -12,6 +12,7 @@ import { fieldRoutes } from './fields';
 import { lookupRoutes } from './lookups';
 import { organisationRoutes } from './organisation';
 import { photoRoutes } from './photos';
+import { reportRoutes } from './reports/reportRoutes';
 import type { Route } from './router';
 import { syncRoutes } from './sync';
 import { ticketCreationRoutes } from './ticketCreation';
@@ -34,6 +35,7 @@ export const routes: Route[] = [
   ...lookupRoutes,
   ...organisationRoutes,
   ...photoRoutes,
+  ...reportRoutes,
   ...syncRoutes,
   ...ticketCreationRoutes,
   ...ticketRoutes,
