@@ -14,7 +14,13 @@ export type Marker = readonly [
 ];
 
 /** The assets of a grid cell, counted by the server when the view holds too many to load. */
-export type CellMarker = readonly [lng: number, lat: number, assetCount: number, faultyCount: number];
+export type CellMarker = readonly [
+  lng: number,
+  lat: number,
+  assetCount: number,
+  faultyCount: number,
+  inWorkCount: number,
+];
 
 export interface Camera {
   centre: Position;

@@ -27,8 +27,8 @@ export function setFeatures(map: MapLibreMap, sourceId: SourceId, features: Feat
 }
 
 export function drawCells(map: MapLibreMap, cells: CellMarker[]): void {
-  const features = cells.map(([lng, lat, assetCount, faultyCount]) =>
-    createPointFeature(lng, lat, { assetCount, faultyCount }),
+  const features = cells.map(([lng, lat, assetCount, faultyCount, inWorkCount]) =>
+    createPointFeature(lng, lat, { assetCount, faultyCount, inWorkCount }),
   );
   setFeatures(map, sourceIds.cells, features);
 }

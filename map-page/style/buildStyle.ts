@@ -47,6 +47,7 @@ export function buildStyle(colors: Colors): StyleSpecification {
         clusterProperties: {
           assetCount: ['+', 1],
           faultyCount: ['+', ['case', ['==', ['get', 'status'], 'faulty'], 1, 0]],
+          inWorkCount: ['+', ['case', ['==', ['get', 'status'], 'in_work'], 1, 0]],
         },
       },
       [sourceIds.cells]: {
@@ -54,6 +55,7 @@ export function buildStyle(colors: Colors): StyleSpecification {
         clusterProperties: {
           assetCount: ['+', ['get', 'assetCount']],
           faultyCount: ['+', ['get', 'faultyCount']],
+          inWorkCount: ['+', ['get', 'inWorkCount']],
         },
       },
       [sourceIds.foreground]: emptySource,

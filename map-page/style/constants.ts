@@ -18,3 +18,6 @@ export const fonts = { regular: ['Inter Regular'], semibold: ['Inter SemiBold'] 
 export const DETAIL_ZOOM = 17.5;
 
 export const MAX_ZOOM = 20;
+
+/** A cluster's ring shows each status's share in this many steps, which bounds the number of images. */
+export const RING_SEGMENT_COUNT = 12;

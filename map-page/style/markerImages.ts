@@ -21,6 +21,8 @@ import { assetTypeIcons, toAssetTypeIconName } from '@/constants/assetTypeIcons'
 import { brandColors, type Colors } from '@/constants/design/colors';
 import type { AssetStatus } from '@/types/api';
 
+import { RING_SEGMENT_COUNT } from './constants';
+
 /** Every image is a square of this size in points, with the origin at its centre. */
 const IMAGE_SIZE = 48;
 const LUCIDE_SIZE = 24;
@@ -80,17 +82,31 @@ function drawTypeMarker(appearance: Appearance, iconName: string, colors: Colors
   return drawDisc(14.5, { ...appearance, icon }, colors) + badge;
 }
 
+/** Each arc starts at the bottom, away from the fault count badge, and covers the start of the one before. */
+function drawCluster(faultySegmentCount: number, notOkSegmentCount: number, colors: Colors): string {
+  const drawArc = (color: string, segmentCount: number) =>
+    `<circle r="22" fill="none" stroke="${color}" stroke-width="3.5" transform="rotate(90)" ` +
+    `pathLength="${RING_SEGMENT_COUNT}" stroke-dasharray="${segmentCount} ${RING_SEGMENT_COUNT}"/>`;
+  return (
+    `<circle r="22" fill="${colors.surface}"/>` +
+    drawArc(colors.success.fill, RING_SEGMENT_COUNT) +
+    drawArc(colors.warning.fill, notOkSegmentCount) +
+    drawArc(colors.danger.fill, faultySegmentCount)
+  );
+}
+
+/** imageId is a kind and its parameters, joined with "/" by an icon-image expression in markerLayers.ts. */
 function drawImage(imageId: string, colors: Colors): string {
-  const [kind, variant, iconName] = imageId.split('/');
+  const [kind, ...parameters] = imageId.split('/');
   switch (kind) {
     case 'status':
-      return drawDisc(13, getStatusAppearance(variant as AssetStatus, colors), colors);
+      return drawDisc(13, getStatusAppearance(parameters[0] as AssetStatus, colors), colors);
     case 'type':
-      return drawTypeMarker(getStatusAppearance(variant as AssetStatus, colors), iconName, colors);
+      return drawTypeMarker(getStatusAppearance(parameters[0] as AssetStatus, colors), parameters[1], colors);
     case 'cluster':
-      return `<circle r="22" fill="${colors.surface}" stroke="${colors.success.fill}" stroke-width="3.5"/>`;
+      return drawCluster(Number(parameters[0]), Number(parameters[1]), colors);
     case 'badge': {
-      const characterCount = Number(variant);
+      const characterCount = Number(parameters[0]);
       const width = 14 + 6 * characterCount;
       return `<rect x="${-width / 2}" y="-10" width="${width}" height="20" rx="10" fill="${colors.danger.fill}" stroke="${colors.surface}" stroke-width="1.5"/>`;
     }

@@ -2,7 +2,7 @@ import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
 
 import type { Colors } from '@/constants/design/colors';
 
-import { DETAIL_ZOOM, fonts, type SourceId, sourceIds } from './constants';
+import { DETAIL_ZOOM, fonts, RING_SEGMENT_COUNT, type SourceId, sourceIds } from './constants';
 
 /** The global state property that is true while a selection dims the other markers. */
 export const IS_DIMMED_STATE = 'isDimmed';
@@ -84,6 +84,11 @@ function buildClusterLayers(source: SourceId, colors: Colors): LayerSpecificatio
     ['concat', ['/', ['round', ['/', count, 100]], 10], 'k'],
     ['concat', ['round', ['/', count, 1000]], 'k'],
   ];
+  const notOkCount: ExpressionSpecification = ['+', faultyCount, ['get', 'inWorkCount']];
+  const countSegments = (count: ExpressionSpecification): ExpressionSpecification => [
+    'round',
+    ['/', ['*', count, RING_SEGMENT_COUNT], assetCount],
+  ];
   const opacityPaint = { 'icon-opacity': backgroundOpacity, 'text-opacity': backgroundOpacity };
   const countLayout = { 'icon-allow-overlap': true, 'text-allow-overlap': true, 'text-font': fonts.semibold };
   return [
@@ -94,7 +99,7 @@ function buildClusterLayers(source: SourceId, colors: Colors): LayerSpecificatio
       filter: isCluster,
       layout: {
         ...countLayout,
-        'icon-image': 'cluster',
+        'icon-image': ['concat', 'cluster/', countSegments(faultyCount), '/', countSegments(notOkCount)],
         'icon-size': ['step', assetCount, 0.72, 20, 0.82, 100, 0.92, 1000, 1],
         'text-field': formatCount(assetCount),
         'text-size': 13,

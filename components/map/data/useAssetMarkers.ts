@@ -26,7 +26,7 @@ function createCellMarkers(cells: CellCount[], statuses: readonly AssetStatus[])
     const inWorkCount = statuses.includes('in_work') ? cell.in_work_count : 0;
     const faultyCount = statuses.includes('faulty') ? cell.faulty_count : 0;
     const assetCount = okCount + inWorkCount + faultyCount;
-    return assetCount > 0 ? [[cell.lng, cell.lat, assetCount, faultyCount]] : [];
+    return assetCount > 0 ? [[cell.lng, cell.lat, assetCount, faultyCount, inWorkCount]] : [];
   });
 }
 

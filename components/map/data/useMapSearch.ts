@@ -5,8 +5,10 @@ import { useDebounce } from 'use-debounce';
 import { useMapStores } from '@/contexts/MapContext';
 import { useAssetSearch } from '@/hooks/useAssetSearch';
 import { useAssetStore } from '@/hooks/useAssetStore';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AssetSearchResult } from '@/lib/assets/searchAssets';
 import type { SearchResult } from '@/stores/mapStore';
+import type { AssetSummary } from '@/types/api';
 
 const SEARCH_DELAY_MS = 200;
 
@@ -23,15 +25,20 @@ interface MapSearch {
   closeSearch: () => void;
 }
 
-function listResults({ streets, items }: AssetSearchResult): SearchResult[] {
-  return [
-    ...streets.map((street): SearchResult => ({ kind: 'street', street })),
-    ...items.map((asset): SearchResult => ({ kind: 'asset', asset })),
-  ];
+function findExactMatch({ items }: AssetSearchResult, text: string): AssetSummary | undefined {
+  return items.find((asset) => asset.reference.toLowerCase() === text.trim().toLowerCase());
+}
+
+/** Streets come first, unless text is exactly an asset's reference. */
+function listResults(matches: AssetSearchResult, text: string): SearchResult[] {
+  const streets = matches.streets.map((street): SearchResult => ({ kind: 'street', street }));
+  const assets = matches.items.map((asset): SearchResult => ({ kind: 'asset', asset }));
+  return findExactMatch(matches, text) ? [...assets, ...streets] : [...streets, ...assets];
 }
 
 export function useMapSearch(onClose: () => void): MapSearch {
   const assetStore = useAssetStore();
+  const isOnline = useIsOnline();
   const { saveRecentResult, openAsset, clearHighlight, setCameraRequest } =
     useMapStores().mapStore.getState();
   const [text, setText] = useState('');
@@ -56,10 +63,10 @@ export function useMapSearch(onClose: () => void): MapSearch {
   }
 
   async function submitText(): Promise<void> {
-    const reference = text.trim().toLowerCase();
+    const search = isOnline ? assetStore.searchServer : assetStore.searchCache;
     // The results list shows a failure of the same search.
-    const matches = reference === '' ? undefined : await assetStore.search(reference).catch(() => undefined);
-    const asset = matches?.items.find((item) => item.reference.toLowerCase() === reference);
+    const matches = await search(text.trim()).catch(() => undefined);
+    const asset = matches && findExactMatch(matches, text);
     if (asset) {
       chooseResult({ kind: 'asset', asset });
     }
@@ -68,7 +75,7 @@ export function useMapSearch(onClose: () => void): MapSearch {
   return {
     text,
     setText,
-    results: data && listResults(data),
+    results: data && listResults(data, debouncedText),
     error,
     retry: refetch,
     chooseResult,

@@ -85,7 +85,7 @@ function ResultsPopover({ onClose, children }: { onClose: () => void; children: 
 const useStyles = createThemedStyles(({ floatingSurface }) => ({
   bar: { position: 'absolute' },
   tabletColumn: { width: PANEL_WIDTH },
-  field: { flex: 1 },
+  field: { flex: 1, minWidth: 0 },
   cancelButton: { ...floatingSurface, alignSelf: 'stretch', borderRadius: radii.md },
   popover: { ...floatingSurface, flexShrink: 1, overflow: 'hidden', borderRadius: radii.lg },
   results: { gap: spacing.lg, padding: spacing.lg },

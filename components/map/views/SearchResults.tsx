@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useMapState } from '@/contexts/MapContext';
 import { useAssetStore } from '@/hooks/useAssetStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { groupBy } from '@/lib/collections';
 import { formatCount } from '@/lib/format/numbers';
 import { getSearchResultKey, type SearchResult } from '@/stores/mapStore';
 
@@ -70,18 +71,12 @@ export function SearchResults({ results, onChoose }: ResultsProps) {
       />
     );
   }
-  return (
-    <>
-      <ResultSection
-        title="Streets"
-        results={results.filter(({ kind }) => kind === 'street')}
-        onChoose={onChoose}
-      />
-      <ResultSection
-        title="Assets"
-        results={results.filter(({ kind }) => kind === 'asset')}
-        onChoose={onChoose}
-      />
-    </>
-  );
+  return [...groupBy(results, (result) => result.kind)].map(([kind, group]) => (
+    <ResultSection
+      key={kind}
+      title={kind === 'street' ? 'Streets' : 'Assets'}
+      results={group}
+      onChoose={onChoose}
+    />
+  ));
 }
