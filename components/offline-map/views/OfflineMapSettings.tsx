@@ -28,7 +28,7 @@ import {
   useUploadTileArchive,
 } from '../data/useTileArchiveMutations';
 
-const PREVIEW_ZOOM = 14;
+const PREVIEW_ZOOM = 15;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const downloadLabels = { idle: 'Downloaded', downloading: 'Downloading', interrupted: 'Not downloaded' };
 
