@@ -13,7 +13,7 @@ export function buildMapPage(): Promise<void> {
 
 /** Writes the production build of the browser preview to outputDirectory. */
 export function exportPreview(outputDirectory: string): Promise<void> {
-  const args = [EXPO_CLI, 'export', 'dev', '--platform', 'web', '--output-dir', outputDirectory];
+  const args = [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'];
   return runCommand(process.execPath, args, { environment: EXPO_ENVIRONMENT });
 }
 
