@@ -3,8 +3,10 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useSessionServices } from '@/contexts/SessionContext';
+import type { PendingWrite } from '@/lib/writes/fieldWrite';
+import { findDuplicateFault } from '@/lib/writes/findDuplicateFault';
 import { findAssetFault, toAssetSummary } from '@/lib/writes/recordSet';
-import type { FaultDetail } from '@/types/api';
+import type { Asset, Fault, FaultDetail } from '@/types/api';
 
 import { buildOfflineRead, type OfflineRead } from './offlineRead';
 import { useAssets } from './useAssets';
@@ -33,12 +35,18 @@ export function useFault(requestedId: string): OfflineRead<FaultDetail> {
   const asset = assetRead.data?.[0];
 
   const fault = useMemo(() => {
-    const cachedFault = asset && findAssetFault(asset, id);
+    const cachedFault = asset && (findAssetFault(asset, id) ?? findExistingFault(asset, queuedReport));
     if (!cachedFault || (serverFault && serverFault.asset.version > asset.version)) {
       return serverFault;
     }
     return { ...cachedFault, asset: toAssetSummary(asset), cable_fault: serverFault?.cable_fault };
-  }, [asset, id, serverFault]);
+  }, [asset, id, queuedReport, serverFault]);
 
   return buildOfflineRead(fault, queuedReport ? assetRead : query);
+}
+
+/** The fault with which the server will answer a queued report that is a duplicate. */
+function findExistingFault(asset: Asset, report?: PendingWrite<'create_fault'>): Fault | undefined {
+  const faultCodeId = report?.payload.fault_code_id;
+  return faultCodeId ? findDuplicateFault(asset, faultCodeId, report.occurred_at) : undefined;
 }

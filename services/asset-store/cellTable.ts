@@ -146,7 +146,8 @@ export function createCellTable<Item extends AssetSummary>(options: CellTableOpt
     );
     for (const cellId of cellIds) {
       const cell = markCellUsed(cellId);
-      Object.assign(cell, { isDirty: cell.isDirty || !cell.isComplete, isComplete: true, isRestored: true });
+      const isCached = cell.isComplete && cellCache.getCellSize(cellId) > 0;
+      Object.assign(cell, { isDirty: cell.isDirty || !isCached, isComplete: true, isRestored: true });
     }
     applyChanges(items.filter(isReplacement), absentItems, 'server');
   }

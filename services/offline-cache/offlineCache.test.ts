@@ -81,6 +81,13 @@ test('an entry that is missing from the index counts towards the budget', async 
   expect((await openCache()).getEntrySize('cell')).toBe(100);
 });
 
+test('a corrupt index is rebuilt from the entries', async () => {
+  await (await openCache()).writeEntries({ cell: VALUE });
+  storage.values.set('cache:v1:user:index', '[["ce');
+
+  expect(await (await openCache()).readEntry('cell')).toBe(VALUE);
+});
+
 test('a corrupt entry is a miss', async () => {
   storage.values.set('cache:v1:user:cell', '{"items":[');
 

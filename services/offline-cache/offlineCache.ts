@@ -52,7 +52,7 @@ export async function openOfflineCache(
   await deleteCachedData(storage, keyPrefix);
 
   /** Ordered from the least to the most recently used. */
-  const sizesByName = new Map<string, number>(JSON.parse((await storage.getItem(indexKey)) ?? '[]'));
+  const sizesByName = await readIndex(storage, indexKey);
   const pinnedNameSources: (() => string[])[] = [];
   const runSerially = createSerialExecutor();
   let isDestroyed = false;
@@ -163,6 +163,14 @@ export async function openOfflineCache(
       return runSerially(() => deleteCachedData(storage));
     },
   };
+}
+
+/** An unreadable index counts as empty, and is rebuilt from the entries. */
+function readIndex(storage: KeyValueStore, indexKey: string): Promise<Map<string, number>> {
+  return storage
+    .getItem(indexKey)
+    .then((json) => new Map<string, number>(JSON.parse(json ?? '[]')))
+    .catch(() => new Map());
 }
 
 /** AsyncStorage rejects an empty key list. */

@@ -178,6 +178,7 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
     authorsByUserId.forEach((author) => author.uploader.stop());
     authorsByUserId.clear();
     signedInAuthor = undefined;
+    store.setState(store.getInitialState(), true);
   }
 
   return {

@@ -60,6 +60,11 @@ export async function openServerTickets(options: ServerTicketsOptions): Promise<
     return !isUnchanged;
   }
 
+  /** Full storage evicts even pinned entries. */
+  function isMissingFromCache({ id, version }: Ticket): boolean {
+    return ticketsById.get(id)?.version === version && cache.getEntrySize(TICKET_ENTRY_PREFIX + id) === 0;
+  }
+
   function evictOtherTickets(): string[] {
     const retainedIds = new Set([...ownIds, ...listRetainedIds()]);
     const evictedIds = [...ticketsById.keys()]
@@ -70,7 +75,7 @@ export async function openServerTickets(options: ServerTicketsOptions): Promise<
   }
 
   async function saveTickets(tickets: Ticket[]): Promise<void> {
-    const changedTickets = tickets.filter(mergeTicket);
+    const changedTickets = tickets.filter((ticket) => mergeTicket(ticket) || isMissingFromCache(ticket));
     const evictedIds = evictOtherTickets();
     changes.emit();
     await cache.writeEntries({

@@ -5,6 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wifi from 'lucide-react-native/icons/wifi';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -12,6 +13,7 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/design/colors';
+import { spacing } from '@/constants/design/tokens';
 import { useAuthService } from '@/contexts/AuthContext';
 import { useSessionServices } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
@@ -84,7 +86,10 @@ export function ConnectionCard() {
         icon={RefreshCw}
         isLoading={sync.isPending}
         onPress={sync.mutate}
+        style={styles.button}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginTop: spacing.xs } });

@@ -16,6 +16,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/design/tokens';
 import { useSessionServices } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -27,6 +28,8 @@ import type { SyncKind } from '@/types/api';
 import { PhotoProgress } from './PhotoProgress';
 import { findReferenceConflict, type ReferenceConflict } from './ReferenceDialog';
 import { describeQueueItem, describeRejection } from '../data/describeQueueItem';
+
+const ACTIONS_MAX_WIDTH = 380;
 
 const icons: Record<SyncKind, LucideIcon> = {
   create_fault: TriangleAlert,
@@ -53,7 +56,7 @@ export function QueueItemCard({ isBlocked, ...actionProps }: RejectionActionsPro
   const rejection = getRejection(item);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="md">
         <IconTile icon={icons[item.write.kind]} tone={rejection ? 'danger' : 'primary'} />
         <View style={styles.fill}>
@@ -97,15 +100,21 @@ function RejectionActions({ item, onDiscard, onChangeReference }: RejectionActio
   }
 
   return (
-    <ButtonBar>
-      <Button label="Discard" variant="secondary" onPress={() => onDiscard(item)} />
-      {referenceConflict ? (
-        <Button label="Change reference" onPress={() => onChangeReference(referenceConflict)} />
-      ) : (
-        <Button label="Retry" onPress={retryItem} />
-      )}
-    </ButtonBar>
+    <View style={styles.actions}>
+      <ButtonBar>
+        <Button label="Discard" variant="secondary" onPress={() => onDiscard(item)} />
+        {referenceConflict ? (
+          <Button label="Change reference" onPress={() => onChangeReference(referenceConflict)} />
+        ) : (
+          <Button label="Retry" onPress={retryItem} />
+        )}
+      </ButtonBar>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  fill: { flex: 1 },
+  actions: { alignSelf: 'flex-end', width: '100%', maxWidth: ACTIONS_MAX_WIDTH },
+});

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
-import { SectionHeader } from '@/components/ui/Section';
+import { Section, SectionHeader } from '@/components/ui/Section';
 import { PAGE_MAX_WIDTH, spacing } from '@/constants/design/tokens';
 import { useAuthService } from '@/contexts/AuthContext';
 import { useLayout } from '@/hooks/useLayout';
@@ -15,6 +15,7 @@ import type { QueueItem } from '@/services/write-queue/queueItem';
 
 import { ConnectionCard } from './ConnectionCard';
 import { DiscardDialog } from './DiscardDialog';
+import { OfflineReadiness } from './OfflineReadiness';
 import { QueueItemCard } from './QueueItemCard';
 import { type ReferenceConflict, ReferenceDialog } from './ReferenceDialog';
 import { type QueueRow, useQueueRows } from '../data/useQueueRows';
@@ -51,23 +52,30 @@ export function SyncScreen() {
     );
   }
 
-  const connectionCard = (
-    <View style={styles.connection}>
-      <ConnectionCard />
-    </View>
-  );
-
   return (
-    <Screen title="Sync" subtitle="Work saved on this device" hasBackButton={!isTablet} layout="fill">
+    <Screen title="Sync" hasBackButton={!isTablet} layout="fill">
       <View style={styles.columns}>
-        {isTablet && <ScrollView style={styles.sideColumn}>{connectionCard}</ScrollView>}
+        {isTablet && (
+          <ScrollView style={styles.sideColumn} contentContainerStyle={styles.sideContent}>
+            <Section title="Connection" gap="sm">
+              <ConnectionCard />
+            </Section>
+            <OfflineReadiness />
+          </ScrollView>
+        )}
         <View style={styles.listColumn}>
           <PagedList
             query={{ data: rows, error: null, refetch: syncNow }}
             renderItem={renderRow}
             getKey={(row) => row.key}
             getItemType={(row) => row.type}
-            header={isTablet ? undefined : connectionCard}
+            header={
+              isTablet ? undefined : (
+                <View style={styles.listHeader}>
+                  <ConnectionCard />
+                </View>
+              )
+            }
             emptyState={
               <EmptyState
                 icon={CloudCheck}
@@ -88,9 +96,10 @@ export function SyncScreen() {
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row', maxWidth: PAGE_MAX_WIDTH },
+  columns: { flex: 1, flexDirection: 'row', maxWidth: PAGE_MAX_WIDTH, paddingTop: spacing.xs },
   sideColumn: { flexGrow: 0, width: SIDE_COLUMN_WIDTH, marginLeft: spacing.lg },
   listColumn: { flex: 1 },
-  connection: { paddingBottom: spacing.xl },
+  sideContent: { gap: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  listHeader: { paddingBottom: spacing.xl },
   laterHeading: { paddingTop: spacing.lg },
 });
