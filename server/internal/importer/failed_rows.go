@@ -1,7 +1,8 @@
 package importer
 
 import (
-	"bytes"
+	"errors"
+	"io"
 	"strconv"
 	"strings"
 
@@ -9,36 +10,45 @@ import (
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/csvexport"
 	"lampwright/server/internal/importer/table"
+	"lampwright/server/internal/importer/tempfile"
 )
 
-// ExportFailedRows returns the rows that Preview reports as errors as a CSV file, which can be corrected and imported.
-func ExportFailedRows(scope access.Scope, request Request) (*bytes.Buffer, error) {
-	return withTable(scope, request, func(file *table.Table) (*bytes.Buffer, error) {
+// ExportFailedRows returns the rows that Preview reports as errors as a CSV file, which can be corrected
+// and imported. The caller must close it.
+func ExportFailedRows(scope access.Scope, request Request) (io.ReadCloser, error) {
+	return withTable(scope, request, func(file *table.Table) (io.ReadCloser, error) {
 		report, err := runPreview(scope, request, file)
 		if err != nil {
 			return nil, err
 		}
-		return writeFailedRows(file, report.listRowErrors())
+		output, err := tempfile.Create()
+		if err != nil {
+			return nil, err
+		}
+		// Writing at an offset leaves the file's read position at its start.
+		if err := writeFailedRows(io.NewOffsetWriter(output, 0), file, report.listRowErrors()); err != nil {
+			return nil, errors.Join(err, output.Close())
+		}
+		return output, nil
 	})
 }
 
-func writeFailedRows(file *table.Table, rowErrors []api.ImportRowError) (*bytes.Buffer, error) {
-	var output bytes.Buffer
-	writer, err := csvexport.NewWriter(&output)
+func writeFailedRows(output io.Writer, file *table.Table, rowErrors []api.ImportRowError) error {
+	writer, err := csvexport.NewWriter(output)
 	if err != nil {
-		return nil, err
+		return err
 	}
 	headers := []any{"Original row", "Import problem"}
 	for _, column := range file.Columns {
 		headers = append(headers, column.Name)
 	}
 	if err := writer.WriteRow(headers...); err != nil {
-		return nil, err
+		return err
 	}
 
 	for row, err := range file.Rows() {
 		if err != nil {
-			return nil, err
+			return err
 		}
 		if len(rowErrors) == 0 {
 			break
@@ -47,11 +57,11 @@ func writeFailedRows(file *table.Table, rowErrors []api.ImportRowError) (*bytes.
 			continue
 		}
 		if err := writer.WriteRow(append([]any{row.Line, rowErrors[0].Reason}, listCellValues(file, row)...)...); err != nil {
-			return nil, err
+			return err
 		}
 		rowErrors = rowErrors[1:]
 	}
-	return &output, writer.Flush()
+	return writer.Flush()
 }
 
 // listCellValues returns the value of each column, followed by the row's extra cells.

@@ -41,6 +41,10 @@ func TestHeaderWithUnknownNamesIsFoundBelowATitle(t *testing.T) {
 	assert.Equal(t, []string{"Tunnus", "Katu", "Teho"}, readTexts(t, "Valaisimet;;\nTunnus;Katu;Teho\n1;Bulevardi;70\n")[0])
 }
 
+func TestRowOfValuesThatAreAlsoColumnNamesIsNotTheHeader(t *testing.T) {
+	assert.Equal(t, []string{"X", "Y", "Kind", "Use"}, readTexts(t, "X,Y,Kind,Use\n-0.14,51.54,Street,Reference\n")[0])
+}
+
 func TestRepeatedAndEmptyHeadersGetUniqueNames(t *testing.T) {
 	assert.Equal(t, []string{"Reference", "Street", "Column C", "street (2)"}, readTexts(t, "Reference,Street,,street\n1,2,3,4\n")[0])
 }

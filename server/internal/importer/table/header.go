@@ -37,17 +37,22 @@ func findHeader(source rowSource, format Format, isKnownHeader func(string) bool
 		return header{Row: rows[0]}, nil
 	}
 
+	// Values such as "Pillar" and "North" are also known column names.
 	index, knownCount := findBestRow(rows, isKnownHeader)
-	if knownCount < minKnownHeaderCount {
+	if knownCount < minKnownHeaderCount || hasCoordinates(rows[index]) {
 		isFilled := func(text string) bool { return text != "" }
 		_, maxFilledCount := findBestRow(rows, isFilled)
 		index = slices.IndexFunc(rows, func(row Row) bool { return countCells(row, isFilled)*2 > maxFilledCount })
-		if countCells(rows[index], coordinatePattern.MatchString) >= 2 {
+		if hasCoordinates(rows[index]) {
 			return header{}, newRefusal("header_not_found", "line %d holds values, expected column names", rows[index].Line)
 		}
 	}
 	commonCellCount, _ := findCommonCellCount(rows[index:])
 	return header{Row: rows[index], maxCellCount: max(len(rows[index].Cells), commonCellCount)}, nil
+}
+
+func hasCoordinates(row Row) bool {
+	return countCells(row, coordinatePattern.MatchString) >= 2
 }
 
 // readFirstRows returns the filled rows in which the header is looked for, as far as they can be read.

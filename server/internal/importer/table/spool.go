@@ -6,20 +6,21 @@ import (
 	"errors"
 	"io"
 	"math"
-	"os"
+
+	"lampwright/server/internal/importer/tempfile"
 )
 
 const spoolBufferBytes = 256 << 10
 
 // spool is a temporary file of rows.
 type spool struct {
-	file    *os.File
+	file    tempfile.File
 	buffer  *bufio.Writer
 	encoder *gob.Encoder
 }
 
 func createSpool() (*spool, error) {
-	file, err := os.CreateTemp("", "lampwright-import-*")
+	file, err := tempfile.Create()
 	if err != nil {
 		return nil, err
 	}
@@ -49,5 +50,5 @@ func (spool *spool) readRows() rowSource {
 }
 
 func (spool *spool) close() error {
-	return errors.Join(spool.file.Close(), os.Remove(spool.file.Name()))
+	return spool.file.Close()
 }
