@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SelectField } from '@/components/ui/SelectField';
 import { usePermission } from '@/contexts/SessionContext';
@@ -19,12 +18,12 @@ import {
 } from '@/lib/import/columnMapping';
 import type { ImportInspection } from '@/types/api';
 
-import type { ImportDraft } from '../data/importRequests';
-import type { ImportFlow } from '../data/useImportFlow';
 import { ColumnList } from './ColumnList';
 import { importErrorMessages } from './importErrorMessages';
 import { MappingSummary } from './MappingSummary';
-import { StepIndicator } from './StepIndicator';
+import { StepScreen } from './StepScreen';
+import type { ImportDraft } from '../data/importRequests';
+import type { ImportFlow } from '../data/useImportFlow';
 
 interface ColumnsStepProps {
   flow: ImportFlow;
@@ -45,11 +44,22 @@ export function ColumnsStep({ flow, draft, inspection }: ColumnsStepProps) {
   useHardwareBack(openFileStep);
 
   return (
-    <Screen
+    <StepScreen
       title="Match the columns"
       subtitle={joinDetails(file.name, formatCount(inspection.row_count, 'row'), getAssetType(typeId)?.name)}
       onBack={openFileStep}
-      toolbar={<StepIndicator currentLabel="Columns" />}
+      stepLabel="Columns"
+      secondPane={
+        <Section title={`Columns · ${importedCount} of ${mapping.length} imported`} gap="sm">
+          <ColumnList
+            columns={inspection.columns}
+            mapping={mapping}
+            fields={fields}
+            canAddFields={canAddFields}
+            onChange={(nextMapping) => updateDraft({ mapping: nextMapping })}
+          />
+        </Section>
+      }
       footer={
         <>
           <ErrorBanner error={previewMutation.error} messages={importErrorMessages} />
@@ -89,15 +99,6 @@ export function ColumnsStep({ flow, draft, inspection }: ColumnsStepProps) {
           }}
         />
       )}
-      <Section title={`Columns · ${importedCount} of ${mapping.length} imported`} gap="sm">
-        <ColumnList
-          columns={inspection.columns}
-          mapping={mapping}
-          fields={fields}
-          canAddFields={canAddFields}
-          onChange={(nextMapping) => updateDraft({ mapping: nextMapping })}
-        />
-      </Section>
-    </Screen>
+    </StepScreen>
   );
 }

@@ -11,7 +11,6 @@ import { Card } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/design/tokens';
@@ -19,11 +18,11 @@ import { useDependencies } from '@/contexts/DependenciesContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useLookups } from '@/hooks/useLookups';
 
-import { MAX_FILE_BYTES } from '../data/importRequests';
-import type { ImportFlow } from '../data/useImportFlow';
 import { AssetTypeChoice } from './AssetTypeChoice';
 import { FILE_TOO_LARGE_MESSAGE, importErrorMessages } from './importErrorMessages';
-import { StepIndicator } from './StepIndicator';
+import { StepScreen } from './StepScreen';
+import { MAX_FILE_BYTES } from '../data/importRequests';
+import type { ImportFlow } from '../data/useImportFlow';
 
 export function FileStep({ flow }: { flow: ImportFlow }) {
   const styles = useStyles();
@@ -69,12 +68,12 @@ export function FileStep({ flow }: { flow: ImportFlow }) {
   }
 
   return (
-    <Screen
+    <StepScreen
       title="Import assets"
       subtitle="Add or update assets from a spreadsheet"
       hasBackButton
-      layout="form"
-      toolbar={<StepIndicator currentLabel="File" />}
+      stepLabel="File"
+      secondPane={<FileRequirements />}
       footer={
         <>
           {!!fileError && <Banner tone="danger" message={fileError} />}
@@ -93,7 +92,7 @@ export function FileStep({ flow }: { flow: ImportFlow }) {
         style={[styles.fileCard, !file && styles.emptyFileCard]}
       >
         <IconTile icon={file ? FileSpreadsheet : FileUp} tone={file ? 'success' : 'primary'} isLarge />
-        <Text variant="heading" numberOfLines={2} style={styles.centred}>
+        <Text variant="heading" style={styles.centred}>
           {file?.name ?? 'Choose a file'}
         </Text>
         <Text
@@ -109,24 +108,29 @@ export function FileStep({ flow }: { flow: ImportFlow }) {
         onChange={setChosenTypeId}
         error={hasSubmitted && !typeId ? 'Choose the type of the assets in the file.' : undefined}
       />
-      <Section title="What the file needs">
-        <ListRow
-          icon={Table}
-          title="One row for each asset"
-          subtitle="With a row of column names, in any order"
-        />
-        <ListRow
-          icon={MapPin}
-          title="A position"
-          subtitle="Latitude and longitude, or British National Grid easting and northing"
-        />
-        <ListRow
-          icon={RefreshCw}
-          title="A reference, if you have one"
-          subtitle="A row with a known reference updates that asset"
-        />
-      </Section>
-    </Screen>
+    </StepScreen>
+  );
+}
+
+function FileRequirements() {
+  return (
+    <Section title="What the file needs">
+      <ListRow
+        icon={Table}
+        title="One row for each asset"
+        subtitle="With a row of column names, in any order"
+      />
+      <ListRow
+        icon={MapPin}
+        title="A position"
+        subtitle="Latitude and longitude, or British National Grid easting and northing"
+      />
+      <ListRow
+        icon={RefreshCw}
+        title="A reference, if you have one"
+        subtitle="A row with a known reference updates that asset"
+      />
+    </Section>
   );
 }
 

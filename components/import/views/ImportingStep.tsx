@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/design/tokens';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 
+import { StepScreen } from './StepScreen';
 import { useProcessedRowCount } from '../data/useProcessedRowCount';
-import { StepIndicator } from './StepIndicator';
 
 /** The part of the progress bar that sending the file fills. */
 const UPLOAD_SHARE = 0.2;
@@ -26,7 +25,7 @@ export function ImportingStep({ fileName, rowCount, uploadedFraction }: Importin
   const isUploading = uploadedFraction < 1 && processedRowCount === 0;
 
   return (
-    <Screen title="Importing" subtitle={fileName} toolbar={<StepIndicator currentLabel="Import" />}>
+    <StepScreen title="Importing" subtitle={fileName} stepLabel="Import">
       <EmptyState
         icon={FileUp}
         title="Importing your assets"
@@ -41,7 +40,7 @@ export function ImportingStep({ fileName, rowCount, uploadedFraction }: Importin
           </Text>
         </View>
       </EmptyState>
-    </Screen>
+    </StepScreen>
   );
 }
 

@@ -6,8 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { TextField } from '@/components/ui/TextField';
 import { findColumnName, listPositionColumns } from '@/lib/import/columnMapping';
 
-import type { ImportDraft } from '../data/importRequests';
 import { ListCard } from './ListCard';
+import type { ImportDraft } from '../data/importRequests';
 
 const MAX_PREFIX_LENGTH = 20;
 

@@ -2,7 +2,6 @@ import { PointsMap } from '@/components/map/views/PointsMap';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
@@ -11,14 +10,14 @@ import { useLayout } from '@/hooks/useLayout';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 
-import { countWrittenAssets, type ImportDraft } from '../data/importRequests';
-import type { ImportFlow, ImportPreview } from '../data/useImportFlow';
 import { ChangeList } from './ChangeList';
 import { FailedRows } from './FailedRows';
 import { importErrorMessages } from './importErrorMessages';
 import { OutcomeCounts } from './OutcomeCounts';
 import { QuestionList } from './QuestionList';
-import { StepIndicator } from './StepIndicator';
+import { StepScreen } from './StepScreen';
+import { countWrittenAssets, type ImportDraft } from '../data/importRequests';
+import type { ImportFlow, ImportPreview } from '../data/useImportFlow';
 
 const conflictOptions = [
   { value: false, label: 'Keep current values' },
@@ -39,11 +38,32 @@ export function PreviewStep({ flow, draft, preview }: PreviewStepProps) {
   useHardwareBack(openColumnsStep);
 
   return (
-    <Screen
+    <StepScreen
       title="Preview"
-      subtitle={joinDetails(draft.file.name, 'Nothing has been imported yet')}
+      subtitle="Nothing has been imported yet"
       onBack={openColumnsStep}
-      toolbar={<StepIndicator currentLabel="Preview" />}
+      stepLabel="Preview"
+      secondPane={
+        <>
+          {validRowCount > 0 && (
+            <Section
+              title={joinDetails(
+                'On the map',
+                result.points.length < validRowCount && `a sample of ${formatNumber(result.points.length)}`,
+              )}
+              gap="sm"
+            >
+              <PointsMap points={result.points} height={isTablet ? 320 : 240} />
+            </Section>
+          )}
+          <FailedRows draft={preview.draft} result={result} />
+          {result.changes.length > 0 && (
+            <Section title={`Updates · ${formatCount(result.updated_count, 'asset')}`} gap="sm">
+              <ChangeList changes={result.changes} />
+            </Section>
+          )}
+        </>
+      }
       footer={
         <>
           <ErrorBanner
@@ -78,24 +98,7 @@ export function PreviewStep({ flow, draft, preview }: PreviewStepProps) {
           <ChangeList changes={result.conflicts} />
         </Section>
       )}
-      {validRowCount > 0 && (
-        <Section
-          title={joinDetails(
-            'On the map',
-            result.points.length < validRowCount && `a sample of ${formatNumber(result.points.length)}`,
-          )}
-          gap="sm"
-        >
-          <PointsMap points={result.points} height={isTablet ? 320 : 240} />
-        </Section>
-      )}
-      <FailedRows draft={preview.draft} result={result} />
-      {result.changes.length > 0 && (
-        <Section title={`Updates · ${formatCount(result.updated_count, 'asset')}`} gap="sm">
-          <ChangeList changes={result.changes} />
-        </Section>
-      )}
-    </Screen>
+    </StepScreen>
   );
 }
 

@@ -92,7 +92,7 @@ function ReplacementFields({ question, answer, onChange }: QuestionAnswerProps) 
               <TextField
                 key={text}
                 label={`“${text}” means`}
-                suffix={formatCount(row_count, 'row')}
+                hint={`In ${formatCount(row_count, 'row')}`}
                 autoCapitalize="none"
                 autoCorrect={false}
                 keyboardType={question.code === 'invalid_number' ? 'numbers-and-punctuation' : 'default'}

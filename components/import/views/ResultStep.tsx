@@ -7,14 +7,13 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonBar } from '@/components/ui/ButtonBar';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
 import { formatCount } from '@/lib/format/numbers';
 import type { ImportResult } from '@/types/api';
 
-import { countWrittenAssets, type ImportDraft } from '../data/importRequests';
 import { FailedRows } from './FailedRows';
 import { OutcomeCounts } from './OutcomeCounts';
-import { StepIndicator } from './StepIndicator';
+import { StepScreen } from './StepScreen';
+import { countWrittenAssets, type ImportDraft } from '../data/importRequests';
 
 interface ResultStepProps {
   draft: ImportDraft;
@@ -27,11 +26,12 @@ export function ResultStep({ draft, result, onRestart }: ResultStepProps) {
   const { bounds, failed_count, conflict_count } = result;
 
   return (
-    <Screen
+    <StepScreen
       title="Import finished"
       subtitle={draft.file.name}
       hasBackButton
-      toolbar={<StepIndicator currentLabel="Import" />}
+      stepLabel="Import"
+      secondPane={failed_count > 0 && <FailedRows draft={draft} result={result} />}
       footer={
         <ButtonBar>
           <Button label="Import another" variant="secondary" onPress={onRestart} />
@@ -57,7 +57,6 @@ export function ResultStep({ draft, result, onRestart }: ResultStepProps) {
           message={`Kept ${formatCount(conflict_count, 'value')} that work or an edit had changed since the last import.`}
         />
       )}
-      <FailedRows draft={draft} result={result} />
-    </Screen>
+    </StepScreen>
   );
 }

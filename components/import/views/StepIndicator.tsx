@@ -7,7 +7,9 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 
 const stepLabels = ['File', 'Columns', 'Preview', 'Import'] as const;
 
-export function StepIndicator({ currentLabel }: { currentLabel: (typeof stepLabels)[number] }) {
+export type StepLabel = (typeof stepLabels)[number];
+
+export function StepIndicator({ currentLabel }: { currentLabel: StepLabel }) {
   const styles = useStyles();
   const currentIndex = stepLabels.indexOf(currentLabel);
   return (
