@@ -86,8 +86,10 @@ function buildChart(result: ReportResult, column: ReportColumn, locale: ReportLo
   if (!items[0]?.tone) {
     items.sort((first, second) => second.value - first.value);
   }
+  // A second ring would reuse the colours of the first for other groups.
+  const hasShares = column === result.columns[0] && items.length > 1 && items.length <= MAX_SHARE_COUNT;
   return {
-    kind: items.length <= MAX_SHARE_COUNT ? 'shares' : 'ranking',
+    kind: hasShares ? 'shares' : 'ranking',
     title,
     note: items.length > MAX_RANKED_COUNT ? `Top ${MAX_RANKED_COUNT}` : undefined,
     total,

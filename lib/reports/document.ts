@@ -2,7 +2,7 @@ import { formatNumber } from '@/lib/format/numbers';
 import type { ReportColumn, ReportResult } from '@/types/api';
 
 import type { Chart } from './charts';
-import { formatReportValue, type ReportLocale, type ReportTotal } from './values';
+import { formatReportValue, listTableColumns, type ReportLocale, type ReportTotal } from './values';
 
 /** The largest page that the API returns, and so the row limit of a PDF. It covers the largest selection. */
 export const MAX_PAGE_SIZE = 2000;
@@ -36,7 +36,7 @@ export function buildDocumentTable(
   locale: ReportLocale,
   omittedKeys: string[] = [],
 ): DocumentTable {
-  const columns = result.columns.filter((column) => !omittedKeys.includes(column.key));
+  const columns = listTableColumns(result).filter((column) => !omittedKeys.includes(column.key));
   const totalCells = columns.map((column) =>
     column.key in result.totals ? formatReportValue(result.totals[column.key], column, locale) : '',
   );

@@ -15,7 +15,7 @@ const tonesByOption: Record<string, Tone | undefined> = {
   in_work: 'warning',
   faulty: 'danger',
   open: 'danger',
-  ticketed: 'warning',
+  ticketed: 'primary',
   fixed: 'success',
   assigned: 'primary',
   in_progress: 'warning',
@@ -74,6 +74,11 @@ export function getValueTone(value: FieldValue | undefined, column: ReportColumn
 
 export function listGroupColumns(result: ReportResult): ReportColumn[] {
   return result.layout === 'groups' ? result.columns.slice(0, -result.total_columns.length) : [];
+}
+
+/** Lights of unknown wattage have rows of their own, so their count needs no column. */
+export function listTableColumns(result: ReportResult): ReportColumn[] {
+  return result.columns.filter((column) => column.key !== 'unknown_count');
 }
 
 /** Names a group so that it reads without the column headings: "Column · 70 W". */

@@ -4,8 +4,14 @@ import { DataTable } from '@/components/ui/DataTable';
 import type { DataColumn, DataRow, DataTableProps } from '@/components/ui/dataTableModel';
 import { useLookups } from '@/hooks/useLookups';
 import { isNumericColumn } from '@/lib/reports/document';
-import { formatGroupLabel, formatReportValue, getValueTone, listGroupColumns } from '@/lib/reports/values';
-import type { ReportColumn, ReportResult, ReportRow } from '@/types/api';
+import {
+  formatGroupLabel,
+  formatReportValue,
+  getValueTone,
+  listGroupColumns,
+  listTableColumns,
+} from '@/lib/reports/values';
+import type { ReportResult, ReportRow } from '@/types/api';
 
 import type { ReportGroup } from '../data/useReportView';
 
@@ -23,8 +29,8 @@ interface ReportTableProps extends Pick<DataTableProps, 'sort' | 'onSortChange'>
   onOpenGroup?: (group: ReportGroup) => void;
 }
 
-export function toDataColumn(column: ReportColumn): DataColumn {
-  return { key: column.key, label: column.label, isNumeric: isNumericColumn(column) };
+export function listDataColumns(result: ReportResult): DataColumn[] {
+  return listTableColumns(result).map((column) => ({ ...column, isNumeric: isNumericColumn(column) }));
 }
 
 export function ReportTable({ result, onOpenGroup, ...sortProps }: ReportTableProps) {
@@ -33,7 +39,7 @@ export function ReportTable({ result, onOpenGroup, ...sortProps }: ReportTablePr
   const groupColumns = listGroupColumns(result);
 
   function toDataRow(row: ReportRow): DataRow {
-    const cells = result.columns.map((column) => ({
+    const cells = listTableColumns(result).map((column) => ({
       text: formatReportValue(row.values[column.key], column, organisation),
       tone: getValueTone(row.values[column.key], column),
     }));
@@ -50,7 +56,7 @@ export function ReportTable({ result, onOpenGroup, ...sortProps }: ReportTablePr
 
   return (
     <DataTable
-      columns={result.columns.map(toDataColumn)}
+      columns={listDataColumns(result)}
       rows={result.rows.map(toDataRow)}
       titleColumnCount={Math.max(1, groupColumns.length)}
       {...sortProps}

@@ -11,14 +11,14 @@ import { hasGroups, subjectLabels } from '@/lib/reports/definition';
 import type { ReportResult } from '@/types/api';
 
 import type { ReportView } from '../data/useReportView';
-import { toDataColumn } from './ReportTable';
+import { listDataColumns } from './ReportTable';
 
 /** Switches a grouped report between its summary and its records, and sorts the cards on a phone. */
 export function ReportTableHeader({ result, view }: { result: ReportResult; view: ReportView }) {
   const { request, setLayout, setSort } = view;
   const recordsLabel = subjectLabels[result.subject];
   const sortChip = !useLayout().isTablet && (
-    <SortChip columns={result.columns.map(toDataColumn)} sort={request.sort} onSortChange={setSort} />
+    <SortChip columns={listDataColumns(result)} sort={request.sort} onSortChange={setSort} />
   );
 
   if (!hasGroups(request)) {
@@ -42,4 +42,4 @@ export function ReportTableHeader({ result, view }: { result: ReportResult; view
   );
 }
 
-const styles = StyleSheet.create({ header: { justifyContent: 'space-between', rowGap: 0 } });
+const styles = StyleSheet.create({ header: { justifyContent: 'space-between' } });

@@ -12,7 +12,6 @@ import Zap from 'lucide-react-native/icons/zap';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { DetailGrid } from '@/components/ui/DetailGrid';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import type { StatCardProps } from '@/components/ui/StatCard';
@@ -45,7 +44,7 @@ const appearancesByKey: Record<string, Appearance | undefined> = {
   return_visit_count: { icon: RotateCcw, tone: 'warning' },
 };
 
-/** A card for each total on a tablet; on a phone one card, led by the main total. */
+/** A card for each total or, where they do not fit one line of a phone, one card led by the main total. */
 export function ReportTotals({ result }: { result: ReportResult }) {
   const { isTablet } = useLayout();
   const stats = listTotals(result, useLookups().organisation).map(({ key, label, value }) => ({
@@ -53,8 +52,8 @@ export function ReportTotals({ result }: { result: ReportResult }) {
     value,
     ...(appearancesByKey[key] ?? countAppearance),
   }));
-  if (isTablet) {
-    return <StatGrid stats={stats} cardBasis={stats.length === 4 ? 240 : 160} />;
+  if (isTablet || stats.length === 2) {
+    return <StatGrid stats={stats} cardBasis={stats.length === 4 ? 240 : 140} />;
   }
 
   const [mainStat, ...otherStats] = stats;
@@ -69,9 +68,22 @@ export function ReportTotals({ result }: { result: ReportResult }) {
           <Text variant="title">{mainStat.value}</Text>
         </View>
       </Row>
-      <DetailGrid details={otherStats} columnCount={otherStats.length} />
+      <Row wraps gap="md">
+        {otherStats.map(({ label, value }) => (
+          <View key={label} accessible style={styles.otherStat}>
+            <Text variant="caption" color="secondary">
+              {label}
+            </Text>
+            <Text variant="bodyStrong">{value}</Text>
+          </View>
+        ))}
+      </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.md, padding: spacing.lg }, mainStat: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg },
+  mainStat: { flex: 1 },
+  otherStat: { flexGrow: 1 },
+});

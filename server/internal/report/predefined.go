@@ -33,8 +33,8 @@ var predefinedSources = map[api.PredefinedReportKey]source{
 			Layout:  new(api.ReportLayoutRecords),
 			// What a supplier needs to verify a claim.
 			Columns: []string{
-				"reference", "street", "component_kind", "make", "supplier", "installed_on", "guarantee_ends_on",
-				"fault_number", "fault_code", "failed_on", "status", "amount",
+				"reference", "status", "amount", "supplier", "street", "component_kind", "make", "installed_on",
+				"guarantee_ends_on", "fault_number", "fault_code", "failed_on",
 			},
 		},
 		buildSubject: buildClaimSubject,

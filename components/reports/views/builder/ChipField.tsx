@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import type { Option } from '@/components/ui/OptionDialog';
-import { Row } from '@/components/ui/Row';
+import { spacing } from '@/constants/design/tokens';
 
 interface ChipFieldProps<Value> extends FieldProps {
   options: Option<Value>[];
@@ -19,7 +19,7 @@ export function ChipField<Value extends string>({
 }: ChipFieldProps<Value>) {
   return (
     <Field {...fieldProps}>
-      <Row wraps style={styles.chips}>
+      <View style={styles.chips}>
         {options.map(({ value, label }) => (
           <Chip
             key={value}
@@ -28,9 +28,11 @@ export function ChipField<Value extends string>({
             onPress={() => onPress(value)}
           />
         ))}
-      </Row>
+      </View>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0, marginVertical: -4 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
+});

@@ -54,6 +54,8 @@ function Plot({ labels, series, width }: ColumnChartProps & { width: number }) {
   const barWidth = Math.min(MAX_BAR_WIDTH, (slotWidth * 0.64) / series.length);
   const slotGap = slotWidth - series.length * barWidth - (series.length - 1) * BAR_GAP;
   const step = getAxisStep(Math.max(...series.flatMap(({ values }) => values)), SECTION_COUNT);
+  // The library pads two nested views by initialSpacing, so its effect depends on the layout engine.
+  const spacer = { value: 0, barWidth: slotGap / 2, spacing: 0, frontColor: 'transparent' };
   const bars = labels.flatMap((_, index) =>
     series.map(({ color, values }, seriesIndex) => ({
       value: values[index],
@@ -65,11 +67,11 @@ function Plot({ labels, series, width }: ColumnChartProps & { width: number }) {
   return (
     <>
       <BarChart
-        data={bars}
+        data={[spacer, ...bars]}
         width={width}
         height={PLOT_HEIGHT}
         barWidth={barWidth}
-        initialSpacing={slotGap / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={3}
         barBorderTopRightRadius={3}

@@ -47,7 +47,7 @@ export function ShareChart({ chart }: { chart: Chart }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexGrow: 1, justifyContent: 'center', alignContent: 'center', rowGap: spacing.lg },
+  chart: { flexGrow: 1, justifyContent: 'center', alignContent: 'center' },
   ring: { pointerEvents: 'none' },
   centre: { maxWidth: 2 * INNER_RADIUS - spacing.lg, alignItems: 'center' },
   legend: { flexGrow: 1, flexBasis: 240 },

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/design/tokens';
 import { useInvalidateTopics } from '@/hooks/useInvalidateTopics';
@@ -33,14 +32,14 @@ export function ReportsScreen() {
                 <MonthlyFaultsChart months={overview.monthly_faults} />
               </View>
             )}
-            <Row wraps gap="md" style={styles.lists}>
+            <View style={styles.lists}>
               <View style={styles.list}>
                 <PredefinedReportList overview={overview} />
               </View>
               <View style={styles.list}>
                 <SavedReportList />
               </View>
-            </Row>
+            </View>
           </>
         )}
       </QueryContent>
@@ -50,6 +49,12 @@ export function ReportsScreen() {
 
 const styles = StyleSheet.create({
   figures: { gap: spacing.md },
-  lists: { alignItems: 'flex-start', rowGap: spacing.xl, paddingTop: spacing.xs },
+  lists: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.xl,
+    paddingTop: spacing.xs,
+  },
   list: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
 });

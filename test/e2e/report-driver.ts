@@ -1,0 +1,31 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+import { extractText } from 'unpdf';
+
+export async function downloadExport(page: Page, buttonName: string): Promise<string> {
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: buttonName }).click();
+  return readFile(await (await download).path(), 'utf8');
+}
+
+/** Presses Export PDF and prints the HTML that the app gives the printer. */
+export async function printReport(page: Page, path?: string): Promise<Buffer> {
+  const html = await downloadExport(page, 'Export PDF');
+  const printPage = await page.context().newPage();
+  await printPage.setContent(html);
+  const pdf = await printPage.pdf({ path, preferCSSPageSize: true });
+  await printPage.close();
+  return pdf;
+}
+
+/** The text of each page, with single spaces. */
+export async function readPdfPages(pdf: Buffer): Promise<string[]> {
+  const { text } = await extractText(new Uint8Array(pdf));
+  return text.map((pageText) => pageText.replace(/\s+/g, ' '));
+}
+
+export async function selectOption(page: Page, label: string, optionName: string | RegExp) {
+  await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
+  await page.getByRole('radio', { name: optionName, exact: true }).click();
+}
