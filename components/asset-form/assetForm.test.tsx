@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { addField } from '@/dev/in-memory-api/fields';
 import { addAssetType } from '@/dev/in-memory-api/state';
 import { enterText, pressButton, pressControl } from '@/test/formActions';
-import { tapMap } from '@/test/map/mapActions';
+import { listMarkerReferences, tapMap } from '@/test/map/mapActions';
 import { createTestDevice, renderApp } from '@/test/renderApp';
 
 let device;
@@ -57,6 +57,17 @@ test('choosing another type keeps a typed reference', async () => {
   await pressControl('checkbox', 'Tree');
 
   expect(screen.getByLabelText('Reference')).toHaveDisplayValue('OAK-1');
+});
+
+test('the street of a neighbouring asset is offered once there is a position', async () => {
+  await device.addAsset({ reference: 'C-001', street: 'Parkway' });
+  await openNewAsset();
+  await waitFor(() => expect(listMarkerReferences()).toContain('C-001'));
+  await takeGpsFix();
+
+  await pressButton('Parkway');
+
+  expect(screen.getByLabelText('Street')).toHaveDisplayValue('Parkway');
 });
 
 test('saving names the position and the required fields that are missing', async () => {

@@ -41,7 +41,7 @@ export function ComponentFields({
   return (
     <View style={styles.fields}>
       <View>
-        <TextField label="Component type" isRequired placeholder="LED lantern" {...bindText('kind')} />
+        <TextField label="Component type" isRequired {...bindText('kind')} />
         <SuggestionChips value={value} onChange={onChange} suggestions={suggestions} />
       </View>
       <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>

@@ -8,6 +8,7 @@ import type { Asset, AssetType, Position } from '@/types/api';
 
 import { CircuitField } from './CircuitField';
 import { CustomFieldInput } from './CustomFieldInput';
+import { StreetField } from './StreetField';
 import type { AssetFormControl } from '../data/useAssetForm';
 
 interface DetailsSectionProps {
@@ -31,18 +32,12 @@ export function DetailsSection({ control, assetType, storedAsset, position }: De
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormTextField
-        control={control}
-        name="street"
-        label="Street"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <StreetField control={control} position={position} />
       <FormTextField
         control={control}
         name="location_description"
         label="Location"
-        placeholder="Outside 41"
+        placeholder="For example, outside 41"
       />
       {hasPillarType && (
         <CircuitField

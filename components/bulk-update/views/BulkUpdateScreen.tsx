@@ -47,7 +47,7 @@ export function BulkUpdateScreen({ usesSelection }: { usesSelection: boolean }) 
     <View style={styles.panes}>
       <Screen
         title={isPreview ? 'Preview' : 'Bulk update'}
-        subtitle={isPreview ? 'Nothing has changed yet' : 'Change one field on many assets at once'}
+        subtitle={isPreview ? 'Nothing has changed yet' : undefined}
         hasBackButton
         onBack={isPreview ? steps.showForm : undefined}
         layout={isShowingBatches ? 'fill' : 'form'}

@@ -1,8 +1,12 @@
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Button } from '@/components/ui/Button';
+import { ButtonBar } from '@/components/ui/ButtonBar';
+import { Dialog } from '@/components/ui/Dialog';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Text } from '@/components/ui/Text';
 import { useLookups } from '@/hooks/useLookups';
 import { describeBatch } from '@/lib/bulk/bulkFields';
 import { formatCount } from '@/lib/format/numbers';
+import { ApiError } from '@/services/api/errors';
 import type { BulkBatch } from '@/types/api';
 
 import { bulkErrorMessages } from './bulkErrorMessages';
@@ -27,17 +31,29 @@ export function UndoBatchDialog({ batch, onUndone, onClose }: UndoBatchDialogPro
     });
   }
 
+  // Unlike a lost connection, a refusal is final, so it offers no second attempt.
+  const isRefused = undoMutation.error instanceof ApiError;
+
   return (
-    <ConfirmDialog
-      title="Undo this update?"
-      message={`This reverses “${describeBatch(batch, asset_types)}” on ${formatCount(batch.count, 'asset')}.`}
-      confirmLabel="Undo update"
-      cancelLabel="Keep it"
-      isLoading={undoMutation.isPending}
-      onConfirm={undoBatch}
-      onCancel={onClose}
+    <Dialog
+      title={isRefused ? 'Nothing was undone' : 'Undo this update?'}
+      subtitle={describeBatch(batch, asset_types)}
+      onClose={onClose}
+      footer={
+        <ButtonBar>
+          <Button label={isRefused ? 'OK' : 'Keep it'} variant="secondary" onPress={onClose} />
+          {!isRefused && (
+            <Button label="Undo update" isLoading={undoMutation.isPending} onPress={undoBatch} />
+          )}
+        </ButtonBar>
+      }
     >
+      {!isRefused && (
+        <Text color="secondary">
+          Previous values will be restored on {formatCount(batch.count, 'asset')}.
+        </Text>
+      )}
       <ErrorBanner error={undoMutation.error} messages={bulkErrorMessages} />
-    </ConfirmDialog>
+    </Dialog>
   );
 }

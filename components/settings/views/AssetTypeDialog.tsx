@@ -54,7 +54,7 @@ export function AssetTypeDialog({ assetType, onClose }: { assetType?: AssetType;
       onSubmit={saveMutation.mutate}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" label="Name" placeholder="Column" />
+      <FormTextField control={control} name="name" label="Name" placeholder="For example, Column" />
       <FormSelectField control={control} name="icon" label="Map icon" options={iconOptions} />
       <FormSelectField
         control={control}

@@ -22,7 +22,7 @@ export function AssetTypesSection(props: SectionScreenProps) {
 
   return (
     <SectionScreen
-      subtitle="What you look after, and its fields"
+      subtitle="What you look after"
       actions={<Button label="Add type" icon={Plus} onPress={() => setIsAdding(true)} />}
       {...props}
     >

@@ -58,12 +58,12 @@ export function FaultCodeDialog({ faultCode, onClose }: { faultCode?: FaultCode;
       onSubmit={saveMutation.mutate}
       onClose={onClose}
     >
-      <FormTextField control={control} name="label" label="Fault" placeholder="Leaning column" />
+      <FormTextField control={control} name="label" label="Fault" placeholder="For example, Leaning column" />
       <FormTextField
         control={control}
         name="code"
         label="Short code"
-        placeholder="LEAN"
+        placeholder="For example, LEAN"
         autoCapitalize="characters"
         autoCorrect={false}
       />

@@ -20,7 +20,7 @@ export function FaultCodesSection(props: SectionScreenProps) {
 
   return (
     <SectionScreen
-      subtitle="What can be reported, and how urgently"
+      subtitle="What can be reported"
       actions={<Button label="Add code" icon={Plus} onPress={() => setEditor({})} />}
       {...props}
     >

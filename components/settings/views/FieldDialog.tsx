@@ -77,7 +77,7 @@ export function FieldDialog({ assetType, field, onClose }: FieldDialogProps) {
       onSubmit={saveMutation.mutate}
       onClose={onClose}
     >
-      <FormTextField control={control} name="label" label="Name" placeholder="Height (m)" />
+      <FormTextField control={control} name="label" label="Name" placeholder="For example, Height (m)" />
       <FormSelectField control={control} name="kind" label="Kind" options={kindOptions} />
       {kind === 'choice' && (
         <FormTextField

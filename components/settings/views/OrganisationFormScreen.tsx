@@ -73,7 +73,7 @@ export function OrganisationFormScreen() {
         control={control}
         name="annual_burning_hours"
         label="Burning hours"
-        hint="Dusk to dawn in the UK is about 4,100."
+        hint="Dusk to dawn in the UK is about 4100."
         suffix="hours a year"
         inputMode="numeric"
       />

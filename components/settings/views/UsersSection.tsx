@@ -26,7 +26,7 @@ export function UsersSection(props: SectionScreenProps) {
 
   return (
     <SectionScreen
-      subtitle="Who can sign in, and their roles"
+      subtitle="Who can sign in"
       actions={<Button label="Add user" icon={Plus} onPress={() => setIsAdding(true)} />}
       {...props}
     >
