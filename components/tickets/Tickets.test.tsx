@@ -5,15 +5,9 @@ import { subDays } from 'date-fns';
 
 import { getUserWithRole } from '@/dev/in-memory-api/queries';
 import { createTickets } from '@/dev/in-memory-api/ticketCreation';
-import { createTestDevice, openPath, renderApp } from '@/test/renderApp';
-import {
-  addFaultyColumn,
-  enterText,
-  getTicket,
-  pressLabel,
-  pressText,
-  raiseTicket,
-} from '@/test/tickets/ticketActions';
+import { enterText } from '@/test/formActions';
+import { createTestDevice, openPath, pressText, renderApp } from '@/test/renderApp';
+import { addFaultyColumn, getTicket, pressLabel, raiseTicket } from '@/test/tickets/ticketActions';
 
 /** T-1 is the operative's and far away. T-2 is unassigned and at the device's position. */
 async function createDeviceWithTickets() {

@@ -1,4 +1,5 @@
 import { assetStatusLabels } from '@/constants/labels';
+import { calculateLoad } from '@/lib/assets/components';
 import { listVisibleFields } from '@/lib/forms/customValues';
 import { isLantern } from '@/lib/writes/components';
 import type { Asset, Component, FieldValue } from '@/types/api';
@@ -49,10 +50,7 @@ export const assetExportRoutes = [
 
 /** Returns undefined when no active component has a wattage. */
 export function sumWattage(asset: Asset): number | undefined {
-  const wattages = asset.components.flatMap(({ removed_on, wattage_w }) =>
-    removed_on ? [] : (wattage_w ?? []),
-  );
-  return wattages.length > 0 ? wattages.reduce((sum, wattage) => sum + wattage) : undefined;
+  return calculateLoad(asset.components);
 }
 
 /** Returns undefined unless the active lanterns agree. */

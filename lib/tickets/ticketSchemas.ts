@@ -9,8 +9,6 @@ export const noteSchema = createTextSchema(4000);
 
 const prioritySchema = z.enum(PRIORITIES);
 
-export const cancelTicketSchema = z.object({ reason: noteSchema });
-
 export const editTicketSchema = z.object({ priority: prioritySchema, instructions: noteSchema });
 
 /** In the form, null stands for no assignee and for the priority of the faults. */

@@ -1,3 +1,4 @@
+import { listActiveComponents } from '@/lib/assets/components';
 import { groupBy } from '@/lib/collections';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
@@ -28,7 +29,7 @@ export const COMMON_WORK_TYPES = [
 /** Matches the active components of assets by their kind and their index among those of that kind. */
 export function listComponentSlots(assets: Pick<Asset, 'components'>[]): ComponentSlot[] {
   const keyedComponents = assets.flatMap((asset) => {
-    const activeComponents = asset.components.filter((component) => !component.removed_on);
+    const activeComponents = listActiveComponents(asset.components);
     return [...groupBy(activeComponents, (component) => component.kind.toLowerCase())].flatMap(
       ([kind, components]) =>
         components.map((component, index) => ({ slotKey: `${index} ${kind}`, component })),

@@ -43,17 +43,7 @@ export function getTicket(device: TestDevice, id: string) {
   return device.getApi('supervisor').get('/tickets/{id}', { path: { id } });
 }
 
-export async function pressText(text: string | RegExp) {
-  const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
-}
-
 export async function pressLabel(label: string) {
   const element = await screen.findByLabelText(label);
   await act(async () => fireEvent.press(element));
-}
-
-export async function enterText(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
 }

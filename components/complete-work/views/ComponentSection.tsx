@@ -77,14 +77,15 @@ export function ComponentSection({
 
   const renderChange = (change: ComponentChangeDraft, index: number) => {
     const isApplicable = change.removedComponentIds.length === 0 || removedComponents[index].length > 0;
+    const changeErrors = errors?.componentChanges?.[index]?.newComponent;
     return (
-      isApplicable && (
+      (isApplicable || changeErrors) && (
         <ComponentChangeCard
           key={index}
           change={change}
           removedComponents={removedComponents[index]}
           assetCount={assets.length}
-          errors={errors?.componentChanges?.[index]?.newComponent}
+          errors={changeErrors}
           onChange={(changed) => setChanges(changes.map((other) => (other === change ? changed : other)))}
           onUndo={() => setChanges(changes.filter((other) => other !== change))}
         />

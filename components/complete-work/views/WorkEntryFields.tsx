@@ -1,5 +1,7 @@
+import { Banner } from '@/components/ui/Banner';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_ASSETS_SHARING_PHOTOS } from '@/lib/work/buildWorkSubmission';
 import { chooseWorkType, type ComponentSlot } from '@/lib/work/componentSlots';
 import type { PhotoSource } from '@/services/dependencies';
 
@@ -38,6 +40,9 @@ export function WorkEntryFields({
         onAdd={onAddPhotos}
         onChange={(photoFileNames) => onChange({ photoFileNames })}
       />
+      {entry.photoFileNames.length > 0 && assets.length > MAX_ASSETS_SHARING_PHOTOS && (
+        <Banner message={`The photos are added to the first ${MAX_ASSETS_SHARING_PHOTOS} assets.`} />
+      )}
       <TextField
         label="Notes"
         placeholder="What you found and what you did"

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Field } from '@/components/ui/Field';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -21,21 +20,23 @@ const priorityOptions = PRIORITIES.map((priority) => ({ value: priority, label: 
 export function EditTicketDialog({ ticket, onClose }: { ticket: Ticket; onClose: () => void }) {
   const updateTicket = useUpdateTicket(ticket.id);
   const { formatDateTime } = useDateFormat();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(editTicketSchema),
     defaultValues: { priority: ticket.priority, instructions: ticket.instructions },
   });
 
   return (
-    <ConfirmDialog
+    <FormDialog
       title={`Edit ${formatTicketNumber(ticket.number)}`}
-      confirmLabel="Save"
-      isLoading={updateTicket.isPending}
-      onConfirm={handleSubmit((patch) => updateTicket.mutate(patch, { onSuccess: onClose }))}
-      onCancel={onClose}
+      submitLabel="Save"
+      form={form}
+      mutation={updateTicket}
+      errorMessages={ticketErrorMessages}
+      onSubmit={(patch) => updateTicket.mutate(patch, { onSuccess: onClose })}
+      onClose={onClose}
     >
       <Controller
-        control={control}
+        control={form.control}
         name="priority"
         render={({ field }) => {
           const dueTime = lowercaseDayName(formatDateTime(calculateDueAt(field.value, ticket.created_at)));
@@ -51,8 +52,7 @@ export function EditTicketDialog({ ticket, onClose }: { ticket: Ticket; onClose:
           );
         }}
       />
-      <FormTextField control={control} name="instructions" label="Instructions" multiline />
-      <ErrorBanner error={updateTicket.error} messages={ticketErrorMessages} />
-    </ConfirmDialog>
+      <FormTextField control={form.control} name="instructions" label="Instructions" multiline />
+    </FormDialog>
   );
 }

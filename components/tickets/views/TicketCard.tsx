@@ -1,12 +1,9 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { StyleSheet, View } from 'react-native';
 
 import { PriorityPill } from '@/components/faults/views/PriorityPill';
-import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { QueuedPill } from '@/components/ui/QueuedPill';
-import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
+import { RecordCard } from '@/components/ui/RecordCard';
 import { usePermission } from '@/contexts/SessionContext';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useLookups } from '@/hooks/useLookups';
@@ -51,40 +48,29 @@ function CardLayout({
   const { first_asset: asset, assignee_id, closed_at, status } = ticket;
 
   return (
-    <Card isSelected={isSelected} onPress={onPress}>
-      <View>
-        <Row>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
-            {formatTicketTitle(ticket, getFaultCode)}
-          </Text>
-          <PriorityPill priority={ticket.priority} />
-        </Row>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
-          {joinDetails(
-            formatTicketNumber(ticket.number),
-            ticket.asset_ids.length === 1 && asset.reference,
-            asset.street,
-          )}
-        </Text>
-      </View>
-      <Row wraps>
-        <DuePill ticket={ticket} />
-        {status !== 'new' && status !== 'assigned' && <TicketStatusPill status={status} />}
-        {ticket.needs_review && canManage && <Pill label="To review" tone="warning" icon={Flag} />}
-        {isQueued && <QueuedPill />}
-        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.trailing}>
-          {joinDetails(
-            origin && formatDistance(measureDistanceMetres(origin, asset)),
-            closed_at && formatDay(closed_at),
-            canManage && (assignee_id ? getUserName(assignee_id) : 'Unassigned'),
-          )}
-        </Text>
-      </Row>
-    </Card>
+    <RecordCard
+      title={formatTicketTitle(ticket, getFaultCode)}
+      subtitle={joinDetails(
+        formatTicketNumber(ticket.number),
+        ticket.asset_ids.length === 1 && asset.reference,
+        asset.street,
+      )}
+      badge={<PriorityPill priority={ticket.priority} />}
+      pills={
+        <>
+          <DuePill ticket={ticket} />
+          {status !== 'new' && status !== 'assigned' && <TicketStatusPill status={status} />}
+          {ticket.needs_review && canManage && <Pill label="To review" tone="warning" icon={Flag} />}
+          {isQueued && <QueuedPill />}
+        </>
+      }
+      footnote={joinDetails(
+        origin && formatDistance(measureDistanceMetres(origin, asset)),
+        closed_at && formatDay(closed_at),
+        canManage && (assignee_id ? getUserName(assignee_id) : 'Unassigned'),
+      )}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-  trailing: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
-});

@@ -1,11 +1,10 @@
 import { useRouter } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useState } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SplitView } from '@/components/ui/SplitView';
 import { useLayout } from '@/hooks/useLayout';
-import type { TicketQuery } from '@/lib/tickets/ticketList';
+import { useOpenItem } from '@/hooks/useOpenItem';
 
 import { TicketDetailScreen } from './TicketDetailScreen';
 import { TicketListPane } from './TicketListPane';
@@ -17,18 +16,12 @@ export function TicketsScreen() {
   const { isTablet } = useLayout();
   const filter = useTicketFilter();
   const list = useTicketList(filter);
-  const [selection, setSelection] = useState<{ ticketId: string | undefined; query: TicketQuery }>();
-
-  // Each filter opens its first ticket, which then stays open even when a live update reorders the list.
   const firstTicketId = list.rows.data?.find((row) => row.type === 'ticket')?.id;
-  const isSelectionOutdated = selection?.query !== filter.query || (!selection.ticketId && firstTicketId);
-  if (list.rows.data && isSelectionOutdated) {
-    setSelection({ ticketId: firstTicketId, query: filter.query });
-  }
-  const selectedId = isTablet ? selection?.ticketId : undefined;
+  const [openId, setOpenId] = useOpenItem(firstTicketId, JSON.stringify(filter.query));
+  const selectedId = isTablet ? openId : undefined;
 
   function openTicket(ticketId: string): void {
-    setSelection({ ticketId, query: filter.query });
+    setOpenId(ticketId);
     if (!isTablet) {
       router.push(`/ticket/${ticketId}`);
     }
