@@ -2104,6 +2104,8 @@ components:
           already_completed,
           already_ticketed,
           component_already_replaced,
+          asset_removed,
+          value_not_applied,
           user_deactivated,
         ]
     AppliedComponentChange:
