@@ -71,7 +71,7 @@ CREATE TABLE ticket_assets (
     ticket_id uuid NOT NULL,
     asset_id uuid NOT NULL,
     done_at timestamptz,
-    PRIMARY KEY (ticket_id, asset_id),
+    PRIMARY KEY (ticket_id, asset_id, org_id),
     FOREIGN KEY (org_id, ticket_id) REFERENCES tickets (org_id, id),
     FOREIGN KEY (org_id, asset_id) REFERENCES assets (org_id, id)
 );

@@ -35,7 +35,7 @@ CREATE TABLE ticket_faults (
     org_id uuid NOT NULL,
     ticket_id uuid NOT NULL,
     fault_id uuid NOT NULL,
-    PRIMARY KEY (ticket_id, fault_id),
+    PRIMARY KEY (ticket_id, fault_id, org_id),
     FOREIGN KEY (org_id, ticket_id) REFERENCES tickets (org_id, id),
     FOREIGN KEY (org_id, fault_id) REFERENCES faults (org_id, id)
 );
@@ -72,7 +72,7 @@ CREATE TABLE claims (
     amount numeric(14, 4) CHECK (amount >= 0),
     created_at timestamptz NOT NULL,
     decided_at timestamptz,
-    UNIQUE (fault_id, component_id),
+    UNIQUE (fault_id, component_id, org_id),
     FOREIGN KEY (org_id, component_id) REFERENCES components (org_id, id),
     FOREIGN KEY (org_id, fault_id) REFERENCES faults (org_id, id),
     CHECK ((status = 'recovered') = (amount IS NOT NULL)),
