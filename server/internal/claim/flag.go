@@ -10,6 +10,7 @@ import (
 
 // FlagForFaults flags one claim for each component that is installed and under guarantee on the day of
 // scope.Now, for those of the new faults whose code checks guarantees. The caller publishes the claims topic.
+// On the day of its installation a component counts only if it was recorded before the fault was raised.
 func FlagForFaults(scope access.Scope, faultIDs []uuid.UUID) error {
 	return scope.DB.Exec(`
 		INSERT INTO claims (org_id, component_id, fault_id, supplier, status, created_at)
@@ -18,7 +19,8 @@ func FlagForFaults(scope access.Scope, faultIDs []uuid.UUID) error {
 		JOIN fault_codes ON fault_codes.id = faults.fault_code_id
 		JOIN components ON components.asset_id = faults.asset_id AND components.org_id = faults.org_id
 		WHERE faults.org_id = @org_id AND faults.id = @fault_ids AND fault_codes.check_guarantees
-			AND components.installed_on <= @today AND components.guarantee_ends_on > @today
+			AND (components.installed_on, components.created_at) <= (@today, faults.raised_at)
+			AND components.guarantee_ends_on > @today
 			AND (components.removed_on IS NULL OR components.removed_on > @today)`,
 		map[string]any{"org_id": scope.OrgID, "fault_ids": database.AnyUUID(faultIDs), "today": scope.Today()}).Error
 }

@@ -96,3 +96,15 @@ func TestUndoDeletesOnlyTheClaimsThatAreStillFlagged(t *testing.T) {
 
 	assert.Equal(t, []string{"Acme"}, listSuppliers(listClaims(organisation, "")))
 }
+
+func TestQueuedFaultFlagsNoClaimOnAComponentFittedLaterThatDay(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	assetID := insertAssetWith(organisation)
+	queuedFault := organisation.NewSyncItem("create_fault", api.CreateFaultPayload{AssetID: assetID})
+	organisation.AdvanceTime(time.Hour)
+	organisation.InsertComponent(model.Component{AssetID: assetID, InstalledOn: apitest.NewDate(2027, time.January, 8), GuaranteeMonths: 24})
+
+	organisation.Operative.SyncItems(queuedFault)
+
+	assert.Empty(t, listClaims(organisation, "").Items)
+}
