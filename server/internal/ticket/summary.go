@@ -15,6 +15,7 @@ type faultLink struct {
 	TicketID    uuid.UUID
 	FaultID     uuid.UUID
 	FaultCodeID uuid.UUID
+	Status      api.FaultStatus
 }
 
 // buildSummaries returns a summary for each of tickets, and the assets that it loaded for them.
@@ -74,7 +75,7 @@ func toSummary(ticket model.Ticket, assets []api.TicketAsset, faults []faultLink
 	}
 	for _, fault := range faults {
 		summary.FaultIDs = append(summary.FaultIDs, fault.FaultID)
-		if !slices.Contains(summary.FaultCodeIDs, fault.FaultCodeID) {
+		if fault.Status != api.FaultStatusCancelled && !slices.Contains(summary.FaultCodeIDs, fault.FaultCodeID) {
 			summary.FaultCodeIDs = append(summary.FaultCodeIDs, fault.FaultCodeID)
 		}
 	}
@@ -111,7 +112,7 @@ func loadAssetsByTicketID(scope access.Scope, ticketIDs []uuid.UUID) (map[uuid.U
 func loadFaultLinksByTicketID(scope access.Scope, ticketIDs []uuid.UUID) (map[uuid.UUID][]faultLink, error) {
 	var links []faultLink
 	err := scope.DB.Raw(`
-		SELECT links.ticket_id, links.fault_id, faults.fault_code_id
+		SELECT links.ticket_id, links.fault_id, faults.fault_code_id, faults.status
 		FROM ticket_faults AS links
 		JOIN faults ON faults.id = links.fault_id AND faults.org_id = links.org_id
 		WHERE links.org_id = ? AND links.ticket_id = ?
