@@ -88,10 +88,6 @@ func createOrganisation(db *gorm.DB, input settings.NewOrganisation, admin api.C
 			return err
 		}
 		scope := access.Scope{Actor: access.Actor{OrgID: organisation.ID}, DB: transaction, Now: time.Now()}
-		// The schema cannot tell whether a time zone exists. This applies the rule that Settings applies.
-		if _, err := settings.UpdateOrganisation(scope, api.OrganisationPatch{TimeZone: &input.TimeZone}); err != nil {
-			return err
-		}
 		_, err = settings.CreateUser(scope, admin)
 		return err
 	})

@@ -59,9 +59,7 @@ func interruptAssetWrite(t *testing.T, db *gorm.DB, send func() *apitest.Respons
 	require.NoError(t, db.Transaction(func(transaction *gorm.DB) error {
 		require.NoError(t, transaction.Exec("SELECT pg_advisory_xact_lock(1)").Error)
 		go func() { responses <- send() }()
-		require.Eventually(t, func() bool {
-			return transaction.Exec("SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))").RowsAffected > 0
-		}, time.Minute, 20*time.Millisecond)
+		apitest.WaitUntilBlockedBy(t, transaction)
 		interrupt()
 		return nil
 	}))

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/apperror"
@@ -37,6 +38,14 @@ func (actor Actor) RequirePermission(permission api.Permission) error {
 	return nil
 }
 
+// GetReviewReason returns why a supervisor should see every write of the actor, or nil.
+func (actor Actor) GetReviewReason() *api.ReviewReason {
+	if actor.IsDeactivated {
+		return new(api.ReviewReasonUserDeactivated)
+	}
+	return nil
+}
+
 // Scope is the first parameter of every domain function.
 type Scope struct {
 	Actor
@@ -49,6 +58,17 @@ type Scope struct {
 // InOrganisation starts a single-table query that is limited to the actor's organisation.
 func (scope Scope) InOrganisation() *gorm.DB {
 	return scope.DB.Where("org_id = ?", scope.OrgID)
+}
+
+// WithRowLock returns a scope for one query that locks its rows with strength, such as "NO KEY UPDATE".
+func (scope Scope) WithRowLock(strength string) Scope {
+	scope.DB = scope.DB.Clauses(clause.Locking{Strength: strength})
+	return scope
+}
+
+// LockOrganisation serialises the transactions that change the organisation's settings.
+func (scope Scope) LockOrganisation() error {
+	return scope.DB.Exec("SELECT FROM organisations WHERE id = ? FOR NO KEY UPDATE", scope.OrgID).Error
 }
 
 // Today returns the calendar date of Now in the organisation's time zone, as midnight UTC.

@@ -56,6 +56,13 @@ func Conflict(code, format string, args ...any) *Error {
 	return New(http.StatusConflict, code, format, args...)
 }
 
+// OpenTickets returns a 409 open_tickets for a record that cannot be closed or deleted before those tickets are.
+func OpenTickets(resource string, id fmt.Stringer, ticketNumbers []int) *Error {
+	refusal := Conflict("open_tickets", "%s %s has open tickets %v", resource, id, ticketNumbers)
+	refusal.Body.TicketNumbers = ticketNumbers
+	return refusal
+}
+
 // TooMany returns a 422 for a collection named subject whose count exceeds limit.
 func TooMany(code, subject string, count, limit int) *Error {
 	refusal := New(http.StatusUnprocessableEntity, code, "%s has %d items, maximum is %d", subject, count, limit)

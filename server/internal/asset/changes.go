@@ -2,6 +2,7 @@ package asset
 
 import (
 	"encoding/json"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -15,6 +16,8 @@ type Change struct {
 	FieldKey string    `json:"field_key"`
 	Before   any       `json:"before_value"`
 	After    any       `json:"after_value"`
+	// ReviewReason defaults to that of the actor.
+	ReviewReason *api.ReviewReason `json:"review_reason,omitempty"`
 }
 
 // RecordChanges adds changes to the history of their locked assets in one statement.
@@ -37,7 +40,7 @@ func RecordChanges(scope access.Scope, source api.ChangeSource, changes []Change
 	}
 	return scope.DB.Exec(`
 		INSERT INTO asset_changes (id, asset_id, field_key, before_value, after_value, org_id, source, review_reason, changed_by, changed_at)
-		SELECT id, asset_id, field_key, before_value, after_value, ?, ?, ?, ?, ?
+		SELECT id, asset_id, field_key, before_value, after_value, ?, ?, coalesce(review_reason, ?), ?, ?
 		FROM json_populate_recordset(NULL::asset_changes, ?)`,
 		scope.OrgID, source, scope.GetReviewReason(), scope.UserID, scope.Now, string(rowsJSON)).Error
 }
@@ -65,4 +68,15 @@ func (changes *changeList) add(assetID uuid.UUID, fieldKey string, before, after
 
 func (changes *changeList) addStandard(assetID uuid.UUID, fieldKey api.StandardFieldKey, before, after any) {
 	changes.add(assetID, string(fieldKey), before, after)
+}
+
+// addUnapplied keeps in history a value that its field could not store.
+func (changes *changeList) addUnapplied(assetID uuid.UUID, fieldKey string, storedValue, value any) {
+	change := newChange(assetID, fieldKey, storedValue, value)
+	change.ReviewReason = new(api.ReviewReasonValueNotApplied)
+	*changes = append(*changes, change)
+}
+
+func (changes *changeList) listUnapplied() []Change {
+	return slices.DeleteFunc(slices.Clone(*changes), func(change Change) bool { return change.ReviewReason == nil })
 }

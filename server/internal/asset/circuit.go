@@ -8,6 +8,7 @@ import (
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
+	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
 )
 
@@ -56,4 +57,34 @@ func addCircuitChange(scope access.Scope, asset model.Asset, circuitID *uuid.UUI
 	// A pillar can have the reference of a removed one, so equal references are a change too.
 	*changes = append(*changes, newChange(asset.ID, string(api.StandardFieldKeyCircuitID), oldPillar.Reference, newPillar.Reference))
 	return nil
+}
+
+// lockWithSuppliedAssets locks the asset with id and the assets on its circuit in one statement, which keeps the lock order.
+func lockWithSuppliedAssets(scope access.Scope, id uuid.UUID) (asset model.Asset, suppliedIDs []uuid.UUID, err error) {
+	var circuitAssetIDs []uuid.UUID
+	if err := queryActive(scope, nil).Where("circuit_id = ?", id).Pluck("id", &circuitAssetIDs).Error; err != nil {
+		return asset, nil, err
+	}
+	lockedAssets, err := Lock(scope, append(circuitAssetIDs, id))
+	for _, lockedAsset := range lockedAssets {
+		if lockedAsset.ID == id {
+			asset = lockedAsset
+		} else if lockedAsset.CircuitID != nil && *lockedAsset.CircuitID == id {
+			suppliedIDs = append(suppliedIDs, lockedAsset.ID)
+		}
+	}
+	return asset, suppliedIDs, err
+}
+
+// clearCircuit takes the locked assets with suppliedIDs off the circuit of pillar and records that in their history.
+func clearCircuit(scope access.Scope, pillar model.Asset, suppliedIDs []uuid.UUID) error {
+	err := scope.DB.Exec("UPDATE assets SET circuit_id = NULL WHERE org_id = ? AND id = ?", scope.OrgID, database.AnyUUID(suppliedIDs)).Error
+	if err != nil {
+		return err
+	}
+	var changes changeList
+	for _, id := range suppliedIDs {
+		changes.addStandard(id, api.StandardFieldKeyCircuitID, pillar.Reference, nil)
+	}
+	return RecordChanges(scope, api.ChangeSourceEdit, changes)
 }

@@ -74,11 +74,14 @@ func (editor *componentEditor) addComponent(assetID uuid.UUID, input api.Compone
 		return nil, newComponentIDTakenError()
 	}
 	if input.InstalledOn != nil {
+		if err := ValidateInstallationDate("installed_on", input.InstalledOn.Time); err != nil {
+			return nil, err
+		}
 		component.InstalledOn = &input.InstalledOn.Time
 	}
 	editor.componentsByAssetID[assetID] = append(editor.componentsByAssetID[assetID], component)
 	editor.added = append(editor.added, component)
-	return component, validateInstalledOn(component)
+	return component, nil
 }
 
 func (editor *componentEditor) removeComponent(component *model.Component) {
@@ -158,15 +161,6 @@ func (editor *componentEditor) save() error {
 			"kind", "make", "wattage_w", "supplier", "installed_on", "guarantee_months", "removed_on",
 		}),
 	}).Create(&modified).Error
-}
-
-// validateInstalledOn refuses a mistyped year, and keeps the end of the guarantee within four-digit years.
-func validateInstalledOn(component *model.Component) error {
-	const minYear, maxYear = 1800, 2200
-	if date := component.InstalledOn; date != nil && (date.Year() < minYear || date.Year() > maxYear) {
-		return apperror.InvalidField("installed_on", "year %d is not between %d and %d", date.Year(), minYear, maxYear)
-	}
-	return nil
 }
 
 func newComponentIDTakenError() error {

@@ -17,8 +17,13 @@ import (
 // Create adds an asset with its components.
 func Create(scope access.Scope, request api.CreateAssetRequest) (idempotency.Result, error) {
 	id := optional.GetOr(request.ID, uuid.New())
+	if id == uuid.Nil {
+		// GORM and map lookups take the nil UUID for an absent id.
+		return idempotency.Result{}, apperror.InvalidField("id", "must not be the nil UUID")
+	}
 	err := scope.Transact(func(scope access.Scope) error {
-		asset, err := buildAsset(scope, id, request)
+		var initialValues changeList
+		asset, err := buildAsset(scope, id, request, &initialValues)
 		if err != nil {
 			return err
 		}
@@ -28,12 +33,8 @@ func Create(scope access.Scope, request api.CreateAssetRequest) (idempotency.Res
 		if err := insertComponents(scope, id, request.Components); err != nil {
 			return err
 		}
-		if scope.IsDeactivated {
-			// The entry carries the review flag, which an empty history could not show.
-			change := newChange(id, string(api.StandardFieldKeyReference), nil, asset.Reference)
-			if err := RecordChanges(scope, api.ChangeSourceEdit, []Change{change}); err != nil {
-				return err
-			}
+		if err := RecordChanges(scope, api.ChangeSourceEdit, listFlaggedChanges(scope.Actor, asset, initialValues)); err != nil {
+			return err
 		}
 		// The lookups hold has_assets and each type's latest_reference.
 		return publishAtPosition(scope, asset, api.EventTopicAssets, api.EventTopicLookups)
@@ -41,7 +42,16 @@ func Create(scope access.Scope, request api.CreateAssetRequest) (idempotency.Res
 	return idempotency.Result{RecordID: id, AssetIDs: []uuid.UUID{id}}, err
 }
 
-func buildAsset(scope access.Scope, id uuid.UUID, request api.CreateAssetRequest) (model.Asset, error) {
+// listFlaggedChanges returns the history of a new asset, which is empty unless an entry has to carry a review flag.
+func listFlaggedChanges(actor access.Actor, asset model.Asset, initialValues changeList) []Change {
+	changes := initialValues.listUnapplied()
+	if actor.IsDeactivated {
+		changes = append(changes, newChange(asset.ID, string(api.StandardFieldKeyReference), nil, asset.Reference))
+	}
+	return changes
+}
+
+func buildAsset(scope access.Scope, id uuid.UUID, request api.CreateAssetRequest, initialValues *changeList) (model.Asset, error) {
 	reference, err := normaliseReference(request.Reference)
 	if err != nil {
 		return model.Asset{}, err
@@ -73,8 +83,7 @@ func buildAsset(scope access.Scope, id uuid.UUID, request api.CreateAssetRequest
 		CreatedAt:           scope.Now,
 		UpdatedAt:           scope.Now,
 	}
-	// A new asset has no history, so its initial values are not recorded as changes.
-	asset.Custom, err = fields.mergeValues(asset, request.Custom, &changeList{})
+	asset.Custom, err = fields.mergeValues(asset, request.Custom, initialValues)
 	return asset, err
 }
 

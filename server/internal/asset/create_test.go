@@ -149,3 +149,7 @@ func TestAnotherOrganisationsAssetIDsAreNotFound(t *testing.T) {
 		response.RequireRefusal(http.StatusNotFound, "not_found")
 	}
 }
+
+func TestNilAssetIDIsRefused(t *testing.T) {
+	createAsset(apitest.NewOrganisation(t), apitest.JSON{"id": uuid.Nil}).RequireInvalidField("id")
+}

@@ -54,3 +54,28 @@ func TestADeletedAssetCannotBeEdited(t *testing.T) {
 
 	patchAsset(organisation, id, apitest.JSON{"street": "York Way"}).RequireRefusal(http.StatusConflict, "asset_removed")
 }
+
+func TestDeletionDeletesTheFlaggedClaimsOfTheCancelledFaults(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	id := organisation.InsertAsset(model.Asset{}).ID
+	organisation.InsertComponent(model.Component{AssetID: id, InstalledOn: apitest.NewDate(2026, 7, 8), GuaranteeMonths: 24})
+	organisation.Clerk.CreateFault(id, "OUT")
+
+	deleteAsset(organisation, id).RequireSuccess()
+
+	assert.Empty(t, apitest.Decode[api.ClaimList](organisation.Admin.Get("/claims")).Items)
+}
+
+func TestDeletingAPillarClearsTheCircuitOfItsAssets(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	pillarType := organisation.InsertAssetType(model.AssetType{Name: "Pillar", IsFeederPillar: true})
+	pillarID := organisation.InsertAsset(model.Asset{TypeID: pillarType.ID, Reference: "FP-1"}).ID
+	columnID := organisation.InsertAsset(model.Asset{CircuitID: &pillarID}).ID
+
+	deleteAsset(organisation, pillarID).RequireSuccess()
+
+	column := organisation.Clerk.FetchAsset(columnID)
+	require.Nil(t, column.CircuitID)
+	assert.Equal(t, &api.FieldChange{FieldKey: "circuit_id", Before: "FP-1", Source: "edit"}, column.History[0].Change)
+	assert.Equal(t, 2, column.Version)
+}

@@ -12,9 +12,6 @@ import (
 	"lampwright/server/internal/model"
 )
 
-// MaxTextValueLength is the limit of a custom text value, in characters.
-const MaxTextValueLength = 4000
-
 // NormaliseFieldValue returns value as it is stored for definition, or nil when it is nil or blank.
 // It returns a 400 refusal for the property custom.<key> when value does not fit the field's kind.
 func NormaliseFieldValue(definition model.FieldDefinition, value any) (any, error) {
@@ -49,8 +46,8 @@ func NormaliseFieldValue(definition model.FieldDefinition, value any) (any, erro
 		}
 		return definition.Options[index], nil
 	default:
-		if !isText || utf8.RuneCountInString(text) > MaxTextValueLength {
-			return nil, apperror.InvalidField(field, "must be text of at most %d characters", MaxTextValueLength)
+		if !isText || utf8.RuneCountInString(text) > maxCustomTextLength {
+			return nil, apperror.InvalidField(field, "must be text of at most %d characters", maxCustomTextLength)
 		}
 		return text, nil
 	}

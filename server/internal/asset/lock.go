@@ -25,7 +25,7 @@ func Lock(scope access.Scope, ids []uuid.UUID) ([]model.Asset, error) {
 	if err != nil {
 		return nil, err
 	}
-	return assets, readmodel.RequireAllFound("asset", ids, assets, func(asset model.Asset) uuid.UUID { return asset.ID })
+	return assets, readmodel.RequireAllFound("asset", ids, assets, model.Asset.GetID)
 }
 
 // LockActive locks one asset. It returns a 409 asset_removed refusal for an asset that was deleted.

@@ -10,6 +10,7 @@ import (
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/model"
+	"lampwright/server/internal/optional"
 )
 
 // CreateOnline is Create for a caller who is online and must therefore meet the current fields and pillars.
@@ -34,7 +35,10 @@ func UpdateOnline(scope access.Scope, id uuid.UUID, patch api.AssetPatch) (api.A
 	if err != nil {
 		return api.Asset{}, err
 	}
-	input := onlineInput{typeID: asset.TypeID, circuitID: patchNullable(nil, patch.CircuitID), values: patch.Custom}
+	if err := RequireNotRemoved([]model.Asset{asset}); err != nil {
+		return api.Asset{}, err
+	}
+	input := onlineInput{typeID: asset.TypeID, circuitID: optional.GetNullableOr(patch.CircuitID, nil), values: patch.Custom}
 	if err := input.validate(scope); err != nil {
 		return api.Asset{}, err
 	}

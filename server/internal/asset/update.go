@@ -2,10 +2,8 @@ package asset
 
 import (
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/nullable"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -15,6 +13,7 @@ import (
 )
 
 // Update applies a per-field patch. The last patch to arrive wins, and history keeps the overwritten values.
+// It accepts an asset that was deleted after the patch was queued, so that no component change is lost.
 func Update(scope access.Scope, payload api.UpdateAssetPayload) (idempotency.Result, error) {
 	err := applyPatch(scope, payload.AssetID, api.AssetPatch{
 		Reference:            payload.Reference,
@@ -32,10 +31,11 @@ func Update(scope access.Scope, payload api.UpdateAssetPayload) (idempotency.Res
 
 func applyPatch(scope access.Scope, id uuid.UUID, patch api.AssetPatch) error {
 	return scope.Transact(func(scope access.Scope) error {
-		before, err := LockActive(scope, id)
+		assets, err := Lock(scope, []uuid.UUID{id})
 		if err != nil {
 			return err
 		}
+		before := assets[0]
 		var changes changeList
 		after, err := patchFields(scope, before, patch, &changes)
 		if err != nil {
@@ -77,15 +77,15 @@ func patchFields(scope access.Scope, before model.Asset, patch api.AssetPatch, c
 	}
 	after.Lat = optional.GetOr(patch.Lat, before.Lat)
 	after.Lng = optional.GetOr(patch.Lng, before.Lng)
-	after.Street = patchText(before.Street, patch.Street)
-	after.LocationDescription = patchText(before.LocationDescription, patch.LocationDescription)
+	after.Street = optional.GetTrimmedOr(patch.Street, before.Street)
+	after.LocationDescription = optional.GetTrimmedOr(patch.LocationDescription, before.LocationDescription)
 
 	changes.addStandard(before.ID, api.StandardFieldKeyReference, before.Reference, after.Reference)
 	changes.addStandard(before.ID, api.StandardFieldKeyPosition, FormatPosition(before.Lat, before.Lng), FormatPosition(after.Lat, after.Lng))
 	changes.addStandard(before.ID, api.StandardFieldKeyStreet, before.Street, after.Street)
 	changes.addStandard(before.ID, api.StandardFieldKeyLocationDescription, before.LocationDescription, after.LocationDescription)
 
-	after.CircuitID = patchNullable(before.CircuitID, patch.CircuitID)
+	after.CircuitID = optional.GetNullableOr(patch.CircuitID, before.CircuitID)
 	if err := addCircuitChange(scope, before, after.CircuitID, changes); err != nil || len(patch.Custom) == 0 {
 		return after, err
 	}
@@ -101,19 +101,4 @@ func patchFields(scope access.Scope, before model.Asset, patch api.AssetPatch, c
 // FormatPosition returns the text that history shows for a position.
 func FormatPosition(lat, lng float64) string {
 	return fmt.Sprintf("%.6f, %.6f", lat, lng)
-}
-
-func patchText(current string, patch *string) string {
-	return strings.TrimSpace(optional.GetOr(patch, current))
-}
-
-func patchNullable[Value any](current *Value, patch nullable.Nullable[Value]) *Value {
-	switch {
-	case !patch.IsSpecified():
-		return current
-	case patch.IsNull():
-		return nil
-	default:
-		return new(patch.MustGet())
-	}
 }

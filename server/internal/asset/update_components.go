@@ -53,17 +53,17 @@ func patchComponents(scope access.Scope, assetID uuid.UUID, patch api.AssetPatch
 
 func (editor *componentEditor) correctComponent(component *model.Component, correction api.ComponentCorrection) error {
 	editor.isModified[component] = true
-	component.Kind = patchText(component.Kind, correction.Kind)
-	component.Make = patchText(component.Make, correction.Make)
-	component.WattageW = patchNullable(component.WattageW, correction.WattageW)
-	component.Supplier = patchText(component.Supplier, correction.Supplier)
+	component.Kind = optional.GetTrimmedOr(correction.Kind, component.Kind)
+	component.Make = optional.GetTrimmedOr(correction.Make, component.Make)
+	component.WattageW = optional.GetNullableOr(correction.WattageW, component.WattageW)
+	component.Supplier = optional.GetTrimmedOr(correction.Supplier, component.Supplier)
 	component.GuaranteeMonths = optional.GetOr(correction.GuaranteeMonths, component.GuaranteeMonths)
 	switch {
 	case correction.InstalledOn.IsNull():
 		component.InstalledOn = nil
 	case correction.InstalledOn.IsSpecified():
 		component.InstalledOn = new(correction.InstalledOn.MustGet().Time)
-		return validateInstalledOn(component)
+		return ValidateInstallationDate("installed_on", *component.InstalledOn)
 	}
 	return nil
 }

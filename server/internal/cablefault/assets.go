@@ -22,7 +22,7 @@ const removalReason = "Not affected by the cable fault"
 
 // listAssetIDs returns the affected assets by reference.
 func listAssetIDs(scope access.Scope, cableFaultID uuid.UUID) ([]uuid.UUID, error) {
-	var assetIDs []uuid.UUID
+	assetIDs := []uuid.UUID{}
 	err := scope.DB.Raw(`
 		SELECT assets.id FROM cable_fault_assets AS links
 		JOIN assets ON assets.id = links.asset_id AND assets.org_id = links.org_id
@@ -62,7 +62,7 @@ func addAssets(scope access.Scope, cableFaultID uuid.UUID, assets []model.Asset)
 	if err != nil {
 		return err
 	}
-	assetIDs := database.UUIDArray(readmodel.CollectIDs(assets, getAssetID))
+	assetIDs := database.UUIDArray(readmodel.CollectIDs(assets, model.Asset.GetID))
 	err = scope.DB.Exec("INSERT INTO cable_fault_assets (org_id, cable_fault_id, asset_id) SELECT ?, ?, unnest(?::uuid[])",
 		scope.OrgID, cableFaultID, assetIDs).Error
 	if err != nil {
@@ -88,18 +88,20 @@ func addAssets(scope access.Scope, cableFaultID uuid.UUID, assets []model.Asset)
 
 // removeAssets unlinks the locked assets with assetIDs from a cable fault and cancels the faults that it raised on them.
 func removeAssets(scope access.Scope, cableFaultID uuid.UUID, assetIDs []uuid.UUID) error {
-	return scope.DB.Exec(`
+	var faultIDs []uuid.UUID
+	err := scope.DB.Raw(`
 		WITH removed AS (
 			DELETE FROM cable_fault_assets WHERE org_id = ? AND cable_fault_id = ? AND asset_id = ANY(?) RETURNING *
 		)
 		UPDATE faults SET status = 'cancelled', cancel_reason = ? FROM removed
 		WHERE faults.org_id = removed.org_id AND faults.cable_fault_id = removed.cable_fault_id
-			AND faults.asset_id = removed.asset_id AND faults.status = 'open'`,
-		scope.OrgID, cableFaultID, database.UUIDArray(assetIDs), removalReason).Error
-}
-
-func getAssetID(asset model.Asset) uuid.UUID {
-	return asset.ID
+			AND faults.asset_id = removed.asset_id AND faults.status = 'open'
+		RETURNING faults.id`,
+		scope.OrgID, cableFaultID, database.UUIDArray(assetIDs), removalReason).Scan(&faultIDs).Error
+	if err != nil {
+		return err
+	}
+	return claim.DeleteFlagged(scope, faultIDs)
 }
 
 // subtractIDs returns those of ids that are not in excludedIDs.

@@ -3,7 +3,6 @@ package cablefault
 
 import (
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -26,8 +25,7 @@ func FindFaultCode(scope access.Scope) (model.FaultCode, error) {
 
 // LockOpen locks the cable fault with id, or refuses if it is closed. The caller locks its assets first.
 func LockOpen(scope access.Scope, id uuid.UUID) (model.CableFault, error) {
-	scope.DB = scope.DB.Clauses(clause.Locking{Strength: "NO KEY UPDATE"})
-	cableFault, err := access.FindByID[model.CableFault](scope, "cable fault", id)
+	cableFault, err := access.FindByID[model.CableFault](scope.WithRowLock("NO KEY UPDATE"), "cable fault", id)
 	if cableFault.ClosedAt != nil {
 		return cableFault, apperror.Conflict("cable_fault_closed", "cable fault %s is closed", id)
 	}

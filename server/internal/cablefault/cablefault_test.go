@@ -40,9 +40,13 @@ func (f fixture) closeCableFault() *apitest.Response {
 	return f.patchCableFault(apitest.JSON{"status": "closed"})
 }
 
+func (f fixture) fetchCableFault() api.CableFault {
+	return apitest.Decode[api.CableFault](f.Clerk.Get("/cable-faults/" + f.cableFault.ID.String()))
+}
+
 func (f fixture) fetchAssetStatuses() []api.AssetStatus {
 	var statuses []api.AssetStatus
-	for _, asset := range apitest.Decode[api.CableFault](f.Clerk.Get("/cable-faults/" + f.cableFault.ID.String())).Assets {
+	for _, asset := range f.fetchCableFault().Assets {
 		statuses = append(statuses, asset.Status)
 	}
 	return statuses

@@ -2,7 +2,6 @@ package cablefault
 
 import (
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -29,11 +28,11 @@ func Update(scope access.Scope, id uuid.UUID, patch api.CableFaultPatch) (api.Ca
 		if err := addAssets(scope, id, change.added); err != nil {
 			return err
 		}
-		changedIDs := slices.Concat(change.removedIDs, readmodel.CollectIDs(change.added, getAssetID))
+		changedIDs := slices.Concat(change.removedIDs, readmodel.CollectIDs(change.added, model.Asset.GetID))
 
 		cableFault.Status = optional.GetOr(patch.Status, cableFault.Status)
-		cableFault.SectionNote = strings.TrimSpace(optional.GetOr(patch.SectionNote, cableFault.SectionNote))
-		cableFault.AuthorityRef = strings.TrimSpace(optional.GetOr(patch.AuthorityRef, cableFault.AuthorityRef))
+		cableFault.SectionNote = optional.GetTrimmedOr(patch.SectionNote, cableFault.SectionNote)
+		cableFault.AuthorityRef = optional.GetTrimmedOr(patch.AuthorityRef, cableFault.AuthorityRef)
 		if cableFault.Status == api.CableFaultStatusClosed {
 			if err := fixFaults(scope, id); err != nil {
 				return err
@@ -80,7 +79,7 @@ func lockForUpdate(scope access.Scope, id uuid.UUID, requestedIDs []uuid.UUID) (
 	if err != nil {
 		return cableFault, change, err
 	}
-	assetsByID := readmodel.IndexByID(assets, getAssetID)
+	assetsByID := readmodel.IndexByID(assets, model.Asset.GetID)
 	for _, addedID := range addedIDs {
 		change.added = append(change.added, assetsByID[addedID])
 	}
@@ -121,9 +120,7 @@ func fixFaults(scope access.Scope, id uuid.UUID) error {
 		return err
 	}
 	if len(ticketNumbers) > 0 {
-		refusal := apperror.Conflict("open_tickets", "cable fault %s has %d open tickets", id, len(ticketNumbers))
-		refusal.Body.TicketNumbers = ticketNumbers
-		return refusal
+		return apperror.OpenTickets("cable fault", id, ticketNumbers)
 	}
 	return scope.DB.Exec("UPDATE faults SET status = 'fixed', fixed_at = ? WHERE org_id = ? AND cable_fault_id = ? AND status = 'open'",
 		scope.Now, scope.OrgID, id).Error

@@ -14,17 +14,13 @@ import (
 
 const day = 24 * time.Hour
 
-func deactivateOperative(organisation *apitest.Organisation) {
-	organisation.Admin.Patch("/users/"+organisation.Operative.User.ID.String(), apitest.JSON{"active": false}).RequireSuccess()
-}
-
 func syncAsDeactivated(organisation *apitest.Organisation, items ...api.SyncItem) []api.SyncResult {
 	return organisation.Operative.Post("/sync", api.SyncRequest{Items: items}).RequireRefusal(http.StatusUnauthorized, "user_deactivated").Results
 }
 
 func TestADeactivatedUsersFaultIsAppliedAndFlagged(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
-	deactivateOperative(organisation)
+	organisation.DeactivateUser(organisation.Operative)
 
 	results := syncAsDeactivated(organisation, newFaultItem(organisation))
 
@@ -35,7 +31,7 @@ func TestADeactivatedUsersNoteOrUndoFlagsTheFault(t *testing.T) {
 	for _, kind := range []api.SyncKind{"add_fault_note", "cancel_fault"} {
 		organisation := apitest.NewOrganisation(t)
 		faultID := organisation.Operative.CreateFault(organisation.InsertAsset(model.Asset{}).ID, "OUT").ID
-		deactivateOperative(organisation)
+		organisation.DeactivateUser(organisation.Operative)
 
 		syncAsDeactivated(organisation, organisation.NewSyncItem(kind, apitest.JSON{"fault_id": faultID, "note": "Dark"}))
 
@@ -46,7 +42,7 @@ func TestADeactivatedUsersNoteOrUndoFlagsTheFault(t *testing.T) {
 func TestADeactivatedUsersAssetWritesAreFlaggedInHistory(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	existing := organisation.InsertAsset(model.Asset{})
-	deactivateOperative(organisation)
+	organisation.DeactivateUser(organisation.Operative)
 
 	for kind, payload := range map[api.SyncKind]any{
 		"create_asset": api.CreateAssetRequest{TypeID: existing.TypeID, Reference: "N1"},
@@ -62,7 +58,7 @@ func TestADeactivatedUsersAssetWritesAreFlaggedInHistory(t *testing.T) {
 func TestADeactivatedUsersRejectionQuotesNoRecordData(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	removed := organisation.InsertAsset(model.Asset{RemovedAt: &apitest.StartTime})
-	deactivateOperative(organisation)
+	organisation.DeactivateUser(organisation.Operative)
 
 	results := syncAsDeactivated(organisation, organisation.NewSyncItem("create_fault", api.CreateFaultPayload{AssetID: removed.ID}))
 
@@ -72,7 +68,7 @@ func TestADeactivatedUsersRejectionQuotesNoRecordData(t *testing.T) {
 func TestADeactivatedUserUploadsWithAnExpiredToken(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.AdvanceTime(20 * day)
-	deactivateOperative(organisation)
+	organisation.DeactivateUser(organisation.Operative)
 	organisation.AdvanceTime(29 * day)
 
 	assert.Equal(t, []string{"applied"}, listOutcomes(syncAsDeactivated(organisation, newFaultItem(organisation))))
@@ -80,7 +76,7 @@ func TestADeactivatedUserUploadsWithAnExpiredToken(t *testing.T) {
 
 func TestUploadsEnd30DaysAfterDeactivation(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
-	deactivateOperative(organisation)
+	organisation.DeactivateUser(organisation.Operative)
 	organisation.AdvanceTime(31 * day)
 
 	assert.Empty(t, syncAsDeactivated(organisation, newFaultItem(organisation)))

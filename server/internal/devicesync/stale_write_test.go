@@ -6,10 +6,13 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"lampwright/server/api"
+	"lampwright/server/internal/access"
 	"lampwright/server/internal/apitest"
 	"lampwright/server/internal/model"
+	"lampwright/server/internal/settings"
 )
 
 func syncCustomValues(organisation *apitest.Organisation, values api.FieldValues) api.Asset {
@@ -61,7 +64,41 @@ func TestAQueuedValueOfADeletedFieldIsKeptInHistory(t *testing.T) {
 	asset := syncCustomValues(apitest.NewOrganisation(t), api.FieldValues{"owner": "Council"})
 
 	assert.Empty(t, asset.Custom)
-	assert.Equal(t, &api.FieldChange{FieldKey: "owner", After: "Council", Source: "edit"}, asset.History[0].Change)
+	assert.Equal(t, &api.FieldChange{FieldKey: "owner", After: "Council", Source: "edit", ReviewReason: new(api.ReviewReasonValueNotApplied)}, asset.History[0].Change)
+}
+
+func TestQueuedValueThatNoLongerFitsItsFieldLeavesTheStoredValue(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	organisation.InsertField(model.FieldDefinition{Key: "height", Kind: "number"})
+	organisation.InsertField(model.FieldDefinition{Key: "owner"})
+	assetID := organisation.InsertAsset(model.Asset{Custom: api.FieldValues{"height": 6}}).ID
+
+	organisation.Operative.SyncWrite("update_asset", api.UpdateAssetPayload{AssetID: assetID, Custom: api.FieldValues{"height": "tall", "owner": "Council"}})
+
+	assert.Equal(t, api.FieldValues{"height": 6.0, "owner": "Council"}, organisation.Clerk.FetchAsset(assetID).Custom)
+}
+
+func TestQueuedAssetKeepsInHistoryAValueThatNoLongerFitsItsField(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	field := organisation.InsertField(model.FieldDefinition{Key: "height", Kind: "number"})
+	payload := api.CreateAssetRequest{TypeID: field.AssetTypeID, Reference: "N1", Custom: api.FieldValues{"height": "tall"}}
+
+	assets := organisation.Operative.SyncItems(organisation.NewSyncItem("create_asset", payload)).Assets
+
+	require.Len(t, assets, 1)
+	assert.Equal(t, "tall", assets[0].History[0].Change.After)
+}
+
+func TestQueuedReplacementOnADeletedAssetIsKept(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	original := organisation.InsertComponent(model.Component{AssetID: organisation.InsertAsset(model.Asset{}).ID, Make: "original"})
+	organisation.Admin.Delete("/assets/" + original.AssetID.String()).RequireSuccess()
+
+	organisation.Operative.SyncItems(newReplacementItem(organisation, original, api.ComponentInput{Make: new("successor")}, 1))
+
+	asset := organisation.Clerk.FetchAsset(original.AssetID)
+	assert.Equal(t, map[string]bool{"original": false, "successor": true}, getIsActiveByMake(asset))
+	assert.Equal(t, api.AssetStatusRemoved, asset.Status)
 }
 
 func TestTheLastEditToArriveWins(t *testing.T) {
@@ -119,4 +156,20 @@ func TestReplacingASupersededSuccessorLeavesOneActiveComponent(t *testing.T) {
 	).Assets[0]
 
 	assert.Equal(t, map[string]bool{"original": false, "first": false, "second": false, "third": true}, getIsActiveByMake(asset))
+}
+
+func TestEditDuringAChangeOfKindStoresNoValueOfTheFormerKind(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	field := organisation.InsertField(model.FieldDefinition{Key: "height"})
+	scope := access.Scope{Actor: access.Actor{OrgID: organisation.ID}, DB: organisation.Server.DB}
+	editedAssets := make(chan api.Asset, 1)
+
+	require.NoError(t, scope.Transact(func(scope access.Scope) error {
+		_, err := settings.UpdateField(scope, field.ID, api.FieldPatch{Kind: new(api.FieldKindNumber)})
+		go func() { editedAssets <- syncCustomValues(organisation, api.FieldValues{"height": "tall"}) }()
+		apitest.WaitUntilBlockedBy(t, scope.DB)
+		return err
+	}))
+
+	assert.Empty(t, (<-editedAssets).Custom)
 }

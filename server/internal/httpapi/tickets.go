@@ -67,7 +67,7 @@ func (server *Server) StartTicket(ctx context.Context, request StartTicketReques
 func (server *Server) CompleteTicket(ctx context.Context, request CompleteTicketRequestObject) (CompleteTicketResponseObject, error) {
 	payload := api.CompleteTicketPayload{TicketID: request.ID, WorkRecords: request.Body.WorkRecords}
 	completed, err := server.writeTicket(ctx, request.Body.DeviceCreatedID,
-		func(scope access.Scope) (idempotency.Result, error) { return ticket.Complete(scope, payload) })
+		func(scope access.Scope) (idempotency.Result, error) { return ticket.CompleteOnline(scope, payload) })
 	return CompleteTicket200JSONResponse(completed), err
 }
 

@@ -26,6 +26,11 @@ type Asset struct {
 	RemovedAt           *time.Time
 }
 
+// GetID serves the generic functions that index and collect records by id.
+func (asset Asset) GetID() uuid.UUID {
+	return asset.ID
+}
+
 type Component struct {
 	ID                  uuid.UUID
 	OrgID               uuid.UUID

@@ -8,6 +8,7 @@ import (
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
+	"lampwright/server/internal/asset"
 	"lampwright/server/internal/database"
 	"lampwright/server/internal/idempotency"
 	"lampwright/server/internal/model"
@@ -19,23 +20,37 @@ import (
 // leaves the faults and the ticket's progress alone, and flags the ticket for review.
 func Complete(scope access.Scope, payload api.CompleteTicketPayload) (idempotency.Result, error) {
 	return changeTicket(scope, payload.TicketID, func(scope access.Scope, ticket *lockedTicket) error {
-		isFormerAssignee, err := ticket.authoriseFieldWrite(scope)
-		if err != nil {
-			return err
-		}
-		if err := ticket.validateWork(scope, payload.WorkRecords); err != nil {
-			return err
-		}
-		inputs, err := ticket.omitStoredWork(scope, payload.WorkRecords)
-		if err != nil || len(inputs) == 0 {
-			return err
-		}
-		if err := ticket.recordWork(scope, inputs, isFormerAssignee); err != nil {
-			return err
-		}
-		// A claim shows whether its component has been replaced.
-		return ticket.save(scope, api.EventTopicClaims)
+		return ticket.complete(scope, payload.WorkRecords)
 	})
+}
+
+// CompleteOnline is Complete for a caller who is online and can therefore correct an invalid custom value.
+func CompleteOnline(scope access.Scope, payload api.CompleteTicketPayload) (idempotency.Result, error) {
+	return changeTicket(scope, payload.TicketID, func(scope access.Scope, ticket *lockedTicket) error {
+		if err := asset.ValidateCustomValueUpdates(scope, ticket.listValueUpdates(payload.WorkRecords)); err != nil {
+			return err
+		}
+		return ticket.complete(scope, payload.WorkRecords)
+	})
+}
+
+func (ticket *lockedTicket) complete(scope access.Scope, workRecords []api.WorkRecordInput) error {
+	isFormerAssignee, err := ticket.authoriseFieldWrite(scope)
+	if err != nil {
+		return err
+	}
+	if err := ticket.validateWork(scope, workRecords); err != nil {
+		return err
+	}
+	inputs, err := ticket.omitStoredWork(scope, workRecords)
+	if err != nil || len(inputs) == 0 {
+		return err
+	}
+	if err := ticket.recordWork(scope, inputs, isFormerAssignee); err != nil {
+		return err
+	}
+	// A claim shows whether its component has been replaced.
+	return ticket.save(scope, api.EventTopicClaims)
 }
 
 func (ticket *lockedTicket) recordWork(scope access.Scope, inputs []api.WorkRecordInput, isFormerAssignee bool) error {

@@ -45,7 +45,8 @@ func Create(scope access.Scope, request api.CreateTicketsRequest) (idempotency.R
 func CreateOwn(scope access.Scope, payload api.CreateOwnTicketPayload) (idempotency.Result, error) {
 	assetIDs := []uuid.UUID{payload.AssetID}
 	err := scope.Transact(func(scope access.Scope) error {
-		if _, err := asset.Lock(scope, assetIDs); err != nil {
+		assets, err := asset.Lock(scope, assetIDs)
+		if err != nil {
 			return err
 		}
 		if isStored, err := isOwnTicketStored(scope, payload); err != nil || isStored {
@@ -58,7 +59,7 @@ func CreateOwn(scope access.Scope, payload api.CreateOwnTicketPayload) (idempote
 		priority := optional.GetOr(candidates[0].OpenFaultPriority, api.PriorityP3)
 		_, err = insertTickets(scope, []plannedTicket{{id: payload.ID, priority: priority, assetIDs: assetIDs}}, model.Ticket{
 			AssigneeID:  &scope.UserID,
-			NeedsReview: scope.IsDeactivated,
+			NeedsReview: scope.IsDeactivated || assets[0].RemovedAt != nil,
 			IsDuplicate: candidates[0].HasTicketedFault,
 		})
 		return err

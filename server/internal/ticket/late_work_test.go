@@ -6,9 +6,11 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/apitest"
+	"lampwright/server/internal/model"
 )
 
 func TestLateWorkChangesComponentsAndIsFlaggedButLeavesFaultAndTicketAlone(t *testing.T) {
@@ -110,4 +112,17 @@ func TestReviewFlagOfAClosedTicketCanBeCleared(t *testing.T) {
 	f.Operative.SyncItems(f.newCompletionItem(apitest.NewRepair(f.assetID)))
 
 	assert.False(t, apitest.Decode[api.Ticket](f.patchTicket(apitest.JSON{"needs_review": false})).NeedsReview)
+}
+
+func TestQueuedWorkWithAValueThatNoLongerFitsItsFieldCountsAndIsFlagged(t *testing.T) {
+	f := newFixture(t)
+	f.InsertField(model.FieldDefinition{Key: "last_tested", Kind: api.FieldKindDate})
+	record := f.newLanternSwap(40)
+	record.Custom = api.FieldValues{"last_tested": "yesterday"}
+
+	f.Operative.SyncItems(f.newCompletionItem(record))
+
+	require.Equal(t, []float64{40}, f.fetchActiveWattages())
+	assert.Equal(t, api.FaultStatusFixed, f.fetchFaultStatus())
+	assert.Equal(t, new(api.ReviewReasonValueNotApplied), f.fetchTicket().WorkRecords[0].ReviewReason)
 }

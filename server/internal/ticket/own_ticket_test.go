@@ -74,3 +74,21 @@ func TestOwnTicketWithTheIDOfAnotherTicketIsRejected(t *testing.T) {
 
 	assert.Equal(t, "id_taken", result.Error.Code)
 }
+
+func TestOwnWorkOnAnAssetThatWasSinceDeletedIsKeptAndFlagged(t *testing.T) {
+	f, items := newQueuedOwnRepair(t)
+	f.Admin.Delete("/assets/" + f.assetID.String()).RequireSuccess()
+
+	f.Operative.SyncItems(items...)
+
+	assert.Equal(t, new(api.ReviewReasonAssetRemoved), f.fetchTicket().WorkRecords[0].ReviewReason)
+}
+
+func TestStartingATicketWithTheNilIDLeavesOtherTicketsAlone(t *testing.T) {
+	f := newFixture(t)
+	f.Operative.SyncWrite(api.SyncKindCreateOwnTicket, api.CreateOwnTicketPayload{ID: uuid.Nil, AssetID: f.InsertAsset(model.Asset{}).ID})
+
+	f.Operative.StartTicket(uuid.Nil).RequireSuccess()
+
+	assert.Equal(t, api.TicketStatusAssigned, f.fetchTicket().Status)
+}

@@ -6,7 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -14,6 +13,7 @@ import (
 	"lampwright/server/internal/asset"
 	"lampwright/server/internal/idempotency"
 	"lampwright/server/internal/model"
+	"lampwright/server/internal/readmodel"
 )
 
 var responseTimes = map[api.Priority]time.Duration{
@@ -35,7 +35,7 @@ type lockedTicket struct {
 }
 
 func lockTicket(scope access.Scope, id uuid.UUID) (*lockedTicket, error) {
-	ticket := &lockedTicket{assetsByID: map[uuid.UUID]model.Asset{}}
+	ticket := &lockedTicket{}
 	// A ticket's assets never change, so they can be read before any lock is held.
 	err := scope.InOrganisation().Model(&model.TicketAsset{}).Where("ticket_id = ?", id).Pluck("asset_id", &ticket.assetIDs).Error
 	if err != nil {
@@ -48,10 +48,8 @@ func lockTicket(scope access.Scope, id uuid.UUID) (*lockedTicket, error) {
 	if err != nil {
 		return nil, err
 	}
-	for _, lockedAsset := range assets {
-		ticket.assetsByID[lockedAsset.ID] = lockedAsset
-	}
-	return ticket, scope.InOrganisation().Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&ticket.Ticket, "id = ?", id).Error
+	ticket.assetsByID = readmodel.IndexByID(assets, model.Asset.GetID)
+	return ticket, scope.WithRowLock("NO KEY UPDATE").InOrganisation().Take(&ticket.Ticket, "id = ?", id).Error
 }
 
 // changeTicket runs change on the locked ticket with id in one transaction.
@@ -71,7 +69,7 @@ func changeTicket(scope access.Scope, id uuid.UUID, change func(access.Scope, *l
 // save stores the ticket under its next version and marks its assets as changed.
 func (ticket *lockedTicket) save(scope access.Scope, otherTopics ...api.EventTopic) error {
 	ticket.Version++
-	err := scope.InOrganisation().Model(&ticket.Ticket).
+	err := scope.InOrganisation().Where("id = ?", ticket.ID).
 		Select("status", "priority", "assignee_id", "instructions", "cancel_reason", "needs_review", "version", "due_at", "closed_at").
 		Updates(&ticket.Ticket).Error
 	if err != nil {

@@ -21,11 +21,7 @@ func Update(scope access.Scope, id uuid.UUID, patch api.TicketPatch) (api.Ticket
 			}
 		}
 		if patch.AssigneeID.IsSpecified() {
-			var assigneeID *uuid.UUID
-			if !patch.AssigneeID.IsNull() {
-				assigneeID = new(patch.AssigneeID.MustGet())
-			}
-			if err := ticket.assign(scope, assigneeID); err != nil {
+			if err := ticket.assign(scope, optional.GetNullableOr(patch.AssigneeID, nil)); err != nil {
 				return err
 			}
 		}
@@ -33,9 +29,7 @@ func Update(scope access.Scope, id uuid.UUID, patch api.TicketPatch) (api.Ticket
 			ticket.Priority = *patch.Priority
 			ticket.DueAt = CalculateDueAt(ticket.CreatedAt, ticket.Priority)
 		}
-		if patch.Instructions != nil {
-			ticket.Instructions = optional.GetTrimmed(patch.Instructions)
-		}
+		ticket.Instructions = optional.GetTrimmedOr(patch.Instructions, ticket.Instructions)
 		ticket.NeedsReview = optional.GetOr(patch.NeedsReview, ticket.NeedsReview)
 		return ticket.save(scope)
 	})

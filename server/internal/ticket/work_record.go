@@ -51,16 +51,15 @@ func (ticket *lockedTicket) omitStoredWork(scope access.Scope, inputs []api.Work
 // applyWork changes the components and custom fields of the assets and returns the record to store for each input.
 func (ticket *lockedTicket) applyWork(scope access.Scope, inputs []api.WorkRecordInput) ([]model.WorkRecord, error) {
 	var changeSets []asset.ComponentChangeSet
-	var valueUpdates []asset.CustomValueUpdate
 	for _, input := range inputs {
 		changeSets = append(changeSets, asset.ComponentChangeSet{AssetID: input.AssetID, Changes: input.ComponentChanges})
-		valueUpdates = append(valueUpdates, asset.CustomValueUpdate{Asset: ticket.assetsByID[input.AssetID], Values: input.Custom})
 	}
 	outcomes, err := asset.ApplyComponentChangeSets(scope, changeSets)
 	if err != nil {
 		return nil, err
 	}
-	if err := asset.ApplyCustomValueUpdates(scope, valueUpdates, api.ChangeSourceWork); err != nil {
+	hasUnappliedValue, err := asset.ApplyCustomValueUpdates(scope, ticket.listValueUpdates(inputs))
+	if err != nil {
 		return nil, err
 	}
 
@@ -76,7 +75,7 @@ func (ticket *lockedTicket) applyWork(scope access.Scope, inputs []api.WorkRecor
 			ComponentChanges: outcomes[index].Applied,
 			Readings:         append([]api.Reading{}, input.Readings...),
 			NeedsReturnVisit: optional.GetOr(input.NeedsReturnVisit, false),
-			ReviewReason:     ticket.getReviewReason(scope.Actor, outcomes[index]),
+			ReviewReason:     ticket.getReviewReason(scope.Actor, input.AssetID, outcomes[index], hasUnappliedValue[input.AssetID]),
 			DoneBy:           scope.UserID,
 			DoneAt:           scope.Now,
 		}
@@ -84,15 +83,29 @@ func (ticket *lockedTicket) applyWork(scope access.Scope, inputs []api.WorkRecor
 	return records, nil
 }
 
+func (ticket *lockedTicket) listValueUpdates(inputs []api.WorkRecordInput) []asset.CustomValueUpdate {
+	var updates []asset.CustomValueUpdate
+	for _, input := range inputs {
+		if len(input.Custom) > 0 {
+			updates = append(updates, asset.CustomValueUpdate{Asset: ticket.assetsByID[input.AssetID], Values: input.Custom})
+		}
+	}
+	return updates
+}
+
 // getReviewReason returns why a supervisor should see work that otherwise counts as usual, or nil.
-func (ticket *lockedTicket) getReviewReason(actor access.Actor, outcome asset.ComponentChangeOutcome) *api.ReviewReason {
+func (ticket *lockedTicket) getReviewReason(actor access.Actor, assetID uuid.UUID, outcome asset.ComponentChangeOutcome, hasUnappliedValue bool) *api.ReviewReason {
 	switch {
 	case actor.IsDeactivated:
 		return new(api.ReviewReasonUserDeactivated)
+	case ticket.assetsByID[assetID].RemovedAt != nil:
+		return new(api.ReviewReasonAssetRemoved)
 	case ticket.IsDuplicate:
 		return new(api.ReviewReasonAlreadyTicketed)
 	case outcome.WasAlreadyReplaced:
 		return new(api.ReviewReasonComponentAlreadyReplaced)
+	case hasUnappliedValue:
+		return new(api.ReviewReasonValueNotApplied)
 	default:
 		return nil
 	}
