@@ -17,6 +17,7 @@ import (
 	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/event"
 	"lampwright/server/internal/storage"
+	"lampwright/server/internal/tilearchive/pmtiles"
 )
 
 type tileArchive struct {
@@ -55,7 +56,7 @@ func Open(scope access.Scope, store storage.Store) (content io.ReadCloser, sizeB
 
 // Replace validates content and makes it the organisation's archive. A failure keeps the previous one.
 func Replace(scope access.Scope, store storage.Store, content io.ReaderAt, sizeBytes int64) (api.TileArchive, error) {
-	bounds, err := readBounds(content, sizeBytes)
+	bounds, err := pmtiles.ReadBounds(content, sizeBytes)
 	if err != nil {
 		return api.TileArchive{}, err
 	}

@@ -51,14 +51,14 @@ func invertProjection(easting, northing float64) (lat, lng float64) {
 	rho := nu * (1 - eccentricitySquared) / (1 - eccentricitySquared*sin*sin)
 	etaSquared := nu/rho - 1
 	tan := sin / cos
-	tan2, tan4, tan6 := math.Pow(tan, 2), math.Pow(tan, 4), math.Pow(tan, 6)
+	tan2, tan4, tan6 := tan*tan, math.Pow(tan, 4), math.Pow(tan, 6)
 	x := (easting - originEasting) / nu
 
 	lat -= tan * nu / rho * (x*x/2 -
 		math.Pow(x, 4)/24*(5+3*tan2+etaSquared-9*tan2*etaSquared) +
 		math.Pow(x, 6)/720*(61+90*tan2+45*tan4))
 	lng = originLng + (x-
-		math.Pow(x, 3)/6*(nu/rho+2*tan2)+
+		x*x*x/6*(nu/rho+2*tan2)+
 		math.Pow(x, 5)/120*(5+28*tan2+24*tan4)-
 		math.Pow(x, 7)/5040*(61+662*tan2+1320*tan4+720*tan6))/cos
 	return lat, lng
@@ -90,7 +90,8 @@ func shiftDatum(x, y, z float64) (float64, float64, float64) {
 }
 
 func (shape ellipsoid) getEccentricitySquared() float64 {
-	return 1 - math.Pow(shape.semiMinorAxis/shape.semiMajorAxis, 2)
+	axisRatio := shape.semiMinorAxis / shape.semiMajorAxis
+	return 1 - axisRatio*axisRatio
 }
 
 func (shape ellipsoid) calculateNormalRadius(lat float64) float64 {

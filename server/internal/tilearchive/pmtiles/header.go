@@ -1,4 +1,5 @@
-package tilearchive
+// Package pmtiles validates the header of a PMTiles archive.
+package pmtiles
 
 import (
 	"encoding/binary"
@@ -37,8 +38,8 @@ type header struct {
 	CentreLng, CentreLat                                 int32
 }
 
-// readBounds returns the area that an archive covers, or a refusal if the app's map cannot draw it.
-func readBounds(archive io.ReaderAt, sizeBytes int64) (api.Bounds, error) {
+// ReadBounds returns the area that an archive covers, or a refusal if the app's map cannot draw it.
+func ReadBounds(archive io.ReaderAt, sizeBytes int64) (api.Bounds, error) {
 	var parsed header
 	err := binary.Read(io.NewSectionReader(archive, 0, sizeBytes), binary.LittleEndian, &parsed)
 	if err != nil || string(parsed.MagicNumber[:]) != magicNumber {
