@@ -8,8 +8,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lampwright/server/api"
+	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
 )
+
+const copiedAssetColumns = "org_id, type_id, lat, lng, street, location_description, status, custom, circuit_id, created_at, updated_at, removed_at"
 
 // Insert writes model records directly to the database.
 func (organisation *Organisation) Insert(records any) {
@@ -74,21 +77,30 @@ func (organisation *Organisation) InsertAsset(asset model.Asset) model.Asset {
 // InsertAssets stores count copies of template with generated references and returns their ids.
 func (organisation *Organisation) InsertAssets(count int, template model.Asset) []uuid.UUID {
 	organisation.t.Helper()
-	assets := make([]model.Asset, count)
-	ids := make([]uuid.UUID, count)
-	for index := range assets {
-		assets[index] = organisation.applyAssetDefaults(template)
-		ids[index] = assets[index].ID
+	ids := []uuid.UUID{organisation.InsertAsset(template).ID}
+	var references []string
+	for range count - 1 {
+		ids = append(ids, uuid.New())
+		references = append(references, organisation.generateReference())
 	}
-	organisation.Insert(&assets)
+	// PostgreSQL copies the first row, because GORM is slow with thousands of rows under the race detector.
+	require.NoError(organisation.t, sharedDatabase.Exec(`
+		INSERT INTO assets (id, reference, `+copiedAssetColumns+`)
+		SELECT copies.id, copies.reference, `+copiedAssetColumns+`
+		FROM assets, unnest(?::uuid[], ?::text[]) AS copies (id, reference)
+		WHERE assets.id = ?`, database.UUIDArray(ids[1:]), database.Array(references), ids[0]).Error)
 	return ids
 }
 
-func (organisation *Organisation) applyAssetDefaults(asset model.Asset) model.Asset {
+func (organisation *Organisation) generateReference() string {
 	organisation.assetCount++
+	return fmt.Sprintf("A-%05d", organisation.assetCount)
+}
+
+func (organisation *Organisation) applyAssetDefaults(asset model.Asset) model.Asset {
 	asset.ID = uuid.New()
 	asset.OrgID = organisation.ID
-	asset.Reference = cmp.Or(asset.Reference, fmt.Sprintf("A-%05d", organisation.assetCount))
+	asset.Reference = cmp.Or(asset.Reference, organisation.generateReference())
 	asset.Status = cmp.Or(asset.Status, api.AssetStatusOk)
 	asset.Version = 1
 	asset.CreatedAt = organisation.Now()

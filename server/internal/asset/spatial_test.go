@@ -60,11 +60,16 @@ func TestBoundingBoxReturnsOnlyAssetsInside(t *testing.T) {
 	assert.ElementsMatch(t, []string{"inside", "edge"}, listReferences(listAssets(organisation, "bbox="+centreBbox)))
 }
 
-func TestBoundingBoxIsNotPaged(t *testing.T) {
+func TestBoundingBoxIsLimitedTo25000Assets(t *testing.T) {
+	const query = "bbox=9,9,11,11"
 	organisation := apitest.NewOrganisation(t)
-	organisation.InsertAssets(201, model.Asset{})
+	organisation.InsertAssets(25000, model.Asset{Lat: 10, Lng: 10})
+	assert.Equal(t, 25000, len(listAssets(organisation, query).Items))
 
-	assert.Len(t, listAssets(organisation, "bbox="+centreBbox).Items, 201)
+	organisation.InsertAsset(model.Asset{Lat: 10, Lng: 10})
+
+	refusal := organisation.Clerk.Get("/assets?"+query).RequireRefusal(http.StatusUnprocessableEntity, "too_many_assets")
+	assert.Equal(t, new(25000), refusal.Limit)
 }
 
 func TestAMalformedBoundingBoxIsRefused(t *testing.T) {

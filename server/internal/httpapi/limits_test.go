@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"crypto/rand"
 	"io"
 	"net/http"
 	"net/http/httptest"
@@ -14,12 +13,22 @@ import (
 	"lampwright/server/internal/apitest"
 )
 
-const filePartHeader = "--boundary\r\nContent-Disposition: form-data; name=\"file\"; filename=\"file\"\r\n\r\n"
+const (
+	multipartContentType = "multipart/form-data; boundary=boundary"
+	filePartHeader       = "--boundary\r\nContent-Disposition: form-data; name=\"file\"; filename=\"file\"\r\n\r\n"
+)
+
+type zeroReader struct{}
+
+func (zeroReader) Read(buffer []byte) (int, error) {
+	clear(buffer)
+	return len(buffer), nil
+}
 
 // newStreamedRequest returns a request whose body is prefix and then 1 GB, and a function that counts the bytes read.
 func newStreamedRequest(path, contentType, prefix string) (request *http.Request, countReadBytes func() int64) {
 	const sizeBytes = 1 << 30
-	content := &io.LimitedReader{R: rand.Reader, N: sizeBytes}
+	content := &io.LimitedReader{R: zeroReader{}, N: sizeBytes}
 	request = httptest.NewRequest(http.MethodPost, path, io.MultiReader(strings.NewReader(prefix), content))
 	request.Header.Set("Content-Type", contentType)
 	return request, func() int64 { return sizeBytes - content.N }
@@ -57,7 +66,7 @@ func TestUploadThatDeclaresTooLargeASizeIsRefusedUnread(t *testing.T) {
 		"/imports/apply":   104_857_600,
 		"/tile-archive":    524_288_000,
 	} {
-		request, countReadBytes := newStreamedRequest(path, "multipart/form-data; boundary=boundary", filePartHeader)
+		request, countReadBytes := newStreamedRequest(path, multipartContentType, filePartHeader)
 		request.ContentLength = 1 << 30
 
 		refusal := admin.Send(request).RequireRefusal(http.StatusRequestEntityTooLarge, "too_large")
@@ -68,9 +77,32 @@ func TestUploadThatDeclaresTooLargeASizeIsRefusedUnread(t *testing.T) {
 }
 
 func TestUploadOfUndeclaredSizeIsReadOnlyUpToItsLimit(t *testing.T) {
-	request, countReadBytes := newStreamedRequest("/work-records/"+uuid.NewString()+"/photos", "multipart/form-data; boundary=boundary", filePartHeader)
+	request, countReadBytes := newStreamedRequest("/work-records/"+uuid.NewString()+"/photos", multipartContentType, filePartHeader)
 
 	apitest.NewOrganisation(t).Operative.Send(request).RequireRefusal(http.StatusRequestEntityTooLarge, "too_large")
 
 	assert.Less(t, countReadBytes(), int64(12<<20))
+}
+
+// streamZeros uploads a file of sizeBytes zero bytes without declaring its size or holding it in memory.
+func streamZeros(client *apitest.Client, path string, sizeBytes int64) *apitest.Response {
+	body := io.MultiReader(strings.NewReader(filePartHeader), io.LimitReader(zeroReader{}, sizeBytes), strings.NewReader("\r\n--boundary--\r\n"))
+	request := httptest.NewRequest(http.MethodPost, path, body)
+	request.Header.Set("Content-Type", multipartContentType)
+	return client.Send(request)
+}
+
+// A file at the limit is refused by the check that follows the size check.
+func TestImportFileIsLimitedTo100MB(t *testing.T) {
+	admin := apitest.NewOrganisation(t).Admin
+
+	streamZeros(admin, "/imports/inspect", 104_857_600).RequireInvalidField("type_id")
+	streamZeros(admin, "/imports/inspect", 104_857_601).RequireRefusal(http.StatusRequestEntityTooLarge, "too_large")
+}
+
+func TestTileArchiveIsLimitedTo500MB(t *testing.T) {
+	admin := apitest.NewOrganisation(t).Admin
+
+	streamZeros(admin, "/tile-archive", 524_288_000).RequireRefusal(http.StatusUnprocessableEntity, "invalid_tile_archive")
+	streamZeros(admin, "/tile-archive", 524_288_001).RequireRefusal(http.StatusRequestEntityTooLarge, "too_large")
 }
