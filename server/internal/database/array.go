@@ -3,6 +3,8 @@ package database
 import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 // Array wraps values as one parameter for `= ANY(?)` or `unnest(?::text[])`.
@@ -22,4 +24,15 @@ func UUIDArray(ids []uuid.UUID) pgtype.Array[pgtype.UUID] {
 		values[index] = pgtype.UUID{Bytes: id, Valid: true}
 	}
 	return Array(values)
+}
+
+// AnyUUID is the right side of `id = ?` for any of ids.
+//
+// One id gets its own form of the statement, whose plan PostgreSQL caches. It plans `= ANY` anew
+// on every call with a one-element array, which can take longer than running it.
+func AnyUUID(ids []uuid.UUID) clause.Expr {
+	if len(ids) == 1 {
+		return gorm.Expr("?", ids[0])
+	}
+	return gorm.Expr("ANY(?)", UUIDArray(ids))
 }

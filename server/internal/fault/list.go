@@ -75,7 +75,6 @@ func queryResolved(scope access.Scope, params api.ListFaultsParams, lastKey *sor
 }
 
 func queryUnresolved(scope access.Scope, params api.ListFaultsParams, lastKey *sortKey) *gorm.DB {
-	// Collapsing precedes the status filter, so a partly ticketed cable fault is listed under one status only.
 	query := collapseCableFaults(queryMatches(scope, params).Where("status IN ('open', 'ticketed')"))
 	if params.Status != nil {
 		query = query.Where("status = ?", params.Status)
