@@ -10,11 +10,11 @@ export async function downloadExport(page: Page, buttonName: string): Promise<st
 }
 
 /** Presses Export PDF and prints the HTML that the app gives the printer. */
-export async function printReport(page: Page, path?: string): Promise<Buffer> {
+export async function printReport(page: Page): Promise<Buffer> {
   const html = await downloadExport(page, 'Export PDF');
   const printPage = await page.context().newPage();
   await printPage.setContent(html);
-  const pdf = await printPage.pdf({ path, preferCSSPageSize: true });
+  const pdf = await printPage.pdf({ preferCSSPageSize: true });
   await printPage.close();
   return pdf;
 }
