@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from './Button';
 import { ButtonBar } from './ButtonBar';
-import { Dialog } from './Dialog';
+import { CoveringDialog } from './Dialog';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -30,7 +30,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   return (
-    <Dialog
+    <CoveringDialog
       title={title}
       onClose={onCancel}
       ignoresBackdropPress
@@ -48,6 +48,6 @@ export function ConfirmDialog({
     >
       {!!message && <Text color="secondary">{message}</Text>}
       {children}
-    </Dialog>
+    </CoveringDialog>
   );
 }
