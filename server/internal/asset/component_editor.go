@@ -114,7 +114,7 @@ func (editor *componentEditor) applyChange(assetID uuid.UUID, change api.Compone
 	return result, nil
 }
 
-// keepLatestSuccessor settles competing replacements: of all successors of one original component,
+// keepLatestSuccessor resolves conflicting replacements: of all successors of one original component,
 // only the one that was installed last stays active. A tie goes to added, which arrived last.
 func (editor *componentEditor) keepLatestSuccessor(added *model.Component) {
 	original := editor.findOriginal(added)

@@ -25,7 +25,7 @@ func insertPillar(organisation *apitest.Organisation, reference string) model.As
 	return organisation.InsertAsset(model.Asset{Reference: reference, TypeID: pillarType.ID})
 }
 
-func TestANewAssetIsOkWithEmptyHistory(t *testing.T) {
+func TestNewAssetIsOkWithEmptyHistory(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 
 	asset := apitest.Decode[api.Asset](createAsset(organisation, apitest.JSON{"reference": " 017 "}))
@@ -36,25 +36,25 @@ func TestANewAssetIsOkWithEmptyHistory(t *testing.T) {
 	assert.Empty(t, asset.History)
 }
 
-func TestAReferenceIsUniqueIgnoringCaseAndOuterSpaces(t *testing.T) {
+func TestReferenceIsUniqueIgnoringCaseAndOuterSpaces(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.InsertAsset(model.Asset{Reference: "LC-1"})
 
 	createAsset(organisation, apitest.JSON{"reference": " lc-1 "}).RequireRefusal(http.StatusConflict, "reference_taken")
 }
 
-func TestAReferenceOfNoBreakSpacesIsRefused(t *testing.T) {
+func TestReferenceOfNoBreakSpacesIsRefused(t *testing.T) {
 	createAsset(apitest.NewOrganisation(t), apitest.JSON{"reference": "\u00a0"}).RequireInvalidField("reference")
 }
 
-func TestARepeatedAssetIDIsRefused(t *testing.T) {
+func TestRepeatedAssetIDIsRefused(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	existing := organisation.InsertAsset(model.Asset{})
 
 	createAsset(organisation, apitest.JSON{"id": existing.ID}).RequireRefusal(http.StatusConflict, "id_taken")
 }
 
-func TestARepeatedComponentIDIsRefusedAndCreatesNoAsset(t *testing.T) {
+func TestRepeatedComponentIDIsRefusedAndCreatesNoAsset(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	existing := organisation.InsertComponent(model.Component{AssetID: organisation.InsertAsset(model.Asset{}).ID})
 
@@ -64,7 +64,7 @@ func TestARepeatedComponentIDIsRefusedAndCreatesNoAsset(t *testing.T) {
 	assert.Len(t, listAssets(organisation, "").Items, 1)
 }
 
-func TestTheGuaranteeEndIsClampedToTheEndOfTheMonth(t *testing.T) {
+func TestGuaranteeEndIsClampedToTheEndOfTheMonth(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 
 	for installedOn, expectedEnd := range map[string]string{"2026-08-31": "2027-02-28", "2023-08-31": "2024-02-29", "2026-03-15": "2026-09-15"} {
@@ -75,7 +75,7 @@ func TestTheGuaranteeEndIsClampedToTheEndOfTheMonth(t *testing.T) {
 	}
 }
 
-func TestAnImplausibleInstallationYearIsRefused(t *testing.T) {
+func TestImplausibleInstallationYearIsRefused(t *testing.T) {
 	component := apitest.JSON{"kind": "Lantern", "installed_on": "0026-08-31"}
 
 	createAsset(apitest.NewOrganisation(t), apitest.JSON{"components": []any{component}}).RequireInvalidField("installed_on")
@@ -97,7 +97,7 @@ func TestCustomValuesAreStoredByKind(t *testing.T) {
 	assert.Equal(t, api.FieldValues{"text": "01", "number": 0.0, "date": "2024-02-29", "choice": "Steel", "bool": false}, asset.Custom)
 }
 
-func TestACustomValueThatDoesNotFitItsFieldIsRefused(t *testing.T) {
+func TestCustomValueThatDoesNotFitItsFieldIsRefused(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	insertFieldOfEachKind(organisation)
 
@@ -106,21 +106,21 @@ func TestACustomValueThatDoesNotFitItsFieldIsRefused(t *testing.T) {
 	}
 }
 
-func TestANewAssetNeedsItsRequiredFields(t *testing.T) {
+func TestNewAssetNeedsItsRequiredFields(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.InsertField(model.FieldDefinition{Key: "owner", Required: true})
 
 	createAsset(organisation, nil).RequireInvalidField("custom.owner")
 }
 
-func TestAHiddenFieldIsNotRequired(t *testing.T) {
+func TestHiddenFieldIsNotRequired(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.InsertField(model.FieldDefinition{Key: "owner", Required: true, Hidden: true})
 
 	createAsset(organisation, nil).RequireSuccess()
 }
 
-func TestACircuitMustBeAFeederPillar(t *testing.T) {
+func TestCircuitMustBeAFeederPillar(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	column := organisation.InsertAsset(model.Asset{})
 

@@ -47,7 +47,7 @@ func TestDeletionFreesTheReference(t *testing.T) {
 	createAsset(organisation, apitest.JSON{"reference": "LC-1"}).RequireSuccess()
 }
 
-func TestADeletedAssetCannotBeEdited(t *testing.T) {
+func TestDeletedAssetCannotBeEdited(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	id := organisation.InsertAsset(model.Asset{}).ID
 	deleteAsset(organisation, id).RequireSuccess()

@@ -72,7 +72,7 @@ func TestBoundingBoxIsLimitedTo25000Assets(t *testing.T) {
 	assert.Equal(t, new(25000), refusal.Limit)
 }
 
-func TestAMalformedBoundingBoxIsRefused(t *testing.T) {
+func TestMalformedBoundingBoxIsRefused(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 
 	for _, bbox := range []string{"1,2,3", "1.2.3,2,3,4", "3,2,1,4", "1,4,3,2"} {
@@ -165,7 +165,7 @@ func TestSelectionRefuses2001Assets(t *testing.T) {
 	assert.Equal(t, "polygon selection has 2001 items, maximum is 2000", refusal.Message)
 }
 
-func TestAPolygonHasAtMost2000Vertices(t *testing.T) {
+func TestPolygonHasAtMost2000Vertices(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	polygon := slices.Repeat(square, 500)
 

@@ -30,7 +30,7 @@ func listChanges(history []api.HistoryEntry) []api.FieldChange {
 	return changes
 }
 
-func TestAPatchLeavesOtherFieldsAlone(t *testing.T) {
+func TestPatchLeavesOtherFieldsAlone(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	insertFieldOfEachKind(organisation)
 	id := organisation.InsertAsset(model.Asset{Street: "York Way", Custom: api.FieldValues{"text": "kept"}}).ID
@@ -42,7 +42,7 @@ func TestAPatchLeavesOtherFieldsAlone(t *testing.T) {
 	assert.Equal(t, 2, asset.Version)
 }
 
-func TestAPatchClearsFields(t *testing.T) {
+func TestPatchClearsFields(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	insertFieldOfEachKind(organisation)
 	pillar := insertPillar(organisation, "FP1")
@@ -70,14 +70,14 @@ func TestHistoryRecordsWhoChangedAFieldFromWhatToWhat(t *testing.T) {
 	assert.Equal(t, organisation.Operative.User.ID, asset.History[0].UserID)
 }
 
-func TestAPatchWithoutADifferenceKeepsTheVersion(t *testing.T) {
+func TestPatchWithoutADifferenceKeepsTheVersion(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	id := organisation.InsertAsset(model.Asset{Street: "York Way"}).ID
 
 	assert.Equal(t, 1, updateAsset(organisation, id, apitest.JSON{"street": " York Way "}).Version)
 }
 
-func TestAPatchCannotTakeAnotherAssetsReference(t *testing.T) {
+func TestPatchCannotTakeAnotherAssetsReference(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.InsertAsset(model.Asset{Reference: "LC-1"})
 	id := organisation.InsertAsset(model.Asset{}).ID
@@ -85,7 +85,7 @@ func TestAPatchCannotTakeAnotherAssetsReference(t *testing.T) {
 	patchAsset(organisation, id, apitest.JSON{"reference": "lc-1"}).RequireRefusal(http.StatusConflict, "reference_taken")
 }
 
-func TestAnAssetThatLacksARequiredFieldCanBeEdited(t *testing.T) {
+func TestAssetThatLacksARequiredFieldCanBeEdited(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	id := organisation.InsertAsset(model.Asset{}).ID
 	organisation.InsertField(model.FieldDefinition{Key: "owner", Required: true})
@@ -94,7 +94,7 @@ func TestAnAssetThatLacksARequiredFieldCanBeEdited(t *testing.T) {
 	patchAsset(organisation, id, apitest.JSON{"custom": apitest.JSON{"colour": "Black"}}).RequireSuccess()
 }
 
-func TestARequiredFieldCannotBeCleared(t *testing.T) {
+func TestRequiredFieldCannotBeCleared(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.InsertField(model.FieldDefinition{Key: "owner", Required: true})
 	id := organisation.InsertAsset(model.Asset{Custom: api.FieldValues{"owner": "Council"}}).ID
@@ -102,14 +102,14 @@ func TestARequiredFieldCannotBeCleared(t *testing.T) {
 	patchAsset(organisation, id, apitest.JSON{"custom": apitest.JSON{"owner": " "}}).RequireInvalidField("custom.owner")
 }
 
-func TestAPillarCannotSupplyItself(t *testing.T) {
+func TestPillarCannotSupplyItself(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	pillar := insertPillar(organisation, "FP1")
 
 	patchAsset(organisation, pillar.ID, apitest.JSON{"circuit_id": pillar.ID}).RequireInvalidField("circuit_id")
 }
 
-func TestAReplacementRemovesTheOldComponentAndAddsTheNewOne(t *testing.T) {
+func TestReplacementRemovesTheOldComponentAndAddsTheNewOne(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	id := organisation.InsertAsset(model.Asset{}).ID
 	lantern := organisation.InsertComponent(model.Component{AssetID: id, WattageW: new(70.0)})
@@ -124,14 +124,14 @@ func TestAReplacementRemovesTheOldComponentAndAddsTheNewOne(t *testing.T) {
 	assert.Equal(t, []api.FieldChange{{FieldKey: "component", Before: "Lantern, 70 W", After: "Lantern, 40 W", Source: "edit"}}, listChanges(asset.History))
 }
 
-func TestAnEmptyComponentChangeIsRefused(t *testing.T) {
+func TestEmptyComponentChangeIsRefused(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	id := organisation.InsertAsset(model.Asset{}).ID
 
 	patchAsset(organisation, id, api.AssetPatch{ComponentChanges: []api.ComponentChange{{}}}).RequireInvalidField("component_changes")
 }
 
-func TestACorrectionChangesAComponentInPlace(t *testing.T) {
+func TestCorrectionChangesAComponentInPlace(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	id := organisation.InsertAsset(model.Asset{}).ID
 	lantern := organisation.InsertComponent(model.Component{AssetID: id, WattageW: new(70.0), GuaranteeMonths: 12})

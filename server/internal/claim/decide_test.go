@@ -92,7 +92,7 @@ func TestSeveralClaimsAreRejectedWithOneReason(t *testing.T) {
 	assert.Equal(t, "Vandalism", fetchClaim(organisation, second.ID).Reason)
 }
 
-func TestAnIncompleteDecisionNamesTheField(t *testing.T) {
+func TestIncompleteDecisionNamesTheField(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	ids := []uuid.UUID{createClaim(organisation, "Acme", "accepted").ID, createClaim(organisation, "Acme", "accepted").ID}
 

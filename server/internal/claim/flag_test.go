@@ -39,7 +39,7 @@ func listSuppliers(list api.ClaimList) []string {
 	return suppliers
 }
 
-func TestAFaultUnderGuaranteeFlagsAClaimThatNamesTheSupplier(t *testing.T) {
+func TestFaultUnderGuaranteeFlagsAClaimThatNamesTheSupplier(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 
 	fault := organisation.Operative.CreateFault(insertAssetWith(organisation, newCoveredComponent("Acme")), "OUT")
@@ -64,7 +64,7 @@ func TestEachActiveComponentUnderGuaranteeGetsOneClaim(t *testing.T) {
 	assert.ElementsMatch(t, []string{"Acme", "Brite"}, listSuppliers(listClaims(organisation, "")))
 }
 
-func TestAMonthEndGuaranteeEndsAtLocalMidnightOfTheClampedDate(t *testing.T) {
+func TestMonthEndGuaranteeEndsAtLocalMidnightOfTheClampedDate(t *testing.T) {
 	// 31 March plus 6 months is 30 September, which starts at 23:00 UTC in London.
 	guaranteeEnd := time.Date(2026, time.September, 29, 23, 0, 0, 0, time.UTC)
 	for raisedAt, expectedCount := range map[time.Time]int{guaranteeEnd.Add(-time.Second): 1, guaranteeEnd: 0} {
@@ -78,7 +78,7 @@ func TestAMonthEndGuaranteeEndsAtLocalMidnightOfTheClampedDate(t *testing.T) {
 	}
 }
 
-func TestACodeThatDoesNotCheckGuaranteesFlagsNoClaim(t *testing.T) {
+func TestCodeThatDoesNotCheckGuaranteesFlagsNoClaim(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.Admin.Patch("/fault-codes/"+organisation.GetFaultCodeID("DOWN").String(), apitest.JSON{"check_guarantees": false}).RequireSuccess()
 

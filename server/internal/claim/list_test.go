@@ -27,7 +27,7 @@ func TestRepeatClaimsOnAComponentStayOnOnePage(t *testing.T) {
 	assert.Equal(t, []string{"Brite"}, listSuppliers(listClaims(organisation, "cursor="+*firstPage.NextCursor)))
 }
 
-func TestTheListFiltersByStatus(t *testing.T) {
+func TestListFiltersByStatus(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	accepted := createClaim(organisation, "Acme", "accepted")
 	organisation.AdvanceTime(time.Minute)
@@ -36,7 +36,7 @@ func TestTheListFiltersByStatus(t *testing.T) {
 	assert.Equal(t, []string{"Acme"}, listSuppliers(listClaims(organisation, "status=accepted")))
 }
 
-func TestTheSummaryAddsRecoveredAmountsExactly(t *testing.T) {
+func TestSummaryAddsRecoveredAmountsExactly(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	for range 3 {
 		createClaim(organisation, "Acme", "recovered")
@@ -45,7 +45,7 @@ func TestTheSummaryAddsRecoveredAmountsExactly(t *testing.T) {
 	assert.Equal(t, "300.3", fetchSummary(organisation, "").TotalRecovered)
 }
 
-func TestTheSummaryCountsOneSupplierAndNamesAll(t *testing.T) {
+func TestSummaryCountsOneSupplierAndNamesAll(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	createClaim(organisation, "Brite", "flagged")
 	createClaim(organisation, "Brite", "rejected")

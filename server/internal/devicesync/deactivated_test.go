@@ -18,7 +18,7 @@ func syncAsDeactivated(organisation *apitest.Organisation, items ...api.SyncItem
 	return organisation.Operative.Post("/sync", api.SyncRequest{Items: items}).RequireRefusal(http.StatusUnauthorized, "user_deactivated").Results
 }
 
-func TestADeactivatedUsersFaultIsAppliedAndFlagged(t *testing.T) {
+func TestDeactivatedUsersFaultIsAppliedAndFlagged(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.DeactivateUser(organisation.Operative)
 
@@ -27,7 +27,7 @@ func TestADeactivatedUsersFaultIsAppliedAndFlagged(t *testing.T) {
 	assert.Equal(t, new(api.ReviewReasonUserDeactivated), organisation.Supervisor.FetchFault(*results[0].RecordID).ReviewReason)
 }
 
-func TestADeactivatedUsersNoteOrUndoFlagsTheFault(t *testing.T) {
+func TestDeactivatedUsersNoteOrUndoFlagsTheFault(t *testing.T) {
 	for _, kind := range []api.SyncKind{"add_fault_note", "cancel_fault"} {
 		organisation := apitest.NewOrganisation(t)
 		faultID := organisation.Operative.CreateFault(organisation.InsertAsset(model.Asset{}).ID, "OUT").ID
@@ -39,7 +39,7 @@ func TestADeactivatedUsersNoteOrUndoFlagsTheFault(t *testing.T) {
 	}
 }
 
-func TestADeactivatedUsersAssetWritesAreFlaggedInHistory(t *testing.T) {
+func TestDeactivatedUsersAssetWritesAreFlaggedInHistory(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	existing := organisation.InsertAsset(model.Asset{})
 	organisation.DeactivateUser(organisation.Operative)
@@ -55,7 +55,7 @@ func TestADeactivatedUsersAssetWritesAreFlaggedInHistory(t *testing.T) {
 	}
 }
 
-func TestADeactivatedUsersRejectionQuotesNoRecordData(t *testing.T) {
+func TestDeactivatedUsersRejectionQuotesNoRecordData(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	removed := organisation.InsertAsset(model.Asset{RemovedAt: &apitest.StartTime})
 	organisation.DeactivateUser(organisation.Operative)
@@ -65,7 +65,7 @@ func TestADeactivatedUsersRejectionQuotesNoRecordData(t *testing.T) {
 	assert.Equal(t, &api.SyncError{Code: "asset_removed", Message: "item was rejected"}, results[0].Error)
 }
 
-func TestADeactivatedUserUploadsWithAnExpiredToken(t *testing.T) {
+func TestDeactivatedUserUploadsWithAnExpiredToken(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.AdvanceTime(20 * day)
 	organisation.DeactivateUser(organisation.Operative)

@@ -20,7 +20,7 @@ func syncCustomValues(organisation *apitest.Organisation, values api.FieldValues
 	return organisation.Operative.SyncItems(organisation.NewSyncItem("update_asset", payload)).Assets[0]
 }
 
-func TestAQueuedReportMayUseAHiddenFaultCode(t *testing.T) {
+func TestQueuedReportMayUseAHiddenFaultCode(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	payload := api.CreateFaultPayload{AssetID: organisation.InsertAsset(model.Asset{}).ID, FaultCodeID: new(organisation.GetFaultCodeID("DIM"))}
 	organisation.Admin.Patch("/fault-codes/"+payload.FaultCodeID.String(), apitest.JSON{"hidden": true}).RequireSuccess()
@@ -28,7 +28,7 @@ func TestAQueuedReportMayUseAHiddenFaultCode(t *testing.T) {
 	assert.Equal(t, api.SyncOutcomeApplied, organisation.Operative.SyncWrite("create_fault", payload).Outcome)
 }
 
-func TestAQueuedAssetMayLackAFieldThatBecameRequired(t *testing.T) {
+func TestQueuedAssetMayLackAFieldThatBecameRequired(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.InsertField(model.FieldDefinition{Key: "owner", Required: true})
 	payload := api.CreateAssetRequest{TypeID: organisation.GetColumnTypeID(), Reference: "N1"}
@@ -36,7 +36,7 @@ func TestAQueuedAssetMayLackAFieldThatBecameRequired(t *testing.T) {
 	assert.Equal(t, api.SyncOutcomeApplied, organisation.Operative.SyncWrite("create_asset", payload).Outcome)
 }
 
-func TestAQueuedAssetMayNameADeletedPillar(t *testing.T) {
+func TestQueuedAssetMayNameADeletedPillar(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	pillarType := organisation.InsertAssetType(model.AssetType{Name: "Pillar", IsFeederPillar: true})
 	pillar := organisation.InsertAsset(model.Asset{TypeID: pillarType.ID, RemovedAt: &apitest.StartTime})
@@ -45,14 +45,14 @@ func TestAQueuedAssetMayNameADeletedPillar(t *testing.T) {
 	assert.Equal(t, api.SyncOutcomeApplied, organisation.Operative.SyncWrite("create_asset", payload).Outcome)
 }
 
-func TestAQueuedEditMaySetAHiddenField(t *testing.T) {
+func TestQueuedEditMaySetAHiddenField(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.InsertField(model.FieldDefinition{Key: "owner", Hidden: true})
 
 	assert.Equal(t, api.FieldValues{"owner": "Council"}, syncCustomValues(organisation, api.FieldValues{"owner": "Council"}).Custom)
 }
 
-func TestAQueuedEditMayChooseARemovedOption(t *testing.T) {
+func TestQueuedEditMayChooseARemovedOption(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	field := organisation.InsertField(model.FieldDefinition{Key: "material", Kind: "choice", Options: []string{"Steel", "Wood"}})
 	organisation.Admin.Patch("/fields/"+field.ID.String(), api.FieldPatch{Options: []string{"Steel"}}).RequireSuccess()
@@ -60,7 +60,7 @@ func TestAQueuedEditMayChooseARemovedOption(t *testing.T) {
 	assert.Equal(t, api.FieldValues{"material": "Wood"}, syncCustomValues(organisation, api.FieldValues{"material": "Wood"}).Custom)
 }
 
-func TestAQueuedValueOfADeletedFieldIsKeptInHistory(t *testing.T) {
+func TestQueuedValueOfADeletedFieldIsKeptInHistory(t *testing.T) {
 	asset := syncCustomValues(apitest.NewOrganisation(t), api.FieldValues{"owner": "Council"})
 
 	assert.Empty(t, asset.Custom)
@@ -101,7 +101,7 @@ func TestQueuedReplacementOnADeletedAssetIsKept(t *testing.T) {
 	assert.Equal(t, api.AssetStatusRemoved, asset.Status)
 }
 
-func TestTheLastEditToArriveWins(t *testing.T) {
+func TestLastEditToArriveWins(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	assetID := organisation.InsertAsset(model.Asset{}).ID
 	earlierEdit := organisation.NewSyncItem("update_asset", api.UpdateAssetPayload{AssetID: assetID, Street: new("York Way")})
@@ -129,7 +129,7 @@ func getIsActiveByMake(asset api.Asset) map[string]bool {
 	return isActiveByMake
 }
 
-func TestTheLaterOfTwoReplacementsStaysActiveWhicheverArrivesFirst(t *testing.T) {
+func TestLaterOfTwoReplacementsStaysActiveWhicheverArrivesFirst(t *testing.T) {
 	for _, arrivalOrder := range [][2]int{{0, 1}, {1, 0}} {
 		organisation := apitest.NewOrganisation(t)
 		original := organisation.InsertComponent(model.Component{AssetID: organisation.InsertAsset(model.Asset{}).ID, Make: "original"})

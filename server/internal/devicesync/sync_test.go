@@ -52,7 +52,7 @@ func TestItemsReferToRecordsThatEarlierItemsCreated(t *testing.T) {
 	assert.Equal(t, api.TicketStatusCompleted, response.Tickets[0].Status)
 }
 
-func TestAnInvalidPayloadRejectsOnlyItsItem(t *testing.T) {
+func TestInvalidPayloadRejectsOnlyItsItem(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 
 	for expectedField, payload := range map[string]apitest.JSON{
@@ -67,7 +67,7 @@ func TestAnInvalidPayloadRejectsOnlyItsItem(t *testing.T) {
 	}
 }
 
-func TestABatchHasAtMost200Items(t *testing.T) {
+func TestBatchHasAtMost200Items(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	items := slices.Repeat([]api.SyncItem{newFaultItem(organisation)}, 201)
 
@@ -75,7 +75,7 @@ func TestABatchHasAtMost200Items(t *testing.T) {
 	organisation.Operative.Post("/sync", api.SyncRequest{Items: items}).RequireRefusal(http.StatusUnprocessableEntity, "too_many_items")
 }
 
-func TestAClerkCannotSyncAssetOrTicketWrites(t *testing.T) {
+func TestClerkCannotSyncAssetOrTicketWrites(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 
 	for _, kind := range []api.SyncKind{"create_asset", "update_asset", "create_own_ticket", "start_ticket", "unstart_ticket", "complete_ticket"} {
@@ -93,7 +93,7 @@ func TestAnotherOrganisationsRecordsAreNotFound(t *testing.T) {
 	}
 }
 
-func TestAConcurrentlyRepeatedItemIsAppliedOnce(t *testing.T) {
+func TestConcurrentlyRepeatedItemIsAppliedOnce(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	assetID := organisation.InsertAsset(model.Asset{}).ID
 	item := organisation.NewSyncItem("create_fault", api.CreateFaultPayload{AssetID: assetID, Note: new("Dark")})
@@ -112,7 +112,7 @@ func TestAConcurrentlyRepeatedItemIsAppliedOnce(t *testing.T) {
 	assert.Equal(t, slices.Repeat([]api.SyncResult{expected}, 10), results)
 }
 
-func TestARepeatedItemKeepsItsFirstRejection(t *testing.T) {
+func TestRepeatedItemKeepsItsFirstRejection(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	existing := organisation.InsertAsset(model.Asset{Reference: "N1"})
 	item := organisation.NewSyncItem("create_asset", api.CreateAssetRequest{TypeID: existing.TypeID, Reference: "N1"})
@@ -122,7 +122,7 @@ func TestARepeatedItemKeepsItsFirstRejection(t *testing.T) {
 	assert.Equal(t, "reference_taken", organisation.Operative.SyncItems(item).Results[0].Error.Code)
 }
 
-func TestTheQueuedNoteOfADuplicateGoesToTheExistingFault(t *testing.T) {
+func TestQueuedNoteOfADuplicateGoesToTheExistingFault(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	existing := organisation.Clerk.CreateFault(organisation.InsertAsset(model.Asset{}).ID, "OUT")
 	duplicateID := uuid.New()
@@ -137,7 +137,7 @@ func TestTheQueuedNoteOfADuplicateGoesToTheExistingFault(t *testing.T) {
 	assert.Equal(t, "Dark", organisation.Clerk.FetchFault(existing.ID).Notes[0].Text)
 }
 
-func TestAFaultIsRaisedAtOccurredAtUnlessTheDeviceClockIsImplausible(t *testing.T) {
+func TestFaultIsRaisedAtOccurredAtUnlessTheDeviceClockIsImplausible(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	now := organisation.Now()
 
@@ -153,7 +153,7 @@ func TestAFaultIsRaisedAtOccurredAtUnlessTheDeviceClockIsImplausible(t *testing.
 	}
 }
 
-func TestTheDuplicateRuleComparesTheTimesOfRaising(t *testing.T) {
+func TestDuplicateRuleComparesTheTimesOfRaising(t *testing.T) {
 	for hoursEarlier, expectedOutcome := range map[time.Duration]api.SyncOutcome{23: "already_reported", 25: "applied"} {
 		organisation := apitest.NewOrganisation(t)
 		existing := organisation.Clerk.CreateFault(organisation.InsertAsset(model.Asset{}).ID, "OUT")
@@ -177,7 +177,7 @@ func newFailingItem(organisation *apitest.Organisation) api.SyncItem {
 	return organisation.NewSyncItem("create_fault", api.CreateFaultPayload{AssetID: organisation.InsertAsset(model.Asset{}).ID, Note: new("fail")})
 }
 
-func TestAServerFailureEndsTheBatch(t *testing.T) {
+func TestServerFailureEndsTheBatch(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	t.Cleanup(failNoteInserts(t, organisation))
 
@@ -186,7 +186,7 @@ func TestAServerFailureEndsTheBatch(t *testing.T) {
 	assert.Equal(t, []string{"applied"}, listOutcomes(response.Results))
 }
 
-func TestAServerFailureIsNotStored(t *testing.T) {
+func TestServerFailureIsNotStored(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	item := newFailingItem(organisation)
 	restore := failNoteInserts(t, organisation)

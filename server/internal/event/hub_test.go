@@ -14,8 +14,8 @@ func TestSubscriberThatStopsReadingIsDroppedAndBlocksNoOther(t *testing.T) {
 	activeEvents, _ := hub.subscribe(orgID)
 
 	for range 1000 {
-		hub.sendToOrganisation(orgID, invalidateAll)
-		require.Equal(t, invalidateAll, <-activeEvents)
+		hub.sendToOrganisation(orgID, allTopicsEvent)
+		require.Equal(t, allTopicsEvent, <-activeEvents)
 	}
 
 	bufferedCount := 0

@@ -20,8 +20,8 @@ const (
 	listenerTimeout = 15 * time.Second
 )
 
-// invalidateAll makes clients refetch everything.
-var invalidateAll = api.LiveEvent{Topics: []api.EventTopic{
+// allTopicsEvent makes clients refetch everything.
+var allTopicsEvent = api.LiveEvent{Topics: []api.EventTopic{
 	api.EventTopicAssets, api.EventTopicFaults, api.EventTopicTickets, api.EventTopicCableFaults,
 	api.EventTopicClaims, api.EventTopicBulkBatches, api.EventTopicLookups, api.EventTopicReports,
 }}
@@ -43,7 +43,7 @@ func (hub *Hub) Listen(databaseURL string, logger *slog.Logger) error {
 			if connection = reconnectListener(hub.lifetime, databaseURL); connection != nil {
 				logger.Info("event listener reconnected")
 				// PostgreSQL does not keep notifications for an absent listener.
-				hub.sendToAll(invalidateAll)
+				hub.sendToAll(allTopicsEvent)
 			}
 		}
 	})
@@ -91,7 +91,7 @@ func (hub *Hub) forwardNextNotification(connection *pgx.Conn) error {
 	defer cancelWait()
 	received, err := connection.WaitForNotification(waitContext)
 	if pgconn.Timeout(err) {
-		// A connection that a failover or firewall dropped is as silent as an idle one.
+		// Only a ping distinguishes an idle connection from one that a failover or firewall dropped.
 		pingContext, cancelPing := context.WithTimeout(hub.lifetime, listenerTimeout)
 		defer cancelPing()
 		return connection.Ping(pingContext)

@@ -16,7 +16,7 @@ func undoFault(client *apitest.Client, id uuid.UUID) api.SyncResult {
 	return client.SyncWrite("cancel_fault", api.CancelFaultPayload{FaultID: id})
 }
 
-func TestASupervisorCancelsAnUnresolvedFault(t *testing.T) {
+func TestSupervisorCancelsAnUnresolvedFault(t *testing.T) {
 	for _, status := range []api.FaultStatus{"open", "ticketed"} {
 		fixture := newFixture(t)
 		id := fixture.createFaultWithStatus(status)
@@ -42,7 +42,7 @@ func TestOneResolvedFaultRefusesTheWholeCancellation(t *testing.T) {
 	}
 }
 
-func TestAFaultOfACableFaultCannotBeCancelled(t *testing.T) {
+func TestFaultOfACableFaultCannotBeCancelled(t *testing.T) {
 	fixture := newFixture(t)
 	fixture.createCableFault(fixture.InsertAssets(2, model.Asset{}))
 

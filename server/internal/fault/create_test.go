@@ -15,7 +15,7 @@ import (
 	"lampwright/server/internal/apitest"
 )
 
-func TestAReportWithoutACodeUsesTheDefaultOfTheType(t *testing.T) {
+func TestReportWithoutACodeUsesTheDefaultOfTheType(t *testing.T) {
 	fixture := newFixture(t)
 
 	fault := apitest.Decode[api.FaultDetail](fixture.postFault(fixture.Operative, api.CreateFaultRequest{}))
@@ -24,7 +24,7 @@ func TestAReportWithoutACodeUsesTheDefaultOfTheType(t *testing.T) {
 	assert.Equal(t, api.PriorityP2, fault.Priority)
 }
 
-func TestAReportMakesTheAssetFaultyAndAppearsInItsHistory(t *testing.T) {
+func TestReportMakesTheAssetFaultyAndAppearsInItsHistory(t *testing.T) {
 	fixture := newFixture(t)
 
 	fault := fixture.Operative.CreateFault(fixture.assetID, "OUT")
@@ -35,7 +35,7 @@ func TestAReportMakesTheAssetFaultyAndAppearsInItsHistory(t *testing.T) {
 	assert.Equal(t, 1, asset.History[0].Fault.Number)
 }
 
-func TestAClerksReportIsAlwaysPublic(t *testing.T) {
+func TestClerksReportIsAlwaysPublic(t *testing.T) {
 	fixture := newFixture(t)
 
 	response := fixture.postFault(fixture.Clerk, api.CreateFaultRequest{Source: new(api.FaultSourceInspection)})
@@ -43,7 +43,7 @@ func TestAClerksReportIsAlwaysPublic(t *testing.T) {
 	assert.Equal(t, api.FaultSourcePublic, apitest.Decode[api.FaultDetail](response).Source)
 }
 
-func TestARepeatWithin24HoursOfAnUnresolvedFaultIsAlreadyReported(t *testing.T) {
+func TestRepeatWithin24HoursOfAnUnresolvedFaultIsAlreadyReported(t *testing.T) {
 	for _, status := range []api.FaultStatus{"open", "ticketed"} {
 		fixture := newFixture(t)
 		existingID := fixture.createFaultWithStatus(status)
@@ -55,7 +55,7 @@ func TestARepeatWithin24HoursOfAnUnresolvedFaultIsAlreadyReported(t *testing.T) 
 	}
 }
 
-func TestARepeatOfAResolvedFaultIsANewFault(t *testing.T) {
+func TestRepeatOfAResolvedFaultIsANewFault(t *testing.T) {
 	for _, status := range []api.FaultStatus{"fixed", "cancelled"} {
 		fixture := newFixture(t)
 		fixture.createFaultWithStatus(status)
@@ -64,7 +64,7 @@ func TestARepeatOfAResolvedFaultIsANewFault(t *testing.T) {
 	}
 }
 
-func TestARepeatAfter24HoursIsANewFault(t *testing.T) {
+func TestRepeatAfter24HoursIsANewFault(t *testing.T) {
 	fixture := newFixture(t)
 	fixture.createFaultWithStatus("open")
 	fixture.AdvanceTime(24 * time.Hour)
@@ -83,14 +83,14 @@ func TestOneRepairClearsAFaultAndItsRepeat(t *testing.T) {
 	assert.Equal(t, api.AssetStatusOk, fixture.Clerk.FetchAsset(fixture.assetID).Status)
 }
 
-func TestAFaultWithAnotherCodeDoesNotJoinTheTicket(t *testing.T) {
+func TestFaultWithAnotherCodeDoesNotJoinTheTicket(t *testing.T) {
 	fixture := newFixture(t)
 	fixture.createFaultWithStatus("ticketed")
 
 	assert.Equal(t, api.FaultStatusOpen, fixture.Clerk.CreateFault(fixture.assetID, "DOOR").Status)
 }
 
-func TestTheNoteOfARepeatedDuplicateIsAppendedOnce(t *testing.T) {
+func TestNoteOfARepeatedDuplicateIsAppendedOnce(t *testing.T) {
 	fixture := newFixture(t)
 	existingID := fixture.createFaultWithStatus("open")
 	request := api.CreateFaultRequest{DeviceCreatedID: uuid.New(), AssetID: fixture.assetID, Note: new("Out since Monday")}
@@ -105,7 +105,7 @@ func TestTheNoteOfARepeatedDuplicateIsAppendedOnce(t *testing.T) {
 	assert.Equal(t, fixture.Clerk.User.ID, notes[0].CreatedBy)
 }
 
-func TestTheNoteOfADuplicateAppearsOnTheOperativesTicket(t *testing.T) {
+func TestNoteOfADuplicateAppearsOnTheOperativesTicket(t *testing.T) {
 	fixture := newFixture(t)
 	fixture.createFaultWithStatus("open")
 	ticketID := fixture.raiseTicket()
@@ -131,7 +131,7 @@ func TestTwentyConcurrentIdenticalReportsCreateOneFault(t *testing.T) {
 	assert.Equal(t, []int{1}, listNumbers(fixture.listFaults("")))
 }
 
-func TestARepeatedRequestReturnsTheFirstFault(t *testing.T) {
+func TestRepeatedRequestReturnsTheFirstFault(t *testing.T) {
 	fixture := newFixture(t)
 	request := api.CreateFaultRequest{DeviceCreatedID: uuid.New(), AssetID: fixture.assetID, Note: new("Dark")}
 
@@ -141,21 +141,21 @@ func TestARepeatedRequestReturnsTheFirstFault(t *testing.T) {
 	assert.Equal(t, first, second)
 }
 
-func TestARepeatedFaultIDIsRefused(t *testing.T) {
+func TestRepeatedFaultIDIsRefused(t *testing.T) {
 	fixture := newFixture(t)
 	id := fixture.createFaultWithStatus("cancelled")
 
 	fixture.postFault(fixture.Clerk, api.CreateFaultRequest{ID: &id}).RequireRefusal(http.StatusConflict, "id_taken")
 }
 
-func TestAReportOnADeletedAssetIsRefused(t *testing.T) {
+func TestReportOnADeletedAssetIsRefused(t *testing.T) {
 	fixture := newFixture(t)
 	fixture.Admin.Delete("/assets/" + fixture.assetID.String()).RequireSuccess()
 
 	fixture.postFault(fixture.Clerk, api.CreateFaultRequest{}).RequireRefusal(http.StatusConflict, "asset_removed")
 }
 
-func TestAClerkSeesTheNumberStatusAndDueDateOfTheRepair(t *testing.T) {
+func TestClerkSeesTheNumberStatusAndDueDateOfTheRepair(t *testing.T) {
 	fixture := newFixture(t)
 	fixture.createFaultWithStatus("open")
 	ticketID := fixture.raiseTicket()

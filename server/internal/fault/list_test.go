@@ -26,11 +26,11 @@ func newListFixture(t *testing.T) fixture {
 	return fixture
 }
 
-func TestTheListHasUnticketedFaultsFirstByPriorityAndAge(t *testing.T) {
+func TestListHasUnticketedFaultsFirstByPriorityAndAge(t *testing.T) {
 	assert.Equal(t, []int{5, 4, 6, 3, 2}, listNumbers(newListFixture(t).listFaults("")))
 }
 
-func TestTheListContinuesFromItsCursor(t *testing.T) {
+func TestListContinuesFromItsCursor(t *testing.T) {
 	fixture := newListFixture(t)
 
 	cursor := fixture.listFaults("limit=2").NextCursor
@@ -38,7 +38,7 @@ func TestTheListContinuesFromItsCursor(t *testing.T) {
 	assert.Equal(t, []int{6, 3, 2}, listNumbers(fixture.listFaults("cursor="+*cursor)))
 }
 
-func TestTheListAppliesEachFilter(t *testing.T) {
+func TestListAppliesEachFilter(t *testing.T) {
 	fixture := newListFixture(t)
 
 	for query, expectedNumbers := range map[string][]int{
@@ -67,7 +67,7 @@ func TestResolvedFaultsArePagedNewestFirst(t *testing.T) {
 	assert.Equal(t, []int{1}, listNumbers(fixture.listFaults("status=cancelled&cursor="+*firstPage.NextCursor)))
 }
 
-func TestACableFaultIsOneItem(t *testing.T) {
+func TestCableFaultIsOneItem(t *testing.T) {
 	fixture := newFixture(t)
 	fixture.createCableFault(fixture.InsertAssets(3, model.Asset{Street: "York Way"}))
 

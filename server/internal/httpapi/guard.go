@@ -30,7 +30,7 @@ const (
 // guardOperation enforces what the OpenAPI definition declares. The body is read last, after the
 // caller is authorised and its declared size is accepted.
 func (server *Server) guardOperation(operations map[string]operation) gin.HandlerFunc {
-	checks := []func(*gin.Context, operation) error{server.authorise, validateParameters, validateBody}
+	checks := []func(*gin.Context, operation) error{server.authoriseRequest, validateParameters, validateBody}
 	return func(c *gin.Context) {
 		ctx, cancel := context.WithTimeout(c.Request.Context(), RequestTimeout)
 		defer cancel()
@@ -46,7 +46,7 @@ func (server *Server) guardOperation(operations map[string]operation) gin.Handle
 	}
 }
 
-func (server *Server) authorise(c *gin.Context, operation operation) error {
+func (server *Server) authoriseRequest(c *gin.Context, operation operation) error {
 	if operation.permission == noPermission {
 		return nil
 	}

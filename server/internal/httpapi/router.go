@@ -18,7 +18,7 @@ const minCompressedBytes = 2048
 type RouterOptions struct {
 	// CORSOrigins lists the browser origins that may call the API. Devices need none.
 	CORSOrigins []string
-	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is trusted.
 	TrustedProxies []string
 }
 
