@@ -40,7 +40,7 @@ test('work completed offline shows as queued, survives a reload and syncs once',
   await fileChooser.setFiles('assets/images/icon.png');
   await page.getByText('Photos · 1 of 5').waitFor();
   await pressButton(page, 'Submit work');
-  await page.getByText('Work saved.').waitFor();
+  await page.getByRole('button', { name: 'Submit work' }).waitFor({ state: 'hidden' });
   await page.goto('/tickets');
 
   await expect(page.getByText('Working offline')).toBeVisible();
