@@ -66,12 +66,13 @@ func TestSeedLeavesADatabaseWithAnOrganisationAlone(t *testing.T) {
 func TestFailedSeedLeavesTheDatabaseEmpty(t *testing.T) {
 	db, directory := openEmptyDatabase(t), t.TempDir()
 	require.NoError(t, os.CopyFS(directory, os.DirFS(demoDirectory)))
-	inventory := `{"assets": [{"type": "tree", "reference": "TR-1"}, {"type": "tree", "reference": "TR-1"}]}`
-	require.NoError(t, os.WriteFile(filepath.Join(directory, "inventory.json"), []byte(inventory), 0o600))
+	// Users are created after the organisations, so this fails after the first writes.
+	logins := `{"users": [{"email": "admin@example.test", "organisation": "other"}]}`
+	require.NoError(t, os.WriteFile(filepath.Join(directory, "logins.json"), []byte(logins), 0o600))
 
 	_, err := seedIfEmpty(db, storage.Disk{Directory: t.TempDir()}, directory, seedTime)
 
-	assert.ErrorContains(t, err, "reference_taken")
+	assert.ErrorContains(t, err, "expected demo, empty or none")
 	assert.Zero(t, countRows(t, db.Table("organisations")))
 }
 
