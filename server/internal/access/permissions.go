@@ -42,3 +42,8 @@ var (
 func ListPermissions(role api.Role) []api.Permission {
 	return permissionsByRole[role]
 }
+
+// HasPermission reports whether role includes permission.
+func HasPermission(role api.Role, permission api.Permission) bool {
+	return slices.Contains(permissionsByRole[role], permission)
+}

@@ -3,7 +3,6 @@ package access
 
 import (
 	"errors"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -27,7 +26,7 @@ type Actor struct {
 
 // HasPermission reports whether the actor's role includes permission.
 func (actor Actor) HasPermission(permission api.Permission) bool {
-	return slices.Contains(ListPermissions(actor.Role), permission)
+	return HasPermission(actor.Role, permission)
 }
 
 // RequirePermission returns a 403 refusal unless the actor's role includes permission.
