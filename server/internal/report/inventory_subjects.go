@@ -11,7 +11,8 @@ const (
 		WHERE org_id = @org_id AND removed_on IS NULL AND wattage_w IS NOT NULL GROUP BY asset_id
 	) AS loads ON loads.asset_id = assets.id`
 	selectionLoadsJoin = ` LEFT JOIN LATERAL (
-		SELECT ` + wattageSum + ` AS wattage_w FROM components WHERE asset_id = assets.id AND removed_on IS NULL
+		SELECT ` + wattageSum + ` AS wattage_w FROM components
+		WHERE org_id = @org_id AND asset_id = assets.id AND removed_on IS NULL
 	) AS loads ON true`
 )
 
