@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+import { subYears } from 'date-fns';
+
+import { toIsoDate } from '@/lib/format/dates';
+import type { TestOrganisation } from '@/test/server/test-organisation';
+import type { CreateAssetRequest } from '@/types/api';
+
+import { pressButton } from './form-actions';
+
+export const yearOldLantern = {
+  kind: 'LED lantern',
+  make: 'Aurora',
+  wattage_w: 70,
+  supplier: 'Brightway',
+  installed_on: toIsoDate(subYears(new Date(), 1)),
+  guarantee_months: 24,
+};
+
+export async function addFaultyColumn(
+  organisation: TestOrganisation,
+  fields: Partial<CreateAssetRequest> = {},
+) {
+  const asset = await organisation.addAsset({ reference: '7001', components: [yearOldLantern], ...fields });
+  await organisation.admin.api.post('/faults', {
+    body: { device_created_id: randomUUID(), asset_id: asset.id },
+  });
+  return asset;
+}
+
+/** Opens the first ticket card whose text matches name. */
+export async function openTicketCard(page: Page, name: RegExp) {
+  await page.getByRole('button', { name }).first().click();
+}
+
+/** Picks a generated 3200 × 2400 picture of a street lamp from the gallery. */
+export async function choosePhoto(page: Page) {
+  const dataUrl = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 3200, height: 2400 });
+    const context = canvas.getContext('2d')!;
+    context.fillStyle = 'midnightblue';
+    context.fillRect(0, 0, 3200, 2400);
+    context.fillStyle = 'slategray';
+    context.fillRect(1400, 600, 80, 1800);
+    context.fillStyle = 'gold';
+    context.fillRect(1400, 520, 520, 120);
+    return canvas.toDataURL('image/jpeg');
+  });
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose photos'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'lamp.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from(dataUrl.split(',')[1], 'base64'),
+  });
+  await page.getByRole('button', { name: 'Remove photo 1' }).waitFor();
+}
