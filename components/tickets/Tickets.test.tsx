@@ -140,6 +140,14 @@ describe('a ticket', () => {
     expect(await screen.findByText('T-1 assigned to Aino Lehtonen')).toBeOnTheScreen();
   });
 
+  test('tells its former assignee that it was reassigned', async () => {
+    const { device, path } = await openTicket('operative');
+
+    await act(() => device.getApi('admin').patch('/tickets/{id}', { path, body: { assignee_id: null } }));
+
+    expect(await screen.findByText('This ticket is not assigned to you.')).toBeOnTheScreen();
+  });
+
   test('takes a new priority', async () => {
     const { expectTicket } = await openTicket('supervisor');
 

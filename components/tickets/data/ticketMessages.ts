@@ -25,4 +25,7 @@ export const reviewReasonMessages: Record<ReviewReason, string> = {
   already_ticketed: 'The fault was already on another ticket, which is still open.',
   component_already_replaced: 'Someone else had already replaced this component. Check which one is fitted.',
   user_deactivated: 'This work arrived after the account of the person who did it was deactivated.',
+  asset_removed: 'This work arrived after the asset was deleted.',
+  value_not_applied:
+    'A field was changed in Settings before this work arrived. Its value is in history only.',
 };

@@ -3,6 +3,7 @@ import Cable from 'lucide-react-native/icons/cable';
 
 import { EmbeddedMap } from '@/components/map/views/EmbeddedMap';
 import { type Detail, DetailGrid } from '@/components/ui/DetailGrid';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { QueuedPill } from '@/components/ui/QueuedPill';
@@ -70,6 +71,7 @@ export function TicketDetailScreen({ ticketId, hasBackButton }: TicketDetailScre
       footer={isTicketOpen(ticket) && <TicketActions ticket={ticket} />}
       onRefresh={query.refetch}
     >
+      <ErrorBanner error={isQueued ? undefined : query.error} messages={ticketErrorMessages} />
       <TicketNotices ticket={ticket} />
       <TicketOverview ticket={ticket} />
       <TicketAssets ticket={ticket} />
