@@ -3,7 +3,7 @@ import type { Asset } from '@/types/api';
 import { commitUpdate } from './commit';
 import { cancelFaultWithReason } from './faults';
 import { getPage } from './pagination';
-import { requireNoOpenTickets, toAssetResponse } from './queries';
+import { getActiveAsset, listActiveAssets, requireNoOpenTickets, toAssetResponse } from './queries';
 import { getById } from './refusals';
 import { defineRoute } from './router';
 import { type ApiState, createId } from './state';
@@ -29,15 +29,24 @@ export const assetRoutes = [
   }),
 
   defineRoute('patch', '/assets/{id}', 'edit_assets', (scope, { path, body }) => {
-    applyWrite(scope, { kind: 'update_asset', payload: { ...body, asset_id: path.id } });
+    applyWrite(scope, {
+      kind: 'update_asset',
+      payload: { ...body, asset_id: getActiveAsset(scope.state, path.id).id },
+    });
     return getAssetResponse(scope.state, path.id);
   }),
 
   defineRoute('delete', '/assets/{id}', 'delete_assets', (scope, { path }) => {
     const asset = getById(scope.state.assets, 'asset', path.id);
     requireNoOpenTickets(asset.open_tickets);
+    for (const cableFault of scope.state.cableFaults.filter(({ status }) => status !== 'closed')) {
+      cableFault.asset_ids = cableFault.asset_ids.filter((id) => id !== asset.id);
+    }
+    const disconnectedAssets = listActiveAssets(scope.state)
+      .filter(({ circuit_id }) => circuit_id === asset.id)
+      .map((supplied) => ({ ...supplied, circuit_id: undefined, circuit_reference: undefined }));
     commitUpdate(scope, {
-      assets: [{ ...asset, status: 'removed' }],
+      assets: [...disconnectedAssets, { ...asset, status: 'removed' }],
       faults: asset.unresolved_faults.map((fault) => cancelFaultWithReason(fault, 'The asset was deleted')),
     });
   }),

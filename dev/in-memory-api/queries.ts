@@ -73,12 +73,12 @@ export function getCableFault(state: ApiState, id: string): CableFault {
   const assets = sortByReference(
     cableFault.asset_ids.map((assetId) => getById(state.assets, 'asset', assetId)),
   );
-  const [[street]] = [...groupBy(assets, (asset) => asset.street)].sort(
+  const [mostCommonStreet] = [...groupBy(assets, (asset) => asset.street)].sort(
     ([, firstAssets], [, secondAssets]) => secondAssets.length - firstAssets.length,
   );
   return {
     ...cableFault,
-    street,
+    street: mostCommonStreet?.[0] ?? '',
     asset_count: assets.length,
     assets: assets.map(toAssetSummary),
     tickets: [...state.tickets.values()]

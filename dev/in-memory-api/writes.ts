@@ -85,7 +85,7 @@ function validateWrite(scope: Scope, { kind, payload }: FieldWrite): void {
       validateReference(state, payload.id, payload.reference);
       break;
     case 'update_asset':
-      getActiveAsset(state, payload.asset_id);
+      getById(state.assets, 'asset', payload.asset_id);
       validateReference(state, payload.asset_id, payload.reference);
       break;
   }
