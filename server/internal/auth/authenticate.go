@@ -5,7 +5,6 @@ import (
 	"errors"
 	"net/http"
 	"time"
-	_ "time/tzdata" // The binary must not depend on the host's time zone database.
 
 	"gorm.io/gorm"
 
@@ -57,6 +56,6 @@ func (authenticator Authenticator) Authenticate(db *gorm.DB, token string, now t
 	if !actor.IsDeactivated && now.After(claims.ExpiresAt.Time) {
 		return access.Actor{}, newInvalidTokenError("expired")
 	}
-	actor.Location, err = time.LoadLocation(timeZone)
+	actor.Location, err = loadCachedLocation(timeZone)
 	return actor, err
 }

@@ -36,31 +36,27 @@ func LoadAssetSummariesByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]
 	if len(ids) == 0 {
 		return nil, nil
 	}
-	summaries, err := ScanAssetSummaries(scope.InOrganisation().Where("id = ?", database.AnyUUID(ids)))
+	var summaries []api.AssetSummary
+	err := selectSummaryColumns(scope.InOrganisation()).Find(&summaries, "id = ?", database.AnyUUID(ids)).Error
 	return IndexByID(summaries, func(summary api.AssetSummary) uuid.UUID { return summary.ID }), err
 }
 
-// ScanAssetSummaries runs query on the assets table. For thousands of rows it takes half the time of Find.
+// ScanAssetSummaries runs query, which can select thousands of rows, on the assets table. It must not be called in a transaction.
 func ScanAssetSummaries(query *gorm.DB) ([]api.AssetSummary, error) {
-	rows, err := query.Table("assets").
-		Select("id, type_id, reference, lat, lng, street, location_description, status, version").
-		Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
-
 	var summary api.AssetSummary
+	// pgx would pass a uuid.UUID its value as text.
 	destinations := []any{
-		&summary.ID, &summary.TypeID, &summary.Reference, &summary.Lat, &summary.Lng,
+		(*[16]byte)(&summary.ID), (*[16]byte)(&summary.TypeID), &summary.Reference, &summary.Lat, &summary.Lng,
 		&summary.Street, &summary.LocationDescription, (*string)(&summary.Status), &summary.Version,
 	}
 	summaries := []api.AssetSummary{}
-	for rows.Next() {
-		if err := rows.Scan(destinations...); err != nil {
-			return nil, err
-		}
+	err := database.ForEachRow(selectSummaryColumns(query), destinations, func() error {
 		summaries = append(summaries, summary)
-	}
-	return summaries, rows.Err()
+		return nil
+	})
+	return summaries, err
+}
+
+func selectSummaryColumns(query *gorm.DB) *gorm.DB {
+	return query.Table("assets").Select("id, type_id, reference, lat, lng, street, location_description, status, version")
 }
