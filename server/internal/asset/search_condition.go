@@ -1,6 +1,7 @@
 package asset
 
 import (
+	"regexp"
 	"strings"
 	"unicode"
 
@@ -18,6 +19,9 @@ var (
 	matchFirstWordPrefix = matchMode{" ", "%"}
 	matchFirstWord       = matchMode{" ", " %"}
 )
+
+// trigramPattern matches a term with at least three letters or digits.
+var trigramPattern = regexp.MustCompile(`(?:[\pL\pN].*){3}`)
 
 // equivalentWords maps a term to a spelling that it does not match as a substring.
 var equivalentWords = map[string]string{
@@ -50,5 +54,9 @@ func matchAllTerms(column string, terms []string, mode matchMode) clause.Expr {
 
 // matchTerm builds the pattern in a subquery, so that a prepared statement computes it once and not for each row.
 func matchTerm(column, term string, mode matchMode) clause.Expr {
+	// With LIKE, the planner would read the whole trigram index for such a term, which is slower than reading the table.
+	if mode == matchSubstring && !trigramPattern.MatchString(term) {
+		return gorm.Expr("strpos("+column+", (SELECT normalise_search_text(?))) > 0", term)
+	}
 	return gorm.Expr(column+" LIKE (SELECT '"+mode.prefix+"' || escape_search_term(?) || '"+mode.suffix+"')", term)
 }
