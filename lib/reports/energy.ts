@@ -8,7 +8,7 @@ export function formatEnergy(kwh: number): string {
 
 export function describeEnergyBasis(basis: EnergyBasis, currency: string): string {
   const formula =
-    `Wattage of the components fitted now × ${formatNumber(basis.annual_burning_hours)} burning hours a year` +
+    `Lighting assets only: wattage fitted now × ${formatNumber(basis.annual_burning_hours)} burning hours a year` +
     ` × ${formatCount(basis.day_count, 'day')} ÷ 365.`;
   if (basis.price_per_kwh === undefined) {
     return `${formula} No price per kWh is set, so there is no cost.`;

@@ -10,9 +10,9 @@ import { joinDetails } from '@/lib/format/text';
 import { buildUnknownWattageRequest, describeEnergyBasis } from '@/lib/reports/energy';
 import type { EnergyBasis, RunReportRequest } from '@/types/api';
 
-import { usePagedReport } from '../data/usePagedReport';
 import { ListCard } from './ListCard';
 import { PaginationBar } from './PaginationBar';
+import { usePagedReport } from '../data/usePagedReport';
 
 const UNKNOWN_PAGE_SIZE = 10;
 

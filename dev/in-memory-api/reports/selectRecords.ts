@@ -1,5 +1,3 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
-
 import type {
   AppliedReportFilter,
   EnergyBasis,
@@ -11,6 +9,7 @@ import type {
   ReportSubject,
   RunReportRequest,
 } from '@/types/api';
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import { createInvalidFieldError } from '../refusals';
 import type { ApiState } from '../state';

@@ -9,8 +9,8 @@ import type { OperandKind } from '@/lib/reports/filters';
 import { toggleValue } from '@/lib/selection/assetFilter';
 import type { ReportColumn, ReportDateUnit, ReportFilter } from '@/types/api';
 
-import type { FilterFormValues } from '../../data/filterForm';
 import { ChipField } from './ChipField';
+import type { FilterFormValues } from '../../data/filterForm';
 
 const calendarUnitOptions = toOptions({ week: 'Week', month: 'Month', year: 'Year' });
 const durationUnitOptions = toOptions<ReportDateUnit>({
