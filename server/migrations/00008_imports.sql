@@ -11,8 +11,10 @@ CREATE TABLE tile_archives (
 );
 
 -- Written outside the import's transaction, so that any server process can report it.
+-- A row counts only while the transaction with transaction_id runs, so a killed import leaves no progress.
 CREATE TABLE import_progress (
     org_id uuid PRIMARY KEY REFERENCES organisations,
+    transaction_id xid NOT NULL,
     processed_row_count integer NOT NULL,
     row_count integer NOT NULL
 );

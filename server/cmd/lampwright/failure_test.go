@@ -91,7 +91,7 @@ func TestKillingTheServerDuringABulkUpdateChangesNothing(t *testing.T) {
 	assert.Empty(t, apitest.Decode[api.BulkBatchList](organisation.Admin.Get("/bulk")).Items)
 }
 
-func TestKillingTheServerDuringAnImportCreatesNothing(t *testing.T) {
+func TestKillingTheServerDuringAnImportLeavesNoAssetsAndNoProgress(t *testing.T) {
 	organisation := apitest.NewOrganisationAt(t, time.Now())
 	file := []byte("Reference,Latitude,Longitude,Wattage\nN-1,51.54,-0.14,70\nN-2,51.55,-0.14,70\n")
 	fields := map[string]string{"type_id": organisation.GetColumnTypeID().String()}
@@ -101,6 +101,7 @@ func TestKillingTheServerDuringAnImportCreatesNothing(t *testing.T) {
 	})
 
 	assert.Empty(t, apitest.Decode[api.AssetSummaryList](organisation.Admin.Get("/assets")).Items)
+	assert.Zero(t, apitest.Decode[api.ImportProgress](organisation.Admin.Get("/imports/progress")))
 }
 
 func TestTerminationFinishesTheRequestInFlightAndClosesSockets(t *testing.T) {

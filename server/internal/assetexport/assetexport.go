@@ -9,10 +9,10 @@ import (
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
-	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/assetrow"
 	"lampwright/server/internal/csvexport"
 	"lampwright/server/internal/model"
+	"lampwright/server/internal/readmodel"
 )
 
 var statusLabels = map[api.AssetStatus]string{
@@ -65,12 +65,8 @@ func loadRows(scope access.Scope, ids []uuid.UUID) ([]assetrow.Row, error) {
 	if err != nil {
 		return nil, err
 	}
-	isFound := make(map[uuid.UUID]bool, len(rows))
-	for _, row := range rows {
-		isFound[row.ID] = true
-	}
-	if index := slices.IndexFunc(ids, func(id uuid.UUID) bool { return !isFound[id] }); index >= 0 {
-		return nil, apperror.NotFound("asset", ids[index])
+	if err := readmodel.RequireAllFound("asset", ids, rows, func(row assetrow.Row) uuid.UUID { return row.ID }); err != nil {
+		return nil, err
 	}
 	return slices.DeleteFunc(rows, func(row assetrow.Row) bool { return row.Status == api.AssetStatusRemoved }), nil
 }

@@ -57,7 +57,8 @@ const selectLanternChangesSQL = `
 		components.removed_on IS NOT NULL
 		OR components.created_at <> assets.created_at AND NOT EXISTS (
 			SELECT FROM asset_changes
-			WHERE asset_changes.asset_id = assets.id AND source = 'import' AND changed_at = components.created_at
+			WHERE asset_changes.asset_id = assets.id AND asset_changes.org_id = assets.org_id
+				AND source = 'import' AND changed_at = components.created_at
 		)
 	)`
 

@@ -70,13 +70,14 @@ func Apply(scope access.Scope, request Request) (api.ImportResult, error) {
 	return withTable(scope, request, func(file *table.Table) (result api.ImportResult, err error) {
 		progress := progressRecorder{scope: scope, rowCount: file.RowCount}
 		err = scope.Transact(func(scope access.Scope) error {
-			if err := lockOrganisationImport(scope); err != nil {
+			if err := lockOrganisationImport(scope, request.Mapping); err != nil {
 				return err
 			}
-			return progress.track(func() error {
-				result, err = runApply(scope, request, file, &progress)
+			if err := progress.start(scope.DB); err != nil {
 				return err
-			})
+			}
+			result, err = runApply(scope, request, file, &progress)
+			return err
 		})
 		return result, err
 	})
@@ -142,7 +143,7 @@ func loadSchema(scope access.Scope, request Request) (schema assetrow.Schema, de
 }
 
 // lockOrganisationImport admits one import per organisation, and keeps its fields from changing kind meanwhile.
-func lockOrganisationImport(scope access.Scope) error {
+func lockOrganisationImport(scope access.Scope, mapping api.ImportMapping) error {
 	var isAcquired bool
 	err := scope.DB.Raw("SELECT pg_try_advisory_xact_lock(hashtextextended(?, 0))", "import "+scope.OrgID.String()).Scan(&isAcquired).Error
 	if err != nil {
@@ -150,6 +151,12 @@ func lockOrganisationImport(scope access.Scope) error {
 	}
 	if !isAcquired {
 		return apperror.Conflict("import_in_progress", "another import of the organisation is running")
+	}
+	// Adding a field is a settings command, and those lock the organisation before any field or asset.
+	if slices.ContainsFunc(mapping, func(item api.ImportColumnMapping) bool { return item.Target == api.ImportTargetNewField }) {
+		if err := scope.LockOrganisation(); err != nil {
+			return err
+		}
 	}
 	return scope.DB.Exec("SELECT FROM field_definitions WHERE org_id = ? FOR KEY SHARE", scope.OrgID).Error
 }

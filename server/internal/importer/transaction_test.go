@@ -1,9 +1,9 @@
 package importer_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -18,17 +18,18 @@ func (f fixture) getProgress() api.ImportProgress {
 	return apitest.Decode[api.ImportProgress](f.Admin.Get("/imports/progress"))
 }
 
-// startBlockedImport starts an import of 5,001 rows, whose last row waits for an uncommitted asset with the
+// startBlockedImport starts an import of rowCount rows, whose last row waits for an uncommitted asset with the
 // same reference. finishImport commits that asset and returns the import's response.
-func startBlockedImport(t *testing.T, f fixture) (finishImport func() *apitest.Response) {
+func startBlockedImport(t *testing.T, f fixture, rowCount int) (finishImport func() *apitest.Response) {
 	t.Helper()
 	transaction := f.Server.DB.Begin()
 	require.NoError(t, transaction.Create(&model.Asset{
-		ID: uuid.New(), OrgID: f.ID, TypeID: f.GetColumnTypeID(), Reference: "L-5000", Status: api.AssetStatusOk, Custom: api.FieldValues{},
+		ID: uuid.New(), OrgID: f.ID, TypeID: f.GetColumnTypeID(), Reference: fmt.Sprint("L-", rowCount-1),
+		Status: api.AssetStatusOk, Custom: api.FieldValues{},
 	}).Error)
 	responses := make(chan *apitest.Response, 1)
-	go func() { responses <- f.upload("apply", buildLargeCSV(5001)) }()
-	require.Eventually(t, func() bool { return f.getProgress().ProcessedRowCount > 0 }, time.Minute, 10*time.Millisecond)
+	go func() { responses <- f.upload("apply", buildLargeCSV(rowCount)) }()
+	apitest.WaitUntilBlockedBy(t, transaction)
 
 	return func() *apitest.Response {
 		require.NoError(t, transaction.Commit().Error)
@@ -38,7 +39,7 @@ func startBlockedImport(t *testing.T, f fixture) (finishImport func() *apitest.R
 
 func TestProgressCountsTheRowsOfARunningImport(t *testing.T) {
 	f := newFixture(t)
-	finishImport := startBlockedImport(t, f)
+	finishImport := startBlockedImport(t, f, 5001)
 	defer finishImport()
 
 	assert.Equal(t, api.ImportProgress{ProcessedRowCount: 5000, RowCount: 5001}, f.getProgress())
@@ -53,7 +54,7 @@ func TestProgressIsEmptyAfterAnImport(t *testing.T) {
 
 func TestSecondImportIsRefusedWhileOneIsRunning(t *testing.T) {
 	f := newFixture(t)
-	finishImport := startBlockedImport(t, f)
+	finishImport := startBlockedImport(t, f, 1)
 	defer finishImport()
 
 	f.upload("apply", oneLightCSV).RequireRefusal(http.StatusConflict, "import_in_progress")
@@ -61,7 +62,7 @@ func TestSecondImportIsRefusedWhileOneIsRunning(t *testing.T) {
 
 func TestFailureInTheLastBatchImportsNothing(t *testing.T) {
 	f := newFixture(t)
-	finishImport := startBlockedImport(t, f)
+	finishImport := startBlockedImport(t, f, 5001)
 
 	finishImport().RequireRefusal(http.StatusConflict, "reference_taken")
 

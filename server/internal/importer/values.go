@@ -20,8 +20,6 @@ const (
 	wattageKey   = string(api.StandardFieldKeyLanternWattageW)
 	guaranteeKey = string(api.StandardFieldKeyLanternGuaranteeMonths)
 
-	maxStandardTextLength = 200
-
 	noErrorCode api.ImportErrorCode = ""
 )
 
@@ -35,10 +33,10 @@ type quantity struct {
 var (
 	customQuantity = quantity{factorByUnit: map[string]float64{"": 1}, min: -math.MaxFloat64, max: math.MaxFloat64}
 	quantityByKey  = map[string]quantity{
-		wattageKey: {factorByUnit: map[string]float64{"": 1, "w": 1, "watt": 1, "watts": 1}, max: 100_000},
+		wattageKey: {factorByUnit: map[string]float64{"": 1, "w": 1, "watt": 1, "watts": 1}, max: asset.MaxWattageW},
 		guaranteeKey: {
 			factorByUnit: map[string]float64{"": 1, "month": 1, "months": 1, "mths": 1, "year": 12, "years": 12, "yr": 12, "yrs": 12},
-			max:          600,
+			max:          asset.MaxGuaranteeMonths,
 			isInteger:    true,
 		},
 	}
@@ -110,7 +108,7 @@ func (job *job) parseCell(row identifiedRow, cell table.Cell, field model.FieldD
 		return option, requireCondition(err == nil, api.ImportErrorCodeUnknownOption)
 	case isStandardKey(field.Key):
 		singleLine := strings.Join(strings.Fields(cell.Text), " ")
-		return singleLine, requireCondition(utf8.RuneCountInString(singleLine) <= maxStandardTextLength, api.ImportErrorCodeTextTooLong)
+		return singleLine, requireCondition(utf8.RuneCountInString(singleLine) <= asset.MaxStandardTextLength, api.ImportErrorCodeTextTooLong)
 	default:
 		text, err := asset.NormaliseFieldValue(field, cell.Text)
 		return text, requireCondition(err == nil, api.ImportErrorCodeTextTooLong)

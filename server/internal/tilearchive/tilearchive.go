@@ -84,7 +84,7 @@ func Delete(scope access.Scope, store storage.Store) error {
 // swapRecord deletes and returns the organisation's record, if any, and inserts replacement unless it is nil.
 func swapRecord(scope access.Scope, replacement *tileArchive) (previous []tileArchive, err error) {
 	err = scope.Transact(func(scope access.Scope) error {
-		if err := scope.DB.Exec("SELECT FROM organisations WHERE id = ? FOR NO KEY UPDATE", scope.OrgID).Error; err != nil {
+		if err := scope.LockOrganisation(); err != nil {
 			return err
 		}
 		if err := scope.InOrganisation().Clauses(clause.Returning{}).Delete(&previous).Error; err != nil {
