@@ -27,3 +27,13 @@ func TestTwoOrganisationsCanUseTheSameClientGeneratedIDs(t *testing.T) {
 
 	assert.Len(t, createRecordsWithID(apitest.NewOrganisation(t), id, 70).Tickets, 1)
 }
+
+func TestEnergyOfASelectionOmitsAnotherOrganisationsAssetWithTheSameID(t *testing.T) {
+	organisation, id := apitest.NewOrganisation(t), uuid.New()
+	createRecordsWithID(organisation, id, 70)
+	createRecordsWithID(apitest.NewOrganisation(t), id, 400)
+
+	response := organisation.Supervisor.Post("/reports/run", apitest.JSON{"predefined_key": "energy_by_type", "asset_ids": []any{id}})
+
+	assert.Equal(t, 287.0, apitest.Decode[api.ReportResult](response).Totals["total_kwh"])
+}

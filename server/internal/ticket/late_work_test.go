@@ -13,37 +13,51 @@ import (
 	"lampwright/server/internal/model"
 )
 
-func TestLateWorkChangesComponentsAndIsFlaggedButLeavesFaultAndTicketAlone(t *testing.T) {
-	cases := []struct {
-		action               string
-		expectedReason       api.ReviewReason
-		expectedTicketStatus api.TicketStatus
-		expectedFaultStatus  api.FaultStatus
-	}{
-		{"assign", api.ReviewReasonFormerAssignee, api.TicketStatusAssigned, api.FaultStatusTicketed},
-		{"unassign", api.ReviewReasonFormerAssignee, api.TicketStatusNew, api.FaultStatusTicketed},
-		{"cancel", api.ReviewReasonTicketCancelled, api.TicketStatusCancelled, api.FaultStatusOpen},
-		{"complete", api.ReviewReasonAlreadyCompleted, api.TicketStatusCompleted, api.FaultStatusFixed},
+// syncLateWork uploads a queued start and a 40 W lantern swap after the supervisor's action on the ticket.
+func syncLateWork(t *testing.T, action string) fixture {
+	t.Helper()
+	f := newFixture(t)
+	actions[action](f).RequireSuccess()
+	f.AdvanceTime(time.Hour)
+	response := f.Operative.SyncItems(
+		f.NewSyncItem(api.SyncKindStartTicket, api.TicketActionPayload{TicketID: f.ticketID}),
+		f.newCompletionItem(f.newLanternSwap(40)))
+	require.Equal(t, api.SyncOutcomeApplied, response.Results[0].Outcome, action)
+	require.Equal(t, api.SyncOutcomeApplied, response.Results[1].Outcome, action)
+	return f
+}
+
+func TestLateWorkChangesComponents(t *testing.T) {
+	for _, action := range []string{"assign", "unassign", "cancel", "complete"} {
+		assert.Equal(t, []float64{40}, syncLateWork(t, action).fetchActiveWattages(), action)
 	}
-	for _, testCase := range cases {
-		t.Run(testCase.action, func(t *testing.T) {
-			f := newFixture(t)
-			actions[testCase.action](f).RequireSuccess()
-			f.AdvanceTime(time.Hour)
+}
 
-			response := f.Operative.SyncItems(
-				f.NewSyncItem(api.SyncKindStartTicket, api.TicketActionPayload{TicketID: f.ticketID}),
-				f.newCompletionItem(f.newLanternSwap(40)))
+func TestLateWorkIsFlagged(t *testing.T) {
+	for action, expectedReason := range map[string]api.ReviewReason{
+		"assign": "former_assignee", "unassign": "former_assignee", "cancel": "ticket_cancelled", "complete": "already_completed",
+	} {
+		ticket := syncLateWork(t, action).fetchTicket()
 
-			assert.Equal(t, api.SyncOutcomeApplied, response.Results[0].Outcome)
-			assert.Equal(t, api.SyncOutcomeApplied, response.Results[1].Outcome)
-			assert.Equal(t, []float64{40}, f.fetchActiveWattages())
-			assert.Equal(t, testCase.expectedFaultStatus, f.fetchFaultStatus())
-			ticket := f.fetchTicket()
-			assert.Equal(t, testCase.expectedTicketStatus, ticket.Status)
-			assert.Equal(t, &testCase.expectedReason, ticket.WorkRecords[0].ReviewReason)
-			assert.True(t, ticket.NeedsReview)
-		})
+		assert.Equal(t, &expectedReason, ticket.WorkRecords[0].ReviewReason, action)
+		assert.True(t, ticket.NeedsReview, action)
+	}
+}
+
+func TestLateWorkLeavesTheStatusesOfTheTicketAndItsFault(t *testing.T) {
+	for action, expected := range map[string]struct {
+		ticketStatus api.TicketStatus
+		faultStatus  api.FaultStatus
+	}{
+		"assign":   {"assigned", "ticketed"},
+		"unassign": {"new", "ticketed"},
+		"cancel":   {"cancelled", "open"},
+		"complete": {"completed", "fixed"},
+	} {
+		f := syncLateWork(t, action)
+
+		assert.Equal(t, expected.ticketStatus, f.fetchTicket().Status, action)
+		assert.Equal(t, expected.faultStatus, f.fetchFaultStatus(), action)
 	}
 }
 
