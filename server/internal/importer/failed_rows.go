@@ -1,7 +1,6 @@
 package importer
 
 import (
-	"errors"
 	"io"
 	"strconv"
 	"strings"
@@ -10,7 +9,7 @@ import (
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/csvexport"
 	"lampwright/server/internal/importer/table"
-	"lampwright/server/internal/importer/tempfile"
+	"lampwright/server/internal/tempfile"
 )
 
 // ExportFailedRows returns the rows that Preview reports as errors as a CSV file, which can be corrected
@@ -21,15 +20,9 @@ func ExportFailedRows(scope access.Scope, request Request) (io.ReadCloser, error
 		if err != nil {
 			return nil, err
 		}
-		output, err := tempfile.Create()
-		if err != nil {
-			return nil, err
-		}
-		// Writing at an offset leaves the file's read position at its start.
-		if err := writeFailedRows(io.NewOffsetWriter(output, 0), file, report.listRowErrors()); err != nil {
-			return nil, errors.Join(err, output.Close())
-		}
-		return output, nil
+		return tempfile.CreateWithContent(func(output io.Writer) error {
+			return writeFailedRows(output, file, report.listRowErrors())
+		})
 	})
 }
 

@@ -47,6 +47,6 @@ func newFailure(code api.ImportErrorCode, formatArgs ...any) *failure {
 	return &failure{code: code, reason: fmt.Sprintf(reasonFormats[code], formatArgs...)}
 }
 
-func quote(text string) string {
+func quoteText(text string) string {
 	return "“" + table.TruncateText(text, maxQuotedBytes) + "”"
 }

@@ -70,9 +70,9 @@ func validateReference(reference string) *failure {
 	case reference == "":
 		return newFailure(api.ImportErrorCodeMissingReference)
 	case utf8.RuneCountInString(reference) > maxReferenceLength:
-		return newFailure(api.ImportErrorCodeTextTooLong, "Reference", quote(reference))
+		return newFailure(api.ImportErrorCodeTextTooLong, "Reference", quoteText(reference))
 	case table.RoundedIntegerPattern.MatchString(reference):
-		return newFailure(api.ImportErrorCodeInvalidReference, quote(reference))
+		return newFailure(api.ImportErrorCodeInvalidReference, quoteText(reference))
 	default:
 		return nil
 	}

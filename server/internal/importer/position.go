@@ -42,7 +42,7 @@ func (layout *layout) readCoordinates(row table.Row) (*coordinates, *failure) {
 	case result == nil:
 		return nil, nil
 	case err != nil:
-		return nil, newFailure(api.ImportErrorCodeInvalidPosition, quote(result.text))
+		return nil, newFailure(api.ImportErrorCodeInvalidPosition, quoteText(result.text))
 	case result.x == 0 && result.y == 0:
 		return nil, newFailure(api.ImportErrorCodeZeroPosition)
 	default:
@@ -85,7 +85,7 @@ func (coordinates coordinates) toPosition() (api.Position, *failure) {
 		lat, lng = roundDegrees(lat), roundDegrees(lng)
 	}
 	if !isValid {
-		return api.Position{}, newFailure(api.ImportErrorCodeInvalidPosition, quote(coordinates.text))
+		return api.Position{}, newFailure(api.ImportErrorCodeInvalidPosition, quoteText(coordinates.text))
 	}
 	return api.Position{Lat: lat, Lng: lng}, nil
 }

@@ -85,7 +85,7 @@ func (job *job) reportUnreadableCell(column *column, row table.Row, code api.Imp
 	}
 	// The question names the file's own text, which is the key of its replacement.
 	job.report.questions.add(column.Name, code, row.GetCell(column.Index).Text)
-	return newFailure(code, column.Name, quote(column.getCell(row).Text))
+	return newFailure(code, column.Name, quoteText(column.getCell(row).Text))
 }
 
 func (job *job) parseCell(row identifiedRow, cell table.Cell, field model.FieldDefinition, conventions parse.Conventions) (any, api.ImportErrorCode) {

@@ -3,25 +3,16 @@ package report
 import (
 	"errors"
 	"io"
-	"os"
 	"time"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/csvexport"
+	"lampwright/server/internal/tempfile"
 )
 
 // spreadsheetTimeLayout has no zone, because spreadsheets would then read the cell as text.
 const spreadsheetTimeLayout = "2006-01-02 15:04"
-
-// temporaryFile deletes itself when it is closed.
-type temporaryFile struct {
-	*os.File
-}
-
-func (file temporaryFile) Close() error {
-	return errors.Join(file.File.Close(), os.Remove(file.Name()))
-}
 
 // Export returns every row of a report as CSV. The caller must close it.
 //
@@ -32,18 +23,7 @@ func Export(scope access.Scope, request api.RunReportRequest) (io.ReadCloser, er
 	if err != nil {
 		return nil, err
 	}
-	created, err := os.CreateTemp("", "lampwright-report-*.csv")
-	if err != nil {
-		return nil, err
-	}
-	file := temporaryFile{created}
-	if err := q.writeCSV(file); err != nil {
-		return nil, errors.Join(err, file.Close())
-	}
-	if _, err := file.Seek(0, io.SeekStart); err != nil {
-		return nil, errors.Join(err, file.Close())
-	}
-	return file, nil
+	return tempfile.CreateWithContent(q.writeCSV)
 }
 
 func (q *query) writeCSV(output io.Writer) error {

@@ -78,7 +78,7 @@ func saveReport(scope access.Scope, id uuid.UUID, request api.SaveReportRequest,
 	return record.toAPI([]api.UnavailableReportField{}), err
 }
 
-// writeReport runs a statement that must affect the report with id, and announces the change.
+// writeReport runs a statement that must affect the report with id, and publishes the reports topic.
 func writeReport(scope access.Scope, id uuid.UUID, execute func(*gorm.DB) *gorm.DB) error {
 	return scope.Transact(func(scope access.Scope) error {
 		result := execute(scope.DB)

@@ -21,7 +21,7 @@ var (
 	datePartsPattern = regexp.MustCompile(`^(\d{1,4}|[a-z]+)(?:st|nd|rd|th)?[-/., ]+(\d{1,2}|[a-z]+)(?:st|nd|rd|th)?[-/., ]+(\d{1,4})$`)
 )
 
-// Date reads a calendar date and returns it as YYYY-MM-DD. conventions settles one like 03/04/2021 that has
+// Date reads a calendar date and returns it as YYYY-MM-DD. conventions resolves one like 03/04/2021 that has
 // two readings. A time of day and its offset are ignored, so the date never shifts.
 func Date(text string, conventions Conventions) (string, error) {
 	dayFirst, monthFirst := readDate(text)

@@ -15,7 +15,7 @@ var (
 	minusSignReplacer = strings.NewReplacer("−", "-", "–", "-")
 )
 
-// Number reads a decimal number. conventions settles one like 1,234 that has two readings.
+// Number reads a decimal number. conventions resolves one like 1,234 that has two readings.
 func Number(text string, conventions Conventions) (float64, error) {
 	withPoint, withComma := readNumber(text)
 	return chooseReading(withPoint, withComma, conventions)

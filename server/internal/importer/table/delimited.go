@@ -43,7 +43,7 @@ func detectSeparator(head []byte, isKnownHeader func(string) bool) rune {
 	return bestSeparator
 }
 
-// readDelimited requires balanced quotation marks, because a lenient reader lets a stray one swallow the following rows.
+// readDelimited requires balanced quotation marks, because with LazyQuotes an unmatched one merges the following rows.
 func readDelimited(file *io.SectionReader, separator rune) rowSource {
 	return func(yield func(Row, error) bool) {
 		input := &rowLimitReader{source: &lineFeedReader{source: decodeText(file)}}

@@ -7,7 +7,7 @@ import (
 	"io"
 	"math"
 
-	"lampwright/server/internal/importer/tempfile"
+	"lampwright/server/internal/tempfile"
 )
 
 const spoolBufferBytes = 256 << 10

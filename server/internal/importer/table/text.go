@@ -24,7 +24,7 @@ func isMisencoded(text string) bool {
 	return strings.ContainsRune(text, utf8.RuneError)
 }
 
-// CleanText removes the differences that nobody can see: outer spaces, no-break spaces, control
+// CleanText removes the differences that are invisible: outer spaces, no-break spaces, control
 // characters other than line feeds and tabs, and decomposed accents.
 func CleanText(text string) string {
 	return strings.TrimSpace(norm.NFC.String(strings.Map(func(character rune) rune {
