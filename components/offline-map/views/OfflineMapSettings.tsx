@@ -30,7 +30,6 @@ import {
 
 const PREVIEW_ZOOM = 15;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-const downloadLabels = { idle: 'Downloaded', downloading: 'Downloading', interrupted: 'Not downloaded' };
 
 /** The body of the Settings section in which an administrator replaces the organisation's street map. */
 export function OfflineMapSettings() {
@@ -97,7 +96,7 @@ function ArchivePreview({ tileArchive }: { tileArchive: TileArchive | undefined 
 
 function ArchiveDetails({ tileArchive }: { tileArchive: TileArchive }) {
   const { formatDay } = useDateFormat();
-  const { download, retryDownload } = useArchiveDownload();
+  const { download, isDownloaded, retryDownload } = useArchiveDownload();
   const sizeMegabytes = Math.max(tileArchive.size_bytes / BYTES_PER_MEGABYTE, 0.1);
   return (
     <>
@@ -105,7 +104,7 @@ function ArchiveDetails({ tileArchive }: { tileArchive: TileArchive }) {
         details={[
           { label: 'Size', value: `${formatNumber(sizeMegabytes, 1)} MB` },
           { label: 'Uploaded', value: formatDay(tileArchive.uploaded_at) },
-          { label: 'On this device', value: downloadLabels[download.status] },
+          { label: 'On this device', value: isDownloaded ? 'Downloaded' : 'Not yet' },
         ]}
       />
       {download.status === 'downloading' && (
