@@ -1,0 +1,60 @@
+import { TEST_CENTRE } from '@/test/server/test-organisation';
+
+import { expect, signIn, test } from './fixtures';
+import { expectMarkerStatus, offsetPosition, tapMarker, waitForMap } from './map-driver';
+
+test('a column and a sign at one position can both be opened', async ({ page, organisation }) => {
+  const signType = await organisation.admin.api.post('/asset-types', {
+    body: { name: 'Sign', icon: 'sign' },
+  });
+  const position = offsetPosition(TEST_CENTRE, 30, 0);
+  await organisation.addAsset({ reference: 'C-1', ...position });
+  await organisation.addAsset({ reference: 'S-1', type_id: signType.id, ...position });
+  await signIn(page, organisation.admin);
+
+  for (const reference of ['C-1', 'S-1']) {
+    await tapMarker(page, position);
+    await page
+      .getByRole('dialog', { name: '2 assets here' })
+      .getByRole('button', { name: reference })
+      .click();
+    await expect(page.getByRole('heading', { name: reference })).toBeVisible();
+  }
+});
+
+test('a search result outside the street map opens its asset and leaves its marker uncovered', async ({
+  page,
+  organisation,
+}) => {
+  const asset = await organisation.addAsset({
+    reference: 'FAR-7066',
+    ...offsetPosition(TEST_CENTRE, 9000, 9000),
+  });
+  await signIn(page, organisation.admin);
+  await waitForMap(page);
+
+  await page.getByLabel('Search reference or street').fill('high 7066');
+  await page.getByRole('button', { name: 'FAR-7066' }).click();
+
+  await expect(page.getByRole('heading', { name: 'FAR-7066' })).toBeVisible();
+  await expectMarkerStatus(page, asset, 'ok');
+});
+
+test('an uploaded map is downloaded once and kept across a restart', async ({ page, organisation }) => {
+  let downloadCount = 0;
+  page.on('request', (request) => {
+    downloadCount += Number(request.method() === 'GET' && request.url().endsWith('/tile-archive'));
+  });
+  await signIn(page, organisation.admin);
+  await page.goto('/settings/offline-map');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Upload a map' }).click();
+  await (await fileChooser).setFiles('assets/map/default-area.pmtiles');
+  await expect(page.getByText('Downloaded', { exact: true })).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Downloaded', { exact: true })).toBeVisible();
+  await waitForMap(page);
+
+  expect(downloadCount).toBe(1);
+});
