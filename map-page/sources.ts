@@ -1,12 +1,10 @@
 import type { Feature, GeoJsonProperties, Point } from 'geojson';
 import type { GeoJSONSource, MapLibreMap } from 'maplibre-gl';
 
-import { measureParallelMetres } from '@/lib/geometry/mercator';
+import { calculateWorldSize, measureParallelMetres } from '@/lib/geometry/mercator';
 
 import type { CellMarker, MeasuredPosition } from './messages';
 import { MAX_ZOOM, type SourceId, sourceIds } from './style/constants';
-
-const WORLD_SIZE_AT_MAX_ZOOM = 512 * 2 ** MAX_ZOOM;
 
 const featureCounts = new Map<SourceId, number>();
 
@@ -34,7 +32,7 @@ export function drawCells(map: MapLibreMap, cells: CellMarker[]): void {
 }
 
 function createPositionFeature({ lat, lng, accuracyMetres = 0 }: MeasuredPosition): Feature {
-  const radiusAtMaxZoom = (accuracyMetres / measureParallelMetres(lat)) * WORLD_SIZE_AT_MAX_ZOOM;
+  const radiusAtMaxZoom = (accuracyMetres / measureParallelMetres(lat)) * calculateWorldSize(MAX_ZOOM);
   return createPointFeature(lng, lat, { radiusAtMaxZoom });
 }
 

@@ -44,3 +44,18 @@ export function measureDistanceMetres(from: Position, to: Position): number {
   const projectedDistance = Math.hypot(toPoint.x - fromPoint.x, toPoint.y - fromPoint.y);
   return projectedDistance * measureParallelMetres((from.lat + to.lat) / 2);
 }
+
+/** The width of the world in points at a MapLibre zoom level. */
+export function calculateWorldSize(zoom: number): number {
+  return 512 * 2 ** zoom;
+}
+
+/** What a north-up map of the given size shows around centre. */
+export function calculateViewBounds(centre: Position, zoom: number, size: Size): Bounds {
+  const { x, y } = projectPosition(centre);
+  const halfWidth = size.width / 2 / calculateWorldSize(zoom);
+  const halfHeight = size.height / 2 / calculateWorldSize(zoom);
+  const { lat: north, lng: west } = unprojectPoint({ x: Math.max(x - halfWidth, 0), y: y - halfHeight });
+  const { lat: south, lng: east } = unprojectPoint({ x: Math.min(x + halfWidth, 1), y: y + halfHeight });
+  return { west, south, east, north };
+}

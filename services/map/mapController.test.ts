@@ -47,3 +47,10 @@ test('a marker outside the viewport is not visible', () => {
   controller.setMarkers([secondMarker]);
   expect(controller.store.getState().hasVisibleMarkers).toBe(false);
 });
+
+test('predicts the bounds of the first view from the size of the map', () => {
+  const controller = createController();
+  controller.predictViewport({ width: 512, height: 512 });
+  const { west, east } = controller.store.getState().predictedViewport!.bounds;
+  expect([west, east]).toEqual([expect.closeTo(24.997253, 6), expect.closeTo(25.002747, 6)]);
+});

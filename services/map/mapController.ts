@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { containsPosition } from '@/lib/geometry/bounds';
+import { calculateViewBounds, type Size } from '@/lib/geometry/mercator';
 import type {
   CameraTarget,
   CellMarker,
@@ -18,6 +19,8 @@ type SendMessage = (message: HostMessage) => void;
 interface ViewportState {
   /** Undefined until a page has reported what it shows. */
   viewport: Viewport | undefined;
+  /** Calculated before that, so that assets load while the page starts. */
+  predictedViewport: Viewport | undefined;
   hasVisibleMarkers: boolean;
 }
 
@@ -29,6 +32,7 @@ export interface MapController {
   store: StoreApi<ViewportState>;
   connectPage: (sendMessage: SendMessage, options: PageOptions) => void;
   disconnectPage: () => void;
+  predictViewport: (size: Size) => void;
   recordViewport: (viewport: Viewport) => void;
   moveCamera: (target: CameraTarget) => void;
   setMarkers: (markers: Marker[]) => void;
@@ -43,7 +47,11 @@ function isSameMarker(marker: Marker, other: Marker | undefined): boolean {
 }
 
 export function createMapController(initialTarget: CameraTarget): MapController {
-  const store = createStore<ViewportState>(() => ({ viewport: undefined, hasVisibleMarkers: false }));
+  const store = createStore<ViewportState>(() => ({
+    viewport: undefined,
+    predictedViewport: undefined,
+    hasVisibleMarkers: false,
+  }));
   const markersById = new Map<string, Marker>();
   let cells: CellMarker[] = [];
   let overlay: MapOverlay = {};
@@ -92,6 +100,14 @@ export function createMapController(initialTarget: CameraTarget): MapController 
 
     disconnectPage() {
       sendToPage = undefined;
+    },
+
+    predictViewport(size) {
+      if (latestTarget.kind === 'centre' && !store.getState().viewport) {
+        const { centre, zoom } = latestTarget;
+        const bounds = calculateViewBounds(centre, zoom, size);
+        store.setState({ predictedViewport: { centre, zoom, size, bounds } });
+      }
     },
 
     recordViewport(viewport) {

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
 import { calculateCentre } from '@/lib/geometry/bounds';
-import { projectPosition, unprojectPoint } from '@/lib/geometry/mercator';
+import { calculateViewBounds } from '@/lib/geometry/mercator';
 import type {
   Camera,
   CameraTarget,
@@ -32,11 +32,7 @@ export interface TestMapPage {
 export const mountedPages: TestMapPage[] = [];
 
 export function buildViewport({ centre, zoom }: Camera): Viewport {
-  const { x, y } = projectPosition(centre);
-  const halfSpan = SIZE.width / 2 / (512 * 2 ** zoom);
-  const { lat: north, lng: west } = unprojectPoint({ x: x - halfSpan, y: y - halfSpan });
-  const { lat: south, lng: east } = unprojectPoint({ x: x + halfSpan, y: y + halfSpan });
-  return { centre, zoom, size: SIZE, bounds: { west, south, east, north } };
+  return { centre, zoom, size: SIZE, bounds: calculateViewBounds(centre, zoom, SIZE) };
 }
 
 function moveCamera(page: TestMapPage, target: CameraTarget) {

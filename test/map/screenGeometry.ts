@@ -1,5 +1,6 @@
 import { calculateBounds, calculateCentre } from '@/lib/geometry/bounds';
 import {
+  calculateWorldSize,
   measureDistanceMetres,
   measureParallelMetres,
   type Point,
@@ -11,7 +12,7 @@ import type { Position } from '@/types/api';
 
 /** Where a map with viewport draws position, in points from its top left corner. */
 export function projectToScreen(position: Position, { centre, zoom, size }: Viewport): Point {
-  const worldSize = 512 * 2 ** zoom;
+  const worldSize = calculateWorldSize(zoom);
   const point = projectPosition(position);
   const centrePoint = projectPosition(centre);
   return {

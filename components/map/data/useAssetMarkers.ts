@@ -34,11 +34,11 @@ function createCellMarkers(cells: CellCount[], statuses: readonly AssetStatus[])
 export function useAssetMarkers(controller: MapController, filter: MapFilter): MarkerLoad {
   const assetStore = useAssetStore();
   const createMarker = useMarkerFactory();
-  const viewport = useStore(controller.store, (state) => state.viewport);
+  const viewport = useStore(controller.store, (state) => state.viewport ?? state.predictedViewport);
   // Whole cells, so that a short pan changes no marker and no cluster.
   const markerBounds = useStore(
     controller.store,
-    useShallow((state) => state.viewport && expandToCells(state.viewport.bounds)),
+    useShallow(() => viewport && expandToCells(viewport.bounds)),
   );
 
   const { typeIds, statuses } = filter;

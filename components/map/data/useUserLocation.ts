@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useMapStores } from '@/contexts/MapContext';
@@ -36,12 +36,12 @@ export function useUserLocation(controller: MapController, padding: MapPadding):
   const { permission, requestAccess } = useLocationPermission();
   const [noticeChoice, setNoticeChoice] = useStoredChoice('location-notice', noticeChoices);
   const isWatching = useIsFocused() && permission === 'granted';
+  const [wasOpenedAtRequest] = useState(() => mapStore.getState().cameraRequest !== undefined);
 
   const handleFix = useEffectEvent((fix: LocationFix) => {
     controller.setUserPosition(fix);
-    const { camera, highlightedAssetIds } = mapStore.getState();
     const isOnSite = measureDistanceMetres(fix, organisation.default_centre) <= MAX_ON_SITE_DISTANCE_METRES;
-    if (!camera && highlightedAssetIds.length === 0 && isOnSite) {
+    if (isOnSite && !wasOpenedAtRequest && !mapStore.getState().camera) {
       controller.moveCamera({ kind: 'centre', centre: fix, zoom: DEFAULT_ZOOM });
     }
   });

@@ -34,12 +34,12 @@ export function AssetMarkers({
 }: AssetMarkersProps) {
   const { status, retry } = useAssetMarkers(controller, filter);
   const [noticeStatus] = useDebounce(status, NOTICE_DELAY_MS);
-  const hasVisibleMarkers = useStore(controller.store, (state) => state.hasVisibleMarkers);
+  const isViewEmpty = useStore(controller.store, (state) => !!state.viewport && !state.hasVisibleMarkers);
   const isOnline = useIsOnline();
 
   const notices: Record<typeof status, ReactNode> = {
     loading: status === 'loading' && <MapNotice message="Loading assets…" />,
-    complete: !hasVisibleMarkers && status === 'complete' && emptyNotice,
+    complete: isViewEmpty && status === 'complete' && emptyNotice,
     incomplete: (
       <MapNotice
         icon={CloudOff}

@@ -55,7 +55,10 @@ export function MapCanvas({ controller, overlay = NO_OVERLAY, isMovable = true, 
     );
   }
   return (
-    <View style={[StyleSheet.absoluteFill, styles.canvas]}>
+    <View
+      style={[StyleSheet.absoluteFill, styles.canvas]}
+      onLayout={({ nativeEvent }) => controller.predictViewport(nativeEvent.layout)}
+    >
       {page.data !== undefined && isArchiveReady && (
         <MapPage
           key={`${scheme}/${archiveName}/${terminationCount}`}

@@ -49,7 +49,7 @@ export function MapPanel({ contentKind, onClose, children }: MapPanelProps) {
       index={snapPoints.indexOf(sheetHeight)}
       snapPoints={snapPoints}
       topInset={panelTop}
-      onClose={onClose}
+      onClose={isList ? undefined : onClose}
     >
       {children}
     </BottomSheet>
