@@ -86,7 +86,7 @@ function drawTypeMarker(appearance: Appearance, iconName: string, colors: Colors
 function drawCluster(faultySegmentCount: number, notOkSegmentCount: number, colors: Colors): string {
   const drawArc = (color: string, segmentCount: number) =>
     `<circle r="22" fill="none" stroke="${color}" stroke-width="3.5" transform="rotate(90)" ` +
-    `pathLength="${RING_SEGMENT_COUNT}" stroke-dasharray="${segmentCount} ${RING_SEGMENT_COUNT}"/>`;
+    `pathLength="${RING_SEGMENT_COUNT}" stroke-dasharray="${segmentCount} ${RING_SEGMENT_COUNT - segmentCount}"/>`;
   return (
     `<circle r="22" fill="${colors.surface}"/>` +
     drawArc(colors.success.fill, RING_SEGMENT_COUNT) +
