@@ -34,8 +34,8 @@ func (database *Database) Close() error {
 	return database.pool.Close()
 }
 
-// Open connects to the database at url and applies pending migrations. Concurrent callers are serialised.
-func Open(ctx context.Context, url string) (*Database, error) {
+// ParseConfig returns the configuration of a connection to url with the server's session settings.
+func ParseConfig(url string) (*pgx.ConnConfig, error) {
 	connectionConfig, err := pgx.ParseConfig(url)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
@@ -46,7 +46,17 @@ func Open(ctx context.Context, url string) (*Database, error) {
 	connectionConfig.RuntimeParams["lock_timeout"] = "5s"
 	// Compiling a report query takes longer than running it.
 	connectionConfig.RuntimeParams["jit"] = "off"
+	// The default of 4 assumes a rotating disk, and makes the planner read a whole table to find 2,000 ids.
+	connectionConfig.RuntimeParams["random_page_cost"] = "1.1"
+	return connectionConfig, nil
+}
 
+// Open connects to the database at url and applies pending migrations. Concurrent callers are serialised.
+func Open(ctx context.Context, url string) (*Database, error) {
+	connectionConfig, err := ParseConfig(url)
+	if err != nil {
+		return nil, err
+	}
 	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
 	pool.SetMaxOpenConns(maxOpenConnections)
 	pool.SetMaxIdleConns(maxOpenConnections)

@@ -7,23 +7,7 @@ import (
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/database"
-	"lampwright/server/internal/model"
 )
-
-// ToAssetSummary returns the summary of a loaded asset.
-func ToAssetSummary(asset model.Asset) api.AssetSummary {
-	return api.AssetSummary{
-		ID:                  asset.ID,
-		TypeID:              asset.TypeID,
-		Reference:           asset.Reference,
-		Lat:                 asset.Lat,
-		Lng:                 asset.Lng,
-		Street:              asset.Street,
-		LocationDescription: asset.LocationDescription,
-		Status:              asset.Status,
-		Version:             asset.Version,
-	}
-}
 
 // LoadAssetSummaries returns the summaries of assets, removed or not.
 func LoadAssetSummaries(scope access.Scope, ids []uuid.UUID) ([]api.AssetSummary, error) {
