@@ -56,8 +56,14 @@ export function NavigationRail() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  rail: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.rail },
+const useStyles = createThemedStyles(({ colors, scheme }) => ({
+  rail: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderRightWidth: scheme === 'dark' ? 1 : 0,
+    borderRightColor: colors.sunken,
+    backgroundColor: colors.rail,
+  },
   roundedRail: { borderTopRightRadius: radii.lg },
   content: { flexGrow: 1, alignItems: 'center', gap: 20, paddingTop: 20 },
   items: { flexGrow: 1, gap: 6 },

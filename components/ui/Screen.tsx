@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FORM_MAX_WIDTH, MIN_TOUCH_TARGET, PAGE_MAX_WIDTH, spacing } from '@/constants/design/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useLayout } from '@/hooks/useLayout';
 
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -57,7 +58,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const refreshControl = usePullToRefresh(onRefresh);
-  const columnStyle = [styles.column, { maxWidth: maxWidths[layout] }];
+  const { isTablet } = useLayout();
+  const paddingHorizontal = isTablet && layout === 'page' ? spacing.xl : spacing.lg;
+  const columnStyle = [styles.column, { maxWidth: maxWidths[layout], paddingHorizontal }];
 
   return (
     // Android draws edge to edge and no longer resizes the window, so both platforms need the padding.
@@ -119,14 +122,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   canvas: { backgroundColor: colors.canvas },
   surface: { backgroundColor: colors.surface },
-  column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
-  header: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
   backButton: { marginLeft: -spacing.md },
   titles: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   titleRow: { rowGap: 0 },
   title: { flexShrink: 1 },
   toolbar: { gap: 6, paddingBottom: spacing.xs },
-  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xl },
   footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   footer: { gap: spacing.sm, paddingVertical: spacing.md },
 }));

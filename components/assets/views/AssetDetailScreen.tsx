@@ -36,6 +36,9 @@ export function AssetDetailScreen({ assetId }: { assetId: string }) {
   }
 
   const assetType = getAssetType(asset.type_id);
+  const activeComponents = (
+    <ComponentSection title="Components" components={listActiveComponents(asset.components)} />
+  );
   return (
     <Screen
       title={asset.reference}
@@ -57,10 +60,11 @@ export function AssetDetailScreen({ assetId }: { assetId: string }) {
           <Section title="Details">
             <DetailGrid details={listAssetDetails(asset, assetType)} />
           </Section>
-          <ComponentSection title="Components" components={listActiveComponents(asset.components)} />
+          {isTablet && activeComponents}
         </View>
         <View style={[styles.columns, isTablet && styles.half]}>
           <FullHistory asset={asset} />
+          {!isTablet && activeComponents}
           <ComponentSection
             title="Removed components"
             components={asset.components.filter(({ removed_on }) => removed_on)}

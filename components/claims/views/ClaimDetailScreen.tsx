@@ -61,13 +61,12 @@ export function ClaimDetailScreen({ claimId, hasBackButton }: { claimId: string;
       )}
       <Section title="Component" gap="sm">
         <DetailGrid
-          columnCount={2}
           details={[
-            { label: 'Component', value: describeComponent(component) },
+            { label: 'Type', value: describeComponent(component) },
             buildOptionalDetail('Make', component.make),
             component.removed_on
               ? { label: 'Replaced', value: formatDate(component.removed_on), color: 'success' }
-              : { label: 'Replaced', value: 'No, still installed' },
+              : { label: 'Replaced', value: 'Not yet' },
           ]}
         />
       </Section>
