@@ -58,6 +58,17 @@ test('deleting a field that holds values is refused with the alternative', async
   expect(await screen.findByText(/You can hide it instead/)).toBeOnTheScreen();
 });
 
+test('a field without values is deleted after confirming', async () => {
+  await openColumnType();
+  await pressButton(/^Height/);
+
+  await pressButton('Delete field');
+  await pressButton('Delete');
+
+  await screen.findByText('Field deleted');
+  expect(screen.queryByText(/Height/)).toBeNull();
+});
+
 test('a field that holds values can be hidden', async () => {
   const columnType = await openColumnType();
   await pressButton(/^Owner/);
@@ -92,14 +103,15 @@ test('a save without a connection says so and keeps the input', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tree');
 });
 
-test('closing a dialog with unsaved input asks first', async () => {
+test('a dialog asks before closing and keeps its input on "Keep editing"', async () => {
   await renderApp({ path: '/settings/asset-types' });
   await pressButton('Add type');
   await enterText('Name', 'Tree');
 
   await pressButton('Cancel');
+  await pressButton('Keep editing');
 
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tree');
 });
 
 test('a new user appears under their role', async () => {

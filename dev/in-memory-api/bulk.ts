@@ -1,5 +1,3 @@
-import { addHours } from 'date-fns';
-
 import { MAX_BULK_ASSET_COUNT } from '@/lib/bulk/bulkFields';
 import { groupBy } from '@/lib/collections';
 import { toFieldText } from '@/lib/forms/customValues';
@@ -15,7 +13,7 @@ import { createConflictError, requireAssetLimit, requireFound } from './refusals
 import { defineRoute } from './router';
 import { type ApiState, createId, type StoredValue } from './state';
 
-const UNDO_PERIOD_HOURS = 24;
+const UNDO_PERIOD_MS = 24 * 60 * 60 * 1000;
 
 function matchesFilter(
   state: ApiState,
@@ -102,7 +100,7 @@ export const bulkRoutes = [
       count: countAssets(changedValues),
       applied_by: user.id,
       applied_at: now,
-      undo_expires_at: addHours(now, UNDO_PERIOD_HOURS).toISOString(),
+      undo_expires_at: new Date(Date.parse(now) + UNDO_PERIOD_MS).toISOString(),
       undone: false,
     };
     const newValues = changedValues.map((storedValue) => ({ ...storedValue, value: body.new_value }));

@@ -1,13 +1,6 @@
 import { indexById } from '@/lib/collections';
 import type { FieldWrite } from '@/lib/writes/fieldWrite';
-import type {
-  Asset,
-  AssetPatch,
-  ComponentChange,
-  ComponentCorrection,
-  ComponentInput,
-  components,
-} from '@/types/api';
+import type { Asset, AssetPatch, ComponentChange, ComponentCorrection, ComponentInput } from '@/types/api';
 
 import {
   type AssetFormValues,

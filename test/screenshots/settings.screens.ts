@@ -35,6 +35,11 @@ test('settings', async ({ page, capture }, { project }) => {
   await capture('settings-fields');
   await pressButton(page, /^Material/);
   await capture('settings-field-form');
+  await pressButton(page, 'Delete field');
+  await pressButton(page, 'Delete');
+  await expect(page.getByText('You can hide it instead')).toBeVisible();
+  await capture('settings-field-delete-refused');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
 

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
@@ -54,6 +55,7 @@ export function AssetFormScreen({ storedAsset, initialCentre }: AssetFormScreenP
   } = useController({ control, name: 'position' });
   const position = value ?? undefined;
   const gps = useGpsFix((fix) => setPosition({ ...fix, source: 'gps' }));
+  const router = useRouter();
   const goBack = useGoBack();
   const { showAsset } = useShowOnMap();
 
@@ -64,9 +66,11 @@ export function AssetFormScreen({ storedAsset, initialCentre }: AssetFormScreenP
 
   function leaveForm(assetId: string): void {
     allowLeaving();
-    if (storedAsset) {
+    // A form that a link opened is the only screen, and showAsset alone would leave it beneath the map.
+    if (storedAsset || !router.canGoBack()) {
       goBack();
-    } else {
+    }
+    if (!storedAsset) {
       showAsset(assetId);
     }
   }

@@ -1,10 +1,10 @@
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { getComponentIcon } from '@/components/assets/views/ComponentRow';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -63,7 +63,7 @@ export function ComponentsSection({
           <Row key={id}>
             <View style={styles.summary}>
               <ListRow
-                icon={Lightbulb}
+                icon={getComponentIcon(kind)}
                 title={joinDetails(kind, wattage_w !== undefined && formatWattage(wattage_w))}
                 subtitle={joinDetails(
                   make,
