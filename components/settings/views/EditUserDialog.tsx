@@ -67,7 +67,7 @@ export function EditUserDialog({ user, onClose }: { user: User; onClose: () => v
           <DeleteButton
             label="Remove from organisation"
             confirmTitle={`Remove ${user.display_name}?`}
-            confirmMessage="They will lose access. Their name stays on past work, and their open tickets will need reassigning."
+            confirmMessage="They will lose access. Their name stays on past work, and their open tickets become unassigned."
             confirmLabel="Remove"
             onDelete={() => removeMutation.mutateAsync()}
             errorMessages={settingsErrorMessages}

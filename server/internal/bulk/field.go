@@ -14,9 +14,6 @@ import (
 	"lampwright/server/internal/model"
 )
 
-// maxStandardTextLength is the API's limit for a street, a make and a supplier.
-const maxStandardTextLength = 200
-
 // A field is a value of an asset that a bulk update can filter by and set.
 type field interface {
 	// buildCondition matches the assets whose value equals text, ignoring case. "" matches an absent value.
@@ -59,8 +56,8 @@ func executeWithChanges(scope access.Scope, changes []model.BulkChange, statemen
 
 func normaliseStandardValue(kind api.FieldKind, value any) (any, error) {
 	normalised, err := normaliseValue(model.FieldDefinition{Kind: kind}, value)
-	if text, isText := normalised.(string); isText && utf8.RuneCountInString(text) > maxStandardTextLength {
-		return nil, newInvalidValueError("has %d characters, maximum is %d", utf8.RuneCountInString(text), maxStandardTextLength)
+	if text, isText := normalised.(string); isText && utf8.RuneCountInString(text) > asset.MaxStandardTextLength {
+		return nil, newInvalidValueError("has %d characters, maximum is %d", utf8.RuneCountInString(text), asset.MaxStandardTextLength)
 	}
 	return normalised, err
 }

@@ -72,6 +72,8 @@ func TestValueThatDoesNotFitTheFieldIsRefused(t *testing.T) {
 		newUpdate("lantern_guarantee_months", 1.5, id),
 		newUpdate("lantern_installed_on", "2026-02-30", id),
 		newUpdate("lantern_installed_on", "0000-01-01", id),
+		newUpdate("lantern_installed_on", "0026-07-08", id),
+		newUpdate("lantern_installed_on", "9999-12-31", id),
 	} {
 		requestPreview(organisation, update).RequireInvalidField("new_value")
 	}

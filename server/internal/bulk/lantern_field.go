@@ -5,6 +5,7 @@ import (
 	"maps"
 	"math"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,8 +13,10 @@ import (
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
+	"lampwright/server/internal/asset"
 	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
+	"lampwright/server/internal/readmodel"
 )
 
 const activeLanternSQL = "components.is_lantern AND components.removed_on IS NULL"
@@ -33,10 +36,10 @@ var lanternFields = map[api.StandardFieldKey]lanternField{
 	api.StandardFieldKeyLanternSupplier:    {column: "supplier", sqlType: "text", kind: api.FieldKindText, absentSQL: "''"},
 	api.StandardFieldKeyLanternInstalledOn: {column: "installed_on", sqlType: "date", kind: api.FieldKindDate, absentSQL: "NULL"},
 	api.StandardFieldKeyLanternWattageW: {
-		column: "wattage_w", sqlType: "double precision", kind: api.FieldKindNumber, absentSQL: "NULL", maximum: 100_000,
+		column: "wattage_w", sqlType: "double precision", kind: api.FieldKindNumber, absentSQL: "NULL", maximum: asset.MaxWattageW,
 	},
 	api.StandardFieldKeyLanternGuaranteeMonths: {
-		column: "guarantee_months", sqlType: "integer", kind: api.FieldKindNumber, absentSQL: "0", maximum: 600,
+		column: "guarantee_months", sqlType: "integer", kind: api.FieldKindNumber, absentSQL: "0", maximum: asset.MaxGuaranteeMonths,
 	},
 }
 
@@ -56,7 +59,7 @@ func (lantern lanternField) planChanges(scope access.Scope, assets []model.Asset
 	if err != nil {
 		return nil, err
 	}
-	assetsByID := indexAssetsByID(assets)
+	assetsByID := readmodel.IndexByID(assets, model.Asset.GetID)
 	var lanterns []struct {
 		ID, AssetID uuid.UUID
 		Value       any `gorm:"serializer:json"`
@@ -79,6 +82,8 @@ func (lantern lanternField) normaliseValue(value any) (any, error) {
 	normalised, err := normaliseStandardValue(lantern.kind, value)
 	number, isNumber := normalised.(float64)
 	switch {
+	case normalised != nil && lantern.kind == api.FieldKindDate:
+		return normalised, validateInstallationDate(normalised.(string))
 	case !isNumber:
 		return normalised, err
 	case number < 0 || number > lantern.maximum:
@@ -90,6 +95,14 @@ func (lantern lanternField) normaliseValue(value any) (any, error) {
 	default:
 		return number, nil
 	}
+}
+
+func validateInstallationDate(text string) error {
+	date, err := time.Parse(time.DateOnly, text)
+	if err != nil {
+		return err
+	}
+	return asset.ValidateInstallationDate("new_value", date)
 }
 
 func (lantern lanternField) writeChanges(scope access.Scope, changes []model.BulkChange) error {

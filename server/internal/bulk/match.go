@@ -6,7 +6,6 @@ import (
 	"strconv"
 	"strings"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -38,8 +37,7 @@ func matchAssets(scope access.Scope, request api.BulkUpdateRequest, locking ...c
 	if err := query.Find(&assets, "id = ANY(?)", database.UUIDArray(request.AssetIDs)).Error; err != nil {
 		return nil, err
 	}
-	getID := func(matchedAsset model.Asset) uuid.UUID { return matchedAsset.ID }
-	if err := readmodel.RequireAllFound("asset", request.AssetIDs, assets, getID); err != nil {
+	if err := readmodel.RequireAllFound("asset", request.AssetIDs, assets, model.Asset.GetID); err != nil {
 		return nil, err
 	}
 	return slices.DeleteFunc(assets, func(matchedAsset model.Asset) bool { return matchedAsset.RemovedAt != nil }), nil
@@ -97,12 +95,4 @@ func formatValue(value any) string {
 	default:
 		return strings.TrimSpace(fmt.Sprint(typedValue))
 	}
-}
-
-func indexAssetsByID(assets []model.Asset) map[uuid.UUID]model.Asset {
-	assetsByID := make(map[uuid.UUID]model.Asset, len(assets))
-	for _, record := range assets {
-		assetsByID[record.ID] = record
-	}
-	return assetsByID
 }

@@ -6,13 +6,13 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/asset"
 	"lampwright/server/internal/model"
+	"lampwright/server/internal/readmodel"
 )
 
 const undoPeriod = 24 * time.Hour
@@ -48,8 +48,7 @@ func Undo(scope access.Scope, id uuid.UUID) (api.BulkBatch, error) {
 
 // lockUndoableBatch may precede the asset locks, because no other command locks a batch.
 func lockUndoableBatch(scope access.Scope, id uuid.UUID) (model.BulkBatch, error) {
-	scope.DB = scope.DB.Clauses(clause.Locking{Strength: "NO KEY UPDATE"})
-	batch, err := access.FindByID[model.BulkBatch](scope, "bulk batch", id)
+	batch, err := access.FindByID[model.BulkBatch](scope.WithRowLock("NO KEY UPDATE"), "bulk batch", id)
 	switch {
 	case err != nil:
 		return batch, err
@@ -80,7 +79,7 @@ func lockUnchangedAssets(scope access.Scope, changes []model.BulkChange) (map[uu
 	if len(changedReferences) > 0 {
 		return nil, newAssetsChangedError(changedReferences)
 	}
-	return indexAssetsByID(assets), nil
+	return readmodel.IndexByID(assets, model.Asset.GetID), nil
 }
 
 // findRestorableField returns the field of batch, or a refusal if a prior value is no longer valid for it.

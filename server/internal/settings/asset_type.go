@@ -30,7 +30,7 @@ func CreateAssetType(scope access.Scope, request api.CreateAssetTypeRequest) (ap
 			ID:                 uuid.New(),
 			OrgID:              scope.OrgID,
 			Name:               strings.TrimSpace(request.Name),
-			Icon:               patchText(request.Icon, defaultIcon),
+			Icon:               optional.GetTrimmedOr(request.Icon, defaultIcon),
 			DefaultFaultCodeID: faultCodeID,
 			IsLighting:         optional.GetOr(request.IsLighting, !isFeederPillar),
 			IsFeederPillar:     isFeederPillar,
@@ -47,8 +47,8 @@ func UpdateAssetType(scope access.Scope, id uuid.UUID, patch api.AssetTypePatch)
 			return api.AssetType{}, err
 		}
 		wasFeederPillar := assetType.IsFeederPillar
-		assetType.Name = patchText(patch.Name, assetType.Name)
-		assetType.Icon = patchText(patch.Icon, assetType.Icon)
+		assetType.Name = optional.GetTrimmedOr(patch.Name, assetType.Name)
+		assetType.Icon = optional.GetTrimmedOr(patch.Icon, assetType.Icon)
 		assetType.IsLighting = optional.GetOr(patch.IsLighting, assetType.IsLighting)
 		assetType.IsFeederPillar = optional.GetOr(patch.IsFeederPillar, assetType.IsFeederPillar)
 		if wasFeederPillar && !assetType.IsFeederPillar {
@@ -74,7 +74,7 @@ func UpdateAssetType(scope access.Scope, id uuid.UUID, patch api.AssetTypePatch)
 func DeleteAssetType(scope access.Scope, id uuid.UUID) error {
 	return runCommand(scope, func(scope access.Scope) error {
 		// The lock waits for transactions that are inserting an asset of this type.
-		assetType, err := access.FindByID[model.AssetType](withRowLock(scope, "UPDATE"), "asset type", id)
+		assetType, err := access.FindByID[model.AssetType](scope.WithRowLock("UPDATE"), "asset type", id)
 		if err != nil {
 			return err
 		}

@@ -1,14 +1,9 @@
 package settings
 
 import (
-	"strings"
-
-	"gorm.io/gorm/clause"
-
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/event"
-	"lampwright/server/internal/optional"
 )
 
 // runCommand runs command in a transaction and publishes the lookups topic.
@@ -17,7 +12,7 @@ import (
 // such as keeping an active admin, holds under concurrent requests.
 func runCommand(scope access.Scope, command func(access.Scope) error) error {
 	return scope.Transact(func(scope access.Scope) error {
-		if err := scope.DB.Exec("SELECT FROM organisations WHERE id = ? FOR NO KEY UPDATE", scope.OrgID).Error; err != nil {
+		if err := scope.LockOrganisation(); err != nil {
 			return err
 		}
 		if err := command(scope); err != nil {
@@ -37,12 +32,6 @@ func runCommandWithResult[Result any](scope access.Scope, command func(access.Sc
 	return result, err
 }
 
-// withRowLock returns a scope for one query that locks its rows with strength.
-func withRowLock(scope access.Scope, strength string) access.Scope {
-	scope.DB = scope.DB.Clauses(clause.Locking{Strength: strength})
-	return scope
-}
-
 // refuseIfExists returns refusal if query has a row.
 func refuseIfExists(scope access.Scope, refusal error, query string, args ...any) error {
 	var exists bool
@@ -53,9 +42,4 @@ func refuseIfExists(scope access.Scope, refusal error, query string, args ...any
 		return refusal
 	}
 	return nil
-}
-
-// patchText returns the trimmed value of a patch property, or current when the property is absent.
-func patchText(patched *string, current string) string {
-	return strings.TrimSpace(optional.GetOr(patched, current))
 }

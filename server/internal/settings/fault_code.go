@@ -39,8 +39,8 @@ func UpdateFaultCode(scope access.Scope, id uuid.UUID, patch api.FaultCodePatch)
 		if err != nil {
 			return api.FaultCode{}, err
 		}
-		faultCode.Code = patchText(patch.Code, faultCode.Code)
-		faultCode.Label = patchText(patch.Label, faultCode.Label)
+		faultCode.Code = optional.GetTrimmedOr(patch.Code, faultCode.Code)
+		faultCode.Label = optional.GetTrimmedOr(patch.Label, faultCode.Label)
 		faultCode.DefaultPriority = optional.GetOr(patch.DefaultPriority, faultCode.DefaultPriority)
 		faultCode.CheckGuarantees = optional.GetOr(patch.CheckGuarantees, faultCode.CheckGuarantees)
 		faultCode.Hidden = optional.GetOr(patch.Hidden, faultCode.Hidden)

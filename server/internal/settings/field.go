@@ -50,7 +50,7 @@ func CreateField(scope access.Scope, assetTypeID uuid.UUID, request api.CreateFi
 // UpdateField applies patch to the field with id. Its key never changes, and a removed option stays in stored values.
 func UpdateField(scope access.Scope, id uuid.UUID, patch api.FieldPatch) (api.FieldDefinition, error) {
 	return runCommandWithResult(scope, func(scope access.Scope) (api.FieldDefinition, error) {
-		field, err := access.FindByID[model.FieldDefinition](withRowLock(scope, "UPDATE"), "field", id)
+		field, err := access.FindByID[model.FieldDefinition](scope.WithRowLock("UPDATE"), "field", id)
 		if err != nil {
 			return api.FieldDefinition{}, err
 		}
@@ -65,7 +65,7 @@ func UpdateField(scope access.Scope, id uuid.UUID, patch api.FieldPatch) (api.Fi
 				func(option string) bool { return containsOption(patch.Options, option) })
 			field.Options = patch.Options
 		}
-		field.Label = patchText(patch.Label, field.Label)
+		field.Label = optional.GetTrimmedOr(patch.Label, field.Label)
 		field.Required = optional.GetOr(patch.Required, field.Required)
 		field.Hidden = optional.GetOr(patch.Hidden, field.Hidden)
 		return saveField(scope, field)
@@ -75,7 +75,7 @@ func UpdateField(scope access.Scope, id uuid.UUID, patch api.FieldPatch) (api.Fi
 // DeleteField deletes the field with id, unless an asset holds a value for it.
 func DeleteField(scope access.Scope, id uuid.UUID) error {
 	return runCommand(scope, func(scope access.Scope) error {
-		field, err := access.FindByID[model.FieldDefinition](withRowLock(scope, "UPDATE"), "field", id)
+		field, err := access.FindByID[model.FieldDefinition](scope.WithRowLock("UPDATE"), "field", id)
 		if err != nil {
 			return err
 		}

@@ -19,10 +19,10 @@ func UpdateOrganisation(scope access.Scope, patch api.OrganisationPatch) (api.Or
 		if err != nil {
 			return api.Organisation{}, err
 		}
-		organisation.Name = patchText(patch.Name, organisation.Name)
+		organisation.Name = optional.GetTrimmedOr(patch.Name, organisation.Name)
 		organisation.AnnualBurningHours = optional.GetOr(patch.AnnualBurningHours, organisation.AnnualBurningHours)
-		organisation.Currency = patchText(patch.Currency, organisation.Currency)
-		organisation.TimeZone = patchText(patch.TimeZone, organisation.TimeZone)
+		organisation.Currency = optional.GetTrimmedOr(patch.Currency, organisation.Currency)
+		organisation.TimeZone = optional.GetTrimmedOr(patch.TimeZone, organisation.TimeZone)
 		if err := validateTimeZone(organisation.TimeZone); err != nil {
 			return api.Organisation{}, err
 		}

@@ -14,6 +14,7 @@ import (
 	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
 	"lampwright/server/internal/optional"
+	"lampwright/server/internal/ticket"
 )
 
 const userOrder = "lower(display_name), id"
@@ -58,7 +59,7 @@ func CreateUser(scope access.Scope, request api.CreateUserRequest) (api.User, er
 // Deactivation does not, because their device still uploads its queue with its token.
 func UpdateUser(scope access.Scope, id uuid.UUID, patch api.UserPatch) (api.User, error) {
 	return changeUser(scope, id, func(user *model.User) (err error) {
-		user.DisplayName = patchText(patch.DisplayName, user.DisplayName)
+		user.DisplayName = optional.GetTrimmedOr(patch.DisplayName, user.DisplayName)
 		user.Role = optional.GetOr(patch.Role, user.Role)
 		if optional.GetOr(patch.Active, user.DeactivatedAt == nil) {
 			user.DeactivatedAt = nil
@@ -84,10 +85,11 @@ func RemoveUser(scope access.Scope, id uuid.UUID) error {
 }
 
 // changeUser saves the member with id after applyChange, unless that leaves no active admin.
+// A removed user and a clerk lose their open tickets. A deactivated user keeps them, so that queued work still counts.
 func changeUser(scope access.Scope, id uuid.UUID, applyChange func(*model.User) error) (api.User, error) {
 	return runCommandWithResult(scope, func(scope access.Scope) (api.User, error) {
 		// Without the lock, saving the row could revert a concurrent password change by its user.
-		user, err := access.FindByID[model.User](withRowLock(scope, "NO KEY UPDATE"), "user", id)
+		user, err := access.FindByID[model.User](scope.WithRowLock("NO KEY UPDATE"), "user", id)
 		if err != nil {
 			return api.User{}, err
 		}
@@ -102,6 +104,11 @@ func changeUser(scope access.Scope, id uuid.UUID, applyChange func(*model.User) 
 			err := refuseIfExists(scope, apperror.Conflict("last_admin", "user %s is the last active admin", id),
 				"SELECT FROM users WHERE org_id = ? AND role = 'admin' AND deactivated_at IS NULL HAVING count(*) = 1", scope.OrgID)
 			if err != nil {
+				return api.User{}, err
+			}
+		}
+		if user.RemovedAt != nil || !access.HasPermission(user.Role, api.PermissionCompleteWork) {
+			if err := ticket.UnassignUser(scope, id); err != nil {
 				return api.User{}, err
 			}
 		}
