@@ -30,6 +30,7 @@ const config: ExpoConfig = {
     bundleIdentifier: applicationId,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: applicationId,
@@ -40,7 +41,13 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon.png',
       backgroundColor: NAVY,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // WRITE_EXTERNAL_STORAGE stays, because expo-image-picker needs it for the camera before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
