@@ -4,8 +4,9 @@ import { PROJECT_DIRECTORY, runCommand, waitUntilServing } from './processes';
 
 const EXPO_CLI = require.resolve('expo/bin/cli');
 
-// The project uses none of Expo's hosted services.
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+// The project uses none of Expo's hosted services, but Expo Go on an iOS device requires a signed-in
+// Expo CLI, which needs EXPO_OFFLINE=0.
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1', EXPO_NO_TELEMETRY: '1' };
 
 export function buildMapPage(): Promise<void> {
   return runCommand('npm', ['run', '--silent', 'map:page']);
