@@ -1,13 +1,18 @@
 import { File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { type FilePrintOptions, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileSharing } from '@/services/dependencies';
 
-const A4_POINTS = { width: 595, height: 842 };
-
-/** iOS ignores the document's @page margins and takes these instead. */
-const IOS_MARGIN_POINTS = { top: 40, right: 40, bottom: 40, left: 40 };
+/** Sizes are in points. */
+const A4_PAGE: FilePrintOptions = {
+  width: 595,
+  height: 842,
+  // iOS ignores the document's @page margins and takes these instead.
+  margins: { top: 40, right: 40, bottom: 40, left: 40 },
+  // Android's WebView otherwise applies the system font scale, and tables overflow their pages.
+  textZoom: 100,
+};
 
 export const deviceFileSharing: FileSharing = {
   async shareCsv(fileName, content) {
@@ -17,7 +22,7 @@ export const deviceFileSharing: FileSharing = {
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
   async sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html, ...A4_POINTS, margins: IOS_MARGIN_POINTS });
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE });
     const file = new File(Paths.cache, fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
