@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/design/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/design/tokens';
@@ -24,6 +25,14 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'primary', icon, action }: BannerProps) {
   const { colors } = useTheme();
   const defaultIcon = tone === 'danger' || tone === 'warning' ? CircleAlert : Info;
+
+  // VoiceOver and TalkBack do not announce a view because it has the alert role.
+  useEffect(() => {
+    if (tone === 'danger') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, tone]);
+
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

@@ -33,6 +33,9 @@ export function TextField({
       <View style={[inputStyles.box, !!error && inputStyles.invalidBox, isFocused && inputStyles.focusedBox]}>
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint}
+          // iOS scrolls a multiline input clear of the keyboard only if the input does not scroll itself.
+          scrollEnabled={false}
           placeholderTextColor={colors.textTertiary}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
