@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,24 +20,29 @@ export function SignedInNavigator() {
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  // The rail and the offline notice each take over the inset on their side.
+  const [noticeHeight, setNoticeHeight] = useState(0);
+  // The offline notice is an inset, not a sibling above the screens, because KeyboardAvoidingView
+  // assumes that its parent starts at the top of the window.
   const contentInsets = useMemo(
-    () => ({ ...insets, left: isTablet ? 0 : insets.left, top: isOnline ? insets.top : 0 }),
-    [insets, isOnline, isTablet],
+    () => ({ ...insets, left: isTablet ? 0 : insets.left, top: insets.top + (isOnline ? 0 : noticeHeight) }),
+    [insets, isOnline, isTablet, noticeHeight],
   );
 
   return (
     <View style={styles.container}>
       {isTablet && <NavigationRail />}
       <View role="main" style={styles.content}>
+        <SafeAreaInsetsContext value={contentInsets}>
+          {/* From iOS 26 a swipe anywhere goes back by default, which would interrupt a lasso or a map pan. */}
+          <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
+        </SafeAreaInsetsContext>
         {!isOnline && (
           <View style={[styles.offlineBar, { paddingTop: insets.top }]}>
-            <OfflineNotice />
+            <View onLayout={(event) => setNoticeHeight(event.nativeEvent.layout.height)}>
+              <OfflineNotice />
+            </View>
           </View>
         )}
-        <SafeAreaInsetsContext value={contentInsets}>
-          <Stack screenOptions={{ headerShown: false }} />
-        </SafeAreaInsetsContext>
         <View style={[styles.toastLayer, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
           <ToastHost />
         </View>
@@ -49,7 +54,7 @@ export function SignedInNavigator() {
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, flexDirection: 'row', backgroundColor: colors.canvas },
   content: { flex: 1 },
-  offlineBar: { backgroundColor: colors.warning.soft },
+  offlineBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.warning.soft },
   toastLayer: {
     position: 'absolute',
     left: spacing.lg,

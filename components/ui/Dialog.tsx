@@ -1,14 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, use, useLayoutEffect, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/constants/design/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
 
 import { IconButton } from './IconButton';
+import { ModalWindow } from './ModalWindow';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -28,23 +29,17 @@ const CoverParentContext = createContext<((cover: DialogProps | undefined) => vo
 /** A modal that is open while it is mounted: a bottom sheet on a phone and a centred card on a tablet. */
 export function Dialog(props: DialogProps) {
   const [cover, setCover] = useState<DialogProps>();
-  const { title, onClose } = cover ?? props;
+  const { title, onClose, ignoresBackdropPress } = cover ?? props;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <CoverParentContext value={setCover}>
-        <DialogSurface {...props} isHidden={cover !== undefined} />
-      </CoverParentContext>
-      {cover && <DialogSurface {...cover} />}
-    </Modal>
+    <ModalWindow label={title} animationType={useReducedMotion() ? 'none' : 'fade'} onClose={onClose}>
+      <DialogBackdrop onPress={ignoresBackdropPress ? Keyboard.dismiss : onClose}>
+        <CoverParentContext value={setCover}>
+          <DialogSurface {...props} isHidden={cover !== undefined} />
+        </CoverParentContext>
+        {cover && <DialogSurface {...cover} />}
+      </DialogBackdrop>
+    </ModalWindow>
   );
 }
 
@@ -62,61 +57,62 @@ export function CoveringDialog(props: DialogProps) {
   return coverParent ? null : <Dialog {...props} />;
 }
 
+function DialogBackdrop({ onPress, children }: { onPress: () => void; children: ReactNode }) {
+  const styles = useStyles();
+  const { isTablet } = useLayout();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.backdrop, isTablet && styles.centred, { paddingTop: insets.top + spacing.xl }]}
+    >
+      <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
 function DialogSurface({
   isHidden,
   title,
   subtitle,
   onClose,
-  ignoresBackdropPress,
   footer,
   children,
 }: DialogProps & { isHidden?: boolean }) {
   const styles = useStyles();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
-  // The modal covers the tab bar, which has taken the bottom inset from the screen beneath.
-  const bottomInset = initialWindowMetrics?.insets.bottom ?? insets.bottom;
+  const surfaceStyle = isTablet
+    ? [styles.card, { marginBottom: insets.bottom + spacing.xl }]
+    : [styles.sheet, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }];
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[
-        styles.backdrop,
-        isTablet && styles.centred,
-        isHidden && styles.hidden,
-        { paddingTop: insets.top + spacing.xl },
-      ]}
-    >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={ignoresBackdropPress ? Keyboard.dismiss : onClose}
-        style={StyleSheet.absoluteFill}
-      />
-      <View style={[styles.surface, isTablet ? styles.card : [styles.sheet, { paddingBottom: bottomInset }]]}>
-        <Row style={styles.header}>
-          <View style={styles.titles}>
-            <Text role="heading" aria-level={2} variant="heading">
-              {title}
+    <View style={[styles.surface, surfaceStyle, isHidden && styles.hidden]}>
+      <Row style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" color="secondary">
+              {subtitle}
             </Text>
-            {!!subtitle && (
-              <Text variant="caption" color="secondary">
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          <IconButton icon={X} label="Close" variant="soft" onPress={onClose} />
-        </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-        {footer && <View style={styles.content}>{footer}</View>}
-      </View>
-    </KeyboardAvoidingView>
+          )}
+        </View>
+        <IconButton icon={X} label="Close" variant="soft" onPress={onClose} />
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.content}>{footer}</View>}
+    </View>
   );
 }
 
@@ -126,7 +122,7 @@ const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
   hidden: { display: 'none' },
   surface: { ...floatingSurface, flexShrink: 1 },
   sheet: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
-  card: { width: 480, marginBottom: spacing.xl, borderRadius: radii.lg },
+  card: { width: 480, borderRadius: radii.lg },
   header: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
