@@ -9,15 +9,16 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 
 interface MapButtonsProps {
   onSelectArea: () => void;
+  bottomInset?: number;
   /** Floating icon buttons, stacked above Select area. */
   children?: ReactNode;
 }
 
-export function MapButtons({ onSelectArea, children }: MapButtonsProps) {
+export function MapButtons({ onSelectArea, bottomInset = 0, children }: MapButtonsProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.stack, { right: insets.right + spacing.lg }]}>
+    <View style={[styles.stack, { right: insets.right + spacing.lg, marginBottom: bottomInset }]}>
       {children}
       <Button label="Select area" icon={LassoSelect} onPress={onSelectArea} style={styles.selectButton} />
     </View>
@@ -25,7 +26,7 @@ export function MapButtons({ onSelectArea, children }: MapButtonsProps) {
 }
 
 const useStyles = createThemedStyles(({ floatingSurface }) => ({
-  // Clear of the attribution and of a tablet's home indicator.
+  // Clear of the attribution.
   stack: {
     position: 'absolute',
     bottom: spacing.xxl,

@@ -23,11 +23,19 @@ interface MapCanvasProps {
   /** Memoise it: each new object is sent to the page. */
   overlay?: MapOverlay;
   isMovable?: boolean;
+  /** The height of a system bar that covers the bottom of the map. */
+  bottomInset?: number;
   onTap?: (tap: MapTap) => void;
 }
 
 /** The street map with whatever controller holds. It fills its parent. */
-export function MapCanvas({ controller, overlay = NO_OVERLAY, isMovable = true, onTap }: MapCanvasProps) {
+export function MapCanvas({
+  controller,
+  overlay = NO_OVERLAY,
+  isMovable = true,
+  bottomInset = 0,
+  onTap,
+}: MapCanvasProps) {
   const styles = useStyles();
   const { scheme } = useTheme();
   const { loadPage } = useDependencies().map;
@@ -71,7 +79,7 @@ export function MapCanvas({ controller, overlay = NO_OVERLAY, isMovable = true, 
           onTerminate={() => setTerminationCount(terminationCount + 1)}
         />
       )}
-      <View style={styles.attribution}>
+      <View style={[styles.attribution, { marginBottom: bottomInset }]}>
         <Text variant="small" color="secondary" maxFontSizeMultiplier={1.2}>
           © OpenStreetMap contributors
         </Text>

@@ -83,11 +83,11 @@ function RestoredMap() {
 
   return (
     <>
-      <MapCanvas controller={controller} overlay={overlay} onTap={handleTap} />
+      <MapCanvas controller={controller} overlay={overlay} bottomInset={insets.bottom} onTap={handleTap} />
       <MapNotices controller={controller} userLocation={userLocation} padding={padding} />
       {showsControls && <MapFilters />}
       {showsControls && (
-        <MapButtons onSelectArea={startDrawing}>
+        <MapButtons onSelectArea={startDrawing} bottomInset={insets.bottom}>
           {addAsset && (
             <IconButton icon={MapPinPlus} label="Add asset" variant="floating" onPress={addAsset} />
           )}
@@ -108,7 +108,7 @@ function RestoredMap() {
         </MapPanel>
       )}
       {!isDrawing && <MapSearch isOpen={isSearching} onOpenChange={setIsSearching} />}
-      {isDrawing && <LassoOverlay lasso={lasso} topInset={insets.top} />}
+      {isDrawing && <LassoOverlay lasso={lasso} topInset={insets.top} bottomInset={insets.bottom} />}
       {chooser}
     </>
   );

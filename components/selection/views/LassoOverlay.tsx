@@ -18,10 +18,11 @@ import type { Lasso } from '../data/useLasso';
 interface LassoOverlayProps {
   lasso: Lasso;
   topInset?: number;
+  bottomInset?: number;
 }
 
 /** Drawing mode. Mounting it above a map locks that map, because it takes every touch. */
-export function LassoOverlay({ lasso, topInset = 0 }: LassoOverlayProps) {
+export function LassoOverlay({ lasso, topInset = 0, bottomInset = 0 }: LassoOverlayProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const isSelecting = lasso.status === 'selecting';
@@ -50,7 +51,7 @@ export function LassoOverlay({ lasso, topInset = 0 }: LassoOverlayProps) {
           {lasso.warning ?? instruction}
         </Text>
       </Row>
-      <Row wraps style={styles.actions}>
+      <Row wraps style={[styles.actions, { marginBottom: bottomInset }]}>
         <Button
           label="All in view"
           icon={Scan}
