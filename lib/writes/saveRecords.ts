@@ -137,7 +137,9 @@ function refreshTicket(ticket: Ticket, update: IndexedUpdate, records: RecordSet
     .filter((fault) => fault.ticket?.id === ticket.id || linkedFaultIds.has(fault.id));
   const faults = upsertById(ticket.faults, updatedFaults).map((fault) => refreshFault(fault, update));
   const faultsByAssetId = groupBy(faults.filter(isFaultUnresolved), (fault) => fault.asset_id);
-  const faultsByPriority = [...faults].sort((first, second) => first.priority.localeCompare(second.priority));
+  const faultsByPriority = faults
+    .filter((fault) => fault.status !== 'cancelled')
+    .sort((first, second) => first.priority.localeCompare(second.priority));
   const workRecords = ticket.asset_ids
     .flatMap((id) => update.workRecordsByAssetId.get(id) ?? [])
     .filter((workRecord) => workRecord.ticket_id === ticket.id);
