@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { signIn } from '@/test/e2e/fixtures';
 import { getTextbox, pressButton } from '@/test/e2e/form-actions';
 import { offsetPosition, waitForMap } from '@/test/e2e/map-driver';
 import { addFaultyColumn, choosePhoto, openTicketCard } from '@/test/e2e/ticket-actions';
 import { TEST_CENTRE } from '@/test/server/test-organisation';
 
 import { expect, openTab, signInToDemo, test } from './fixtures';
-import { signIn } from '@/test/e2e/fixtures';
 
 function selectChip(page: Page, name: string | RegExp) {
   return page.getByRole('checkbox', { name }).click();

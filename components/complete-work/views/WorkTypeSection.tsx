@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { spacing } from '@/constants/design/tokens';
 import { COMMON_WORK_TYPES } from '@/lib/work/componentSlots';
 
 interface WorkTypeSectionProps {
@@ -29,7 +29,7 @@ export function WorkTypeSection({ value, error, onChange }: WorkTypeSectionProps
 
   return (
     <Section title="Work type">
-      <Row wraps style={styles.chips}>
+      <View style={styles.chips}>
         {COMMON_WORK_TYPES.map((workType) => (
           <Chip
             key={workType}
@@ -39,7 +39,7 @@ export function WorkTypeSection({ value, error, onChange }: WorkTypeSectionProps
           />
         ))}
         <Chip label="Other" isSelected={isOther} onPress={selectOther} />
-      </Row>
+      </View>
       {isOther && (
         <TextField
           label="Other work"
@@ -59,4 +59,6 @@ export function WorkTypeSection({ value, error, onChange }: WorkTypeSectionProps
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,12 +1,10 @@
 import { useRouter } from 'expo-router';
-import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useShowOnMap } from '@/components/map/data/useShowOnMap';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -37,19 +35,11 @@ function useOnlineDialog(): { isOpen: boolean; open: () => void; close: () => vo
   };
 }
 
-export function TicketHeaderActions({ ticket }: { ticket: Ticket }) {
-  const { showAsset, showAssets } = useShowOnMap();
+export function EditTicketButton({ ticket }: { ticket: Ticket }) {
   const canEdit = usePermission('manage_tickets') && isTicketOpen(ticket);
   const editDialog = useOnlineDialog();
-  const assetIds = ticket.asset_ids;
   return (
     <>
-      <IconButton
-        icon={MapIcon}
-        label="Show on map"
-        variant="soft"
-        onPress={() => (assetIds.length === 1 ? showAsset(assetIds[0]) : showAssets(assetIds))}
-      />
       {canEdit && <IconButton icon={Pencil} label="Edit ticket" variant="soft" onPress={editDialog.open} />}
       {editDialog.isOpen && <EditTicketDialog ticket={ticket} onClose={editDialog.close} />}
     </>

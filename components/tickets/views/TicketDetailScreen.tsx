@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import Cable from 'lucide-react-native/icons/cable';
 
-import { EmbeddedMap } from '@/components/map/views/EmbeddedMap';
 import { type Detail, DetailGrid } from '@/components/ui/DetailGrid';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,7 +11,6 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { ticketStatusLabels } from '@/constants/labels';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useLayout } from '@/hooks/useLayout';
 import { useLookups } from '@/hooks/useLookups';
 import { useTicket } from '@/hooks/useTicket';
 import { useQueuedIds } from '@/hooks/useWriteQueue';
@@ -22,14 +20,13 @@ import { isTicketOpen } from '@/lib/tickets/ticketRules';
 import { formatPriority, formatTicketTitle, lowercaseDayName } from '@/lib/tickets/ticketText';
 import type { Ticket } from '@/types/api';
 
-import { TicketActions, TicketHeaderActions } from './TicketActions';
+import { EditTicketButton, TicketActions } from './TicketActions';
 import { TicketAssets } from './TicketAssets';
+import { TicketMap } from './TicketMap';
 import { TicketNotices } from './TicketNotices';
 import { TicketStatusPill } from './TicketStatusPill';
 import { TicketWork } from './TicketWork';
 import { ticketErrorMessages } from '../data/ticketMessages';
-
-const MAP_HEIGHTS = { phone: 180, tablet: 230 };
 
 interface TicketDetailScreenProps {
   ticketId: string;
@@ -67,7 +64,7 @@ export function TicketDetailScreen({ ticketId, hasBackButton }: TicketDetailScre
       )}
       background="surface"
       hasBackButton={hasBackButton}
-      actions={<TicketHeaderActions ticket={ticket} />}
+      actions={<EditTicketButton ticket={ticket} />}
       footer={isTicketOpen(ticket) && <TicketActions ticket={ticket} />}
       onRefresh={query.refetch}
     >
@@ -82,7 +79,6 @@ export function TicketDetailScreen({ ticketId, hasBackButton }: TicketDetailScre
 
 function TicketOverview({ ticket }: { ticket: Ticket }) {
   const router = useRouter();
-  const { isTablet } = useLayout();
   const { getUserName } = useLookups();
   const { formatDateTime, now, timeZone } = useDateFormat();
   const isOverdue = getDueGroup(ticket, now, timeZone) === 'overdue';
@@ -102,11 +98,7 @@ function TicketOverview({ ticket }: { ticket: Ticket }) {
 
   return (
     <>
-      <EmbeddedMap
-        assets={ticket.assets}
-        height={isTablet ? MAP_HEIGHTS.tablet : MAP_HEIGHTS.phone}
-        onAssetPress={(assetId) => router.push(`/asset/${assetId}`)}
-      />
+      <TicketMap ticket={ticket} />
       <DetailGrid details={details} />
       {!!ticket.instructions && (
         <Section title="Instructions">

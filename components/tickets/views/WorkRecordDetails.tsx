@@ -32,7 +32,7 @@ export function WorkRecordDetails({ workRecord }: { workRecord: WorkRecord }) {
         </Row>
       )}
       {!!workRecord.notes && <Text>{workRecord.notes}</Text>}
-      {components.length > 0 && <DetailGrid details={components} columnCount={2} />}
+      {components.length > 0 && <DetailGrid details={components} columnCount={1} />}
       {readings.length > 0 && <DetailGrid details={readings} columnCount={2} />}
       <PhotoStrip workRecord={workRecord} />
     </View>
