@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { Modal } from 'react-native';
 
 import { PositionPicker } from '@/components/map/views/PositionPicker';
 import { Button } from '@/components/ui/Button';
+import { ModalWindow } from '@/components/ui/ModalWindow';
 import { Screen } from '@/components/ui/Screen';
 import { formatPosition } from '@/lib/format/text';
 import type { Position } from '@/types/api';
@@ -35,13 +35,7 @@ export function PositionModal({
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={title} onClose={onClose}>
       <Screen
         title={title}
         subtitle={pickedPosition ? formatPosition(pickedPosition) : 'Tap the map to place the pin'}
@@ -63,6 +57,6 @@ export function PositionModal({
           onChange={setPickedPosition}
         />
       </Screen>
-    </Modal>
+    </ModalWindow>
   );
 }
