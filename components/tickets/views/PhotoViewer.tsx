@@ -3,11 +3,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { ModalWindow } from '@/components/ui/ModalWindow';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colorsByScheme } from '@/constants/design/colors';
@@ -30,50 +31,41 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const moveIndex = (step: number) => setRequestedIndex(index + step);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Photos"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label="Photos" onClose={onClose}>
       <StatusBar style="light" />
-      {/* A modal is a separate native root, with its own insets and gesture handling. */}
-      <SafeAreaProvider>
-        <GestureHandlerRootView style={styles.fill}>
-          <SafeAreaView style={styles.fill}>
-            <Row style={styles.header}>
-              <Text role="heading" aria-level={2} variant="heading" color="onFill">
-                {`Photo ${index + 1} of ${photos.length}`}
-              </Text>
-              <IconButton icon={X} label="Close" color="onFill" onPress={onClose} />
+      {/* A modal is a separate native root, with its own gesture handling. */}
+      <GestureHandlerRootView style={styles.fill}>
+        <SafeAreaView style={styles.fill}>
+          <Row style={styles.header}>
+            <Text role="heading" aria-level={2} variant="heading" color="onFill">
+              {`Photo ${index + 1} of ${photos.length}`}
+            </Text>
+            <IconButton icon={X} label="Close" color="onFill" onPress={onClose} />
+          </Row>
+          <ZoomableView key={photos[index].id} onSwipe={moveIndex}>
+            <PhotoImage photo={photos[index]} contentFit="contain" />
+          </ZoomableView>
+          {photos.length > 1 && (
+            <Row gap="xxl" style={styles.controls}>
+              <IconButton
+                icon={ChevronLeft}
+                label="Previous photo"
+                color="onFill"
+                disabled={index === 0}
+                onPress={() => moveIndex(-1)}
+              />
+              <IconButton
+                icon={ChevronRight}
+                label="Next photo"
+                color="onFill"
+                disabled={index === photos.length - 1}
+                onPress={() => moveIndex(1)}
+              />
             </Row>
-            <ZoomableView key={photos[index].id} onSwipe={moveIndex}>
-              <PhotoImage photo={photos[index]} contentFit="contain" />
-            </ZoomableView>
-            {photos.length > 1 && (
-              <Row gap="xxl" style={styles.controls}>
-                <IconButton
-                  icon={ChevronLeft}
-                  label="Previous photo"
-                  color="onFill"
-                  disabled={index === 0}
-                  onPress={() => moveIndex(-1)}
-                />
-                <IconButton
-                  icon={ChevronRight}
-                  label="Next photo"
-                  color="onFill"
-                  disabled={index === photos.length - 1}
-                  onPress={() => moveIndex(1)}
-                />
-              </Row>
-            )}
-          </SafeAreaView>
-        </GestureHandlerRootView>
-      </SafeAreaProvider>
-    </Modal>
+          )}
+        </SafeAreaView>
+      </GestureHandlerRootView>
+    </ModalWindow>
   );
 }
 
