@@ -97,6 +97,9 @@ export function describeChangeEntry(
   const after = formatFieldValue(change.after, kind);
   const origin = joinDetails(changeSourceLabels[change.source], userName);
 
+  if (change.review_reason === 'value_not_applied') {
+    return { title: `${label} not saved`, subtitle: joinDetails(after, origin) };
+  }
   if (before === undefined) {
     return { title: `${label} added`, subtitle: joinDetails(after, origin) };
   }
