@@ -15,7 +15,8 @@ export function Row({ gap = 'sm', wraps, style, ...viewProps }: RowProps) {
         {
           flexDirection: 'row',
           alignItems: 'center',
-          gap: spacing[gap],
+          columnGap: spacing[gap],
+          rowGap: spacing[gap],
           flexWrap: wraps ? 'wrap' : 'nowrap',
         },
         style,
