@@ -29,16 +29,14 @@ module.exports = defineConfig([
   globalIgnores(['**/.expo', '.cache', '.data', '**/dist', 'test-results', 'types/api.ts', 'expo-env.d.ts']),
   expoConfig,
   {
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: { 'import/ignore': ['node_modules'], 'import/internal-regex': '^@/' },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
-          'newlines-between': 'always',
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
@@ -61,6 +59,11 @@ module.exports = defineConfig([
   {
     files: ['**/*.test.ts', '**/*.test.tsx'],
     rules: { 'import/no-restricted-paths': 'off' },
+  },
+  {
+    // Playwright requires the first parameter of a fixture to be an object pattern.
+    files: ['test/**/fixtures.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ['**/*.js'],
