@@ -2,6 +2,7 @@ package readmodel
 
 import (
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -77,8 +78,7 @@ func LoadAssets(scope access.Scope, ids []uuid.UUID) ([]api.Asset, error) {
 }
 
 func loadAssetRows(scope access.Scope, ids []uuid.UUID) ([]assetRow, error) {
-	var rows []assetRow
-	err := scope.DB.Raw(`
+	query := scope.DB.Raw(`
 		SELECT id, type_id, reference, lat, lng, street, location_description, status, version,
 			custom, circuit_id, created_at, updated_at,
 			(
@@ -95,8 +95,8 @@ func loadAssetRows(scope access.Scope, ids []uuid.UUID) ([]assetRow, error) {
 				WHERE links.asset_id = assets.id AND links.org_id = assets.org_id AND links.done_at IS NULL
 			) AS open_tickets
 		FROM assets
-		WHERE org_id = ? AND id = ?`, scope.OrgID, database.AnyUUID(ids)).Scan(&rows).Error
-	return rows, err
+		WHERE org_id = ? AND id = ?`, scope.OrgID, database.AnyUUID(ids))
+	return database.CollectRows(query, pgx.RowToStructByNameLax[assetRow])
 }
 
 // toUTCTickets undoes the session's time zone, in which json_agg formats timestamps.

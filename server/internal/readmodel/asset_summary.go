@@ -2,6 +2,7 @@ package readmodel
 
 import (
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"lampwright/server/api"
@@ -20,27 +21,20 @@ func LoadAssetSummariesByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]
 	if len(ids) == 0 {
 		return nil, nil
 	}
-	var summaries []api.AssetSummary
-	err := selectSummaryColumns(scope.InOrganisation()).Find(&summaries, "id = ?", database.AnyUUID(ids)).Error
+	summaries, err := ScanAssetSummaries(scope.InOrganisation().Where("id = ?", database.AnyUUID(ids)))
 	return IndexByID(summaries, func(summary api.AssetSummary) uuid.UUID { return summary.ID }), err
 }
 
-// ScanAssetSummaries runs query, which can select thousands of rows, on the assets table. It must not be called in a transaction.
+// ScanAssetSummaries runs query on the assets table. It can return 25,000 rows, so it avoids reflection for each.
 func ScanAssetSummaries(query *gorm.DB) ([]api.AssetSummary, error) {
+	query = query.Table("assets").Select("id, type_id, reference, lat, lng, street, location_description, status, version")
 	var summary api.AssetSummary
-	// pgx would pass a uuid.UUID its value as text.
 	destinations := []any{
-		(*[16]byte)(&summary.ID), (*[16]byte)(&summary.TypeID), &summary.Reference, &summary.Lat, &summary.Lng,
+		&summary.ID, &summary.TypeID, &summary.Reference, &summary.Lat, &summary.Lng,
 		&summary.Street, &summary.LocationDescription, (*string)(&summary.Status), &summary.Version,
 	}
-	summaries := []api.AssetSummary{}
-	err := database.ForEachRow(selectSummaryColumns(query), destinations, func() error {
-		summaries = append(summaries, summary)
-		return nil
+	return database.CollectRows(query, func(row pgx.CollectableRow) (api.AssetSummary, error) {
+		err := row.Scan(destinations...)
+		return summary, err
 	})
-	return summaries, err
-}
-
-func selectSummaryColumns(query *gorm.DB) *gorm.DB {
-	return query.Table("assets").Select("id, type_id, reference, lat, lng, street, location_description, status, version")
 }

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/oapi-codegen/runtime/types"
 
 	"lampwright/server/api"
@@ -37,11 +38,10 @@ func toDate(date *time.Time) *types.Date {
 
 // loadComponentsByAssetID lists active components first, and among those lanterns first.
 func loadComponentsByAssetID(scope access.Scope, assetIDs []uuid.UUID) (map[uuid.UUID][]api.Component, error) {
-	var components []model.Component
-	err := scope.InOrganisation().
+	query := scope.InOrganisation().Table("components").
 		Where("asset_id = ?", database.AnyUUID(assetIDs)).
-		Order("removed_on DESC NULLS FIRST, is_lantern DESC, kind, created_at DESC, id").
-		Find(&components).Error
+		Order("removed_on DESC NULLS FIRST, is_lantern DESC, kind, created_at DESC, id")
+	components, err := database.CollectRows(query, pgx.RowToStructByNameLax[model.Component])
 
 	componentsByAssetID := make(map[uuid.UUID][]api.Component, len(assetIDs))
 	for _, component := range components {

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -13,9 +14,9 @@ import (
 
 type faultRow struct {
 	model.Fault
-	TicketNumber int
-	TicketStatus api.TicketStatus
-	TicketDueAt  time.Time
+	TicketNumber *int
+	TicketStatus *api.TicketStatus
+	TicketDueAt  *time.Time
 	Notes        []api.FaultNote `gorm:"serializer:json"`
 }
 
@@ -30,8 +31,7 @@ func LoadFaultsByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]api.Faul
 	if len(ids) == 0 {
 		return nil, nil
 	}
-	var rows []faultRow
-	err := scope.DB.Raw(`
+	query := scope.DB.Raw(`
 		SELECT faults.*, tickets.number AS ticket_number, tickets.status AS ticket_status, tickets.due_at AS ticket_due_at,
 			(
 				SELECT json_agg(fault_notes ORDER BY created_at, id)
@@ -39,7 +39,8 @@ func LoadFaultsByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]api.Faul
 			) AS notes
 		FROM faults
 		LEFT JOIN tickets ON tickets.id = faults.ticket_id AND tickets.org_id = faults.org_id
-		WHERE faults.org_id = ? AND faults.id = ?`, scope.OrgID, database.AnyUUID(ids)).Scan(&rows).Error
+		WHERE faults.org_id = ? AND faults.id = ?`, scope.OrgID, database.AnyUUID(ids))
+	rows, err := database.CollectRows(query, pgx.RowToStructByNameLax[faultRow])
 
 	faultsByID := make(map[uuid.UUID]api.Fault, len(rows))
 	for _, row := range rows {
@@ -70,7 +71,7 @@ func toFault(row faultRow) api.Fault {
 		fault.Notes[index].CreatedAt = note.CreatedAt.UTC()
 	}
 	if row.TicketID != nil {
-		fault.Ticket = &api.TicketReference{ID: *row.TicketID, Number: row.TicketNumber, Status: row.TicketStatus, DueAt: row.TicketDueAt}
+		fault.Ticket = &api.TicketReference{ID: *row.TicketID, Number: *row.TicketNumber, Status: *row.TicketStatus, DueAt: *row.TicketDueAt}
 	}
 	return fault
 }

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"lampwright/server/api"
@@ -37,8 +38,8 @@ type historyRow struct {
 	KindOrder    int32
 	Number       int32
 	UserID       uuid.UUID
-	TicketStatus api.TicketStatus
-	TicketDueAt  time.Time
+	TicketStatus *api.TicketStatus
+	TicketDueAt  *time.Time
 	Change       *api.FieldChange `gorm:"serializer:json"`
 }
 
@@ -110,18 +111,18 @@ func loadHistoryRows(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyK
 			lastKey.OccurredAt, lastKey.KindOrder, lastKey.Number, lastKey.ID)
 	}
 	const newestFirst = "occurred_at DESC, kind_order DESC, number DESC, id DESC"
-	var rows []historyRow
-	err := scope.DB.Raw(`
+	query := scope.DB.Raw(`
 		SELECT latest.*
 		FROM assets
 		CROSS JOIN LATERAL (
-			SELECT * FROM (`+historyEntriesSQL+`) AS entries
+			SELECT asset_id, id, kind, occurred_at, kind_order, number, user_id, ticket_status, ticket_due_at, change
+			FROM (`+historyEntriesSQL+`) AS entries
 			WHERE org_id = assets.org_id AND asset_id = assets.id AND ?
 			ORDER BY `+newestFirst+` LIMIT `+strconv.Itoa(limitPerAsset)+`
 		) AS latest
 		WHERE assets.org_id = ? AND assets.id = ?
-		ORDER BY `+newestFirst, cursorCondition, scope.OrgID, database.AnyUUID(assetIDs)).Scan(&rows).Error
-	return rows, err
+		ORDER BY `+newestFirst, cursorCondition, scope.OrgID, database.AnyUUID(assetIDs))
+	return database.CollectRows(query, pgx.RowToStructByNameLax[historyRow])
 }
 
 func toHistoryEntry(row historyRow, faultsByID map[uuid.UUID]api.Fault, workRecordsByID map[uuid.UUID]api.WorkRecord) api.HistoryEntry {
@@ -130,7 +131,7 @@ func toHistoryEntry(row historyRow, faultsByID map[uuid.UUID]api.Fault, workReco
 	case api.HistoryKindFault:
 		entry.Fault = new(faultsByID[row.ID])
 	case api.HistoryKindTicket:
-		entry.Ticket = &api.TicketReference{ID: row.ID, Number: int(row.Number), Status: row.TicketStatus, DueAt: row.TicketDueAt}
+		entry.Ticket = &api.TicketReference{ID: row.ID, Number: int(row.Number), Status: *row.TicketStatus, DueAt: *row.TicketDueAt}
 	case api.HistoryKindChange:
 		entry.Change = row.Change
 	case api.HistoryKindWork:

@@ -2,6 +2,7 @@ package readmodel
 
 import (
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -25,8 +26,7 @@ func loadWorkRecordsByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]api
 	if len(ids) == 0 {
 		return nil, nil
 	}
-	var rows []workRecordRow
-	err := scope.DB.Raw(`
+	query := scope.DB.Raw(`
 		SELECT work_records.*, tickets.number AS ticket_number,
 			(
 				SELECT json_agg(json_build_object('id', id) ORDER BY created_at, id)
@@ -34,7 +34,8 @@ func loadWorkRecordsByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]api
 			) AS photos
 		FROM work_records
 		JOIN tickets ON tickets.id = work_records.ticket_id AND tickets.org_id = work_records.org_id
-		WHERE work_records.org_id = ? AND work_records.id = ?`, scope.OrgID, database.AnyUUID(ids)).Scan(&rows).Error
+		WHERE work_records.org_id = ? AND work_records.id = ?`, scope.OrgID, database.AnyUUID(ids))
+	rows, err := database.CollectRows(query, pgx.RowToStructByNameLax[workRecordRow])
 
 	recordsByID := make(map[uuid.UUID]api.WorkRecord, len(rows))
 	for _, row := range rows {
