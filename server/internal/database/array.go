@@ -34,5 +34,6 @@ func AnyUUID(ids []uuid.UUID) clause.Expr {
 	if len(ids) == 1 {
 		return gorm.Expr("?", ids[0])
 	}
-	return gorm.Expr("ANY(?)", UUIDArray(ids))
+	// The subquery hides the length from the planner, which otherwise reads whole tables for a few thousand ids.
+	return gorm.Expr("ANY((SELECT ?::uuid[])::uuid[])", UUIDArray(ids))
 }
