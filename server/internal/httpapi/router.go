@@ -53,6 +53,7 @@ func NewRouter(server *Server, options RouterOptions) (*gin.Engine, error) {
 		gzip.Gzip(gzip.BestSpeed,
 			gzip.WithMinLength(minCompressedBytes),
 			gzip.WithExcludedPaths([]string{"/photos", "/tile-archive"})),
+		disableCaching,
 		writeErrorResponse,
 		recoverFromPanic,
 	)
@@ -69,6 +70,11 @@ func NewRouter(server *Server, options RouterOptions) (*gin.Engine, error) {
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithInvalidRequest(c, err) },
 	})
 	return router, nil
+}
+
+// disableCaching keeps responses out of a device's HTTP cache, which sign-out does not clear. Photos override it.
+func disableCaching(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
 }
 
 // copyContext keeps Gin's pooled context away from database/sql, which can read it after the handler returns.
