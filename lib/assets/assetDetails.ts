@@ -11,10 +11,18 @@ export interface AssetDetail {
   columnSpan?: number;
 }
 
+const LABEL_WITH_UNIT = /^(.+) \((mm|cm|m|km|kg|W|kW|V|A|lux)\)$/;
+
+/** Turns "Height (m)" and "8" into "Height" and "8 m". */
+function moveUnitToValue(label: string, value: string): AssetDetail {
+  const match = LABEL_WITH_UNIT.exec(label);
+  return match ? { label: match[1], value: `${value} ${match[2]}` } : { label, value };
+}
+
 function describeCustomField(asset: Asset, { key, label, kind, required }: FieldDefinition): AssetDetail {
   const value = Object.hasOwn(asset.custom, key) ? formatFieldValue(asset.custom[key], kind) : undefined;
   if (value !== undefined) {
-    return { label, value };
+    return kind === 'number' ? moveUnitToValue(label, value) : { label, value };
   }
   return required
     ? { label, value: 'Missing', color: 'warning' }

@@ -20,6 +20,15 @@ test('a required field without a value shows as missing', () => {
   expect(listAssetDetails(asset, assetType)[0]).toMatchObject({ label: 'Owner', value: 'Missing' });
 });
 
+test.each([
+  ['Height (m)', { label: 'Height', value: '8 m' }],
+  ['Score (2019)', { label: 'Score (2019)', value: '8' }],
+])('the number field %s is listed as %j', (label, expectedDetail) => {
+  const assetType = { fields: [{ key: 'size', label, kind: 'number' }] };
+
+  expect(listAssetDetails({ ...asset, custom: { size: 8 } }, assetType)[0]).toEqual(expectedDetail);
+});
+
 test('a hidden field is not listed', () => {
   const assetType = { fields: [{ key: 'owner', label: 'Owner', kind: 'text', hidden: true }] };
 
