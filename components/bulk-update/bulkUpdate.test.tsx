@@ -68,6 +68,15 @@ test('confirming updates only the assets that match the filter', async () => {
   expect(listOwners(device)).toEqual(['Parish', 'Council', undefined]);
 });
 
+test('part of a street name offers the whole name', async () => {
+  await openBulkUpdate();
+  await enterText('Street', 'low');
+
+  await pressButton('Low Road');
+
+  expect(screen.getByDisplayValue('Low Road')).toBeOnTheScreen();
+});
+
 test('an empty value is refused rather than clearing the field', async () => {
   await openBulkUpdate();
 

@@ -4,7 +4,6 @@ import { useController } from 'react-hook-form';
 import { toAssetTypeOptions } from '@/components/asset-form/views/assetTypeOptions';
 import { Field } from '@/components/ui/Field';
 import { FieldRow } from '@/components/ui/FieldRow';
-import { FormTextField } from '@/components/ui/FormTextField';
 import type { Option } from '@/components/ui/OptionDialog';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -14,6 +13,7 @@ import { useLookups } from '@/hooks/useLookups';
 import { type BulkFormValues, emptyFieldInput } from '@/lib/bulk/bulkForm';
 
 import { BulkValueInput, toFieldOptions } from './BulkValueInput';
+import { StreetFilterField } from './StreetFilterField';
 import type { BulkForm } from '../data/useBulkForm';
 
 const statusOptions: Option<BulkFormValues['status']>[] = [
@@ -37,14 +37,7 @@ export function BulkFilterSection({ form: { control, setValue }, fields }: BulkF
           value={typeId.value}
           onChange={typeId.onChange}
         />
-        <FormTextField
-          control={control}
-          name="street"
-          label="Street"
-          placeholder="Any street"
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
+        <StreetFilterField control={control} />
       </FieldRow>
       <Field label="Status">
         <SegmentedControl
