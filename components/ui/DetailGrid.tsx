@@ -17,7 +17,8 @@ export function buildOptionalDetail(label: string, value: string | undefined): D
 
 interface DetailGridProps {
   details: Detail[];
-  columnCount?: number;
+  /** "auto" sizes each cell by its text, so a short value moves to the next row instead of wrapping. */
+  columnCount?: number | 'auto';
 }
 
 /** Light labels over semibold values. */
@@ -28,7 +29,12 @@ export function DetailGrid({ details, columnCount = 3 }: DetailGridProps) {
         <View
           key={index}
           accessible
-          style={[styles.cell, { width: `${Math.floor((1000 * columnSpan) / columnCount) / 10}%` }]}
+          style={[
+            styles.cell,
+            columnCount === 'auto'
+              ? styles.autoCell
+              : { width: `${Math.floor((1000 * columnSpan) / columnCount) / 10}%` },
+          ]}
         >
           <Text variant="caption" color="secondary" numberOfLines={2}>
             {label}
@@ -45,4 +51,5 @@ export function DetailGrid({ details, columnCount = 3 }: DetailGridProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   cell: { paddingRight: spacing.sm, gap: 1 },
+  autoCell: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,9 +1,15 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FORM_MAX_WIDTH, MIN_TOUCH_TARGET, PAGE_MAX_WIDTH, spacing } from '@/constants/design/tokens';
+import {
+  COLUMN_GAP,
+  FORM_MAX_WIDTH,
+  MIN_TOUCH_TARGET,
+  PAGE_MAX_WIDTH,
+  spacing,
+} from '@/constants/design/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLayout } from '@/hooks/useLayout';
@@ -27,8 +33,11 @@ export interface ScreenProps {
   toolbar?: ReactNode;
   /** Pinned above the keyboard and the home indicator. Usually a ButtonBar. */
   footer?: ReactNode;
-  /** "page" and "form" scroll, with padding and a capped width. "fill" leaves that to a list or map. */
-  layout?: 'page' | 'form' | 'fill';
+  /**
+   * "page" and "form" scroll, with padding and a capped width. "columns" is a form that holds Columns, and widens
+   * to a page when they are side by side. "fill" leaves scrolling to a list or map.
+   */
+  layout?: 'page' | 'form' | 'columns' | 'fill';
   /** "surface" suits details and forms; "canvas" suits cards. */
   background?: 'canvas' | 'surface';
   onRefresh?: () => unknown;
@@ -36,7 +45,10 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-const maxWidths = { page: PAGE_MAX_WIDTH, form: FORM_MAX_WIDTH, fill: undefined };
+const maxWidths = { page: PAGE_MAX_WIDTH, form: FORM_MAX_WIDTH, columns: FORM_MAX_WIDTH, fill: undefined };
+
+/** Spans a detail pane. On a wider page the buttons stay at the trailing edge. */
+const FOOTER_MAX_WIDTH = 720;
 
 /** The scaffold of every screen, and of each pane of a SplitView. */
 export function Screen({
@@ -58,9 +70,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const refreshControl = usePullToRefresh(onRefresh);
-  const { isTablet } = useLayout();
-  const paddingHorizontal = isTablet && layout === 'page' ? spacing.xl : spacing.lg;
-  const columnStyle = [styles.column, { maxWidth: maxWidths[layout], paddingHorizontal }];
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { isTablet, isWide } = useLayout();
+  const hasTwoColumns = isWide && layout === 'columns';
+  const shownLayout = hasTwoColumns ? 'page' : layout;
+  const paddingHorizontal = isTablet && shownLayout === 'page' ? spacing.xl : spacing.lg;
+  const columnStyle = [styles.column, { maxWidth: maxWidths[shownLayout], paddingHorizontal }];
 
   return (
     // Android draws edge to edge and no longer resizes the window, so both platforms need the padding.
@@ -104,6 +119,9 @@ export function Screen({
             tabIndex={0}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+            scrollEventThrottle={16}
+            style={[styles.scrollView, isScrolled && styles.headerDivider]}
             contentContainerStyle={[columnStyle, styles.content]}
           >
             {children}
@@ -111,7 +129,11 @@ export function Screen({
         )}
 
         <View style={[!!footer && styles.footerBar, { paddingBottom: insets.bottom }]}>
-          {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
+          {footer && (
+            <View style={columnStyle}>
+              <View style={[styles.footer, hasTwoColumns && styles.secondColumn]}>{footer}</View>
+            </View>
+          )}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -129,7 +151,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   titleRow: { rowGap: 0 },
   title: { flexShrink: 1 },
   toolbar: { gap: 6, paddingBottom: spacing.xs },
-  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xl },
+  scrollView: { marginTop: spacing.xs, borderTopWidth: 1, borderTopColor: 'transparent' },
+  headerDivider: { borderTopColor: colors.border },
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
   footerBar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
-  footer: { gap: spacing.sm, paddingVertical: spacing.md },
+  footer: {
+    width: '100%',
+    maxWidth: FOOTER_MAX_WIDTH,
+    alignSelf: 'flex-end',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  secondColumn: { width: '50%', paddingLeft: COLUMN_GAP / 2 },
 }));

@@ -6,9 +6,11 @@ export const radii = { sm: 10, md: 14, lg: 20, full: 999 } as const;
 export const MIN_TOUCH_TARGET = 48;
 
 export const TABLET_MIN_WIDTH = 768;
+export const WIDE_MIN_WIDTH = 1024;
 export const RAIL_WIDTH = 88;
 export const FORM_MAX_WIDTH = 640;
 export const PAGE_MAX_WIDTH = 1100;
+export const COLUMN_GAP = spacing.xxl;
 
 export const fontFamilies = {
   regular: 'Inter_400Regular',

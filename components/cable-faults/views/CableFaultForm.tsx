@@ -7,6 +7,7 @@ import { AssetRow } from '@/components/assets/views/AssetRow';
 import { AssetPickerMap } from '@/components/map/views/AssetPickerMap';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ExpandableList } from '@/components/ui/ExpandableList';
 import { Field } from '@/components/ui/Field';
@@ -89,7 +90,7 @@ export function CableFaultForm({ cableFault, isSaving, error, onSubmit }: CableF
   return (
     <Screen
       title={cableFault ? 'Edit cable fault' : 'New cable fault'}
-      layout="form"
+      layout="columns"
       background="surface"
       hasBackButton
       footer={
@@ -103,39 +104,50 @@ export function CableFaultForm({ cableFault, isSaving, error, onSubmit }: CableF
         </>
       }
     >
-      <FormTextField
-        control={control}
-        name="section_note"
-        label="Suspected section"
-        placeholder="Between the pillar and the first column"
-        multiline
+      <Columns
+        first={
+          <>
+            <FormTextField
+              control={control}
+              name="section_note"
+              label="Suspected section"
+              placeholder="Between the pillar and the first column"
+              multiline
+            />
+            <FormTextField
+              control={control}
+              name="authority_ref"
+              label="Supply authority reference"
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+            <Field label="Status">
+              <SegmentedControl
+                label="Status"
+                options={statusOptions}
+                value={pickedStatus ?? cableFault?.status ?? 'reported'}
+                onChange={setPickedStatus}
+              />
+            </Field>
+          </>
+        }
+        second={
+          <Section
+            title={formatCount(assets.length, 'asset')}
+            action={<Button label="Change on map" variant="ghost" onPress={() => setIsPicking(true)} />}
+          >
+            {addedPillars.length > 0 && (
+              <Banner
+                message={`Every asset supplied by ${addedPillars.map(({ reference }) => reference).join(', ')} is added too.`}
+              />
+            )}
+            <ExpandableList
+              items={assets}
+              renderItem={(asset) => <AssetRow key={asset.id} asset={asset} />}
+            />
+          </Section>
+        }
       />
-      <FormTextField
-        control={control}
-        name="authority_ref"
-        label="Supply authority reference"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <Field label="Status">
-        <SegmentedControl
-          label="Status"
-          options={statusOptions}
-          value={pickedStatus ?? cableFault?.status ?? 'reported'}
-          onChange={setPickedStatus}
-        />
-      </Field>
-      <Section
-        title={formatCount(assets.length, 'asset')}
-        action={<Button label="Change on map" variant="ghost" onPress={() => setIsPicking(true)} />}
-      >
-        {addedPillars.length > 0 && (
-          <Banner
-            message={`Every asset supplied by ${addedPillars.map(({ reference }) => reference).join(', ')} is added too.`}
-          />
-        )}
-        <ExpandableList items={assets} renderItem={(asset) => <AssetRow key={asset.id} asset={asset} />} />
-      </Section>
       {discardPrompt}
     </Screen>
   );

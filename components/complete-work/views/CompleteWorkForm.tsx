@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
@@ -82,7 +83,7 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
         assets[0].street,
         hasStoredDraft && !hasSaveFailed && 'Draft saved',
       )}
-      layout="form"
+      layout="columns"
       background="surface"
       hasBackButton
       scrollRef={scrollRef}
@@ -122,24 +123,37 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
           message="This ticket has been closed. You can still submit your work, and a supervisor will review it."
         />
       )}
+      {!!ticket.instructions && <Banner title="Instructions" message={ticket.instructions} />}
       {assets.length > 1 && (
-        <AssetChecklist
-          assets={assets}
-          checkedIds={includedIds}
-          onChange={assetIds.onChange}
-          error={assetIdsState.error?.message}
+        <Columns
+          first={
+            <AssetChecklist
+              assets={assets}
+              checkedIds={includedIds}
+              onChange={assetIds.onChange}
+              error={assetIdsState.error?.message}
+            />
+          }
+          second={
+            <>
+              {includedAssets.length > 1 && (
+                <SwitchRow
+                  label="Same for all"
+                  hint="Turn this off to record different work for each asset."
+                  value={isSameForAll.value}
+                  onChange={isSameForAll.onChange}
+                />
+              )}
+              {currentAsset && includedAssets.length > 1 && !isSameForAll.value && (
+                <AssetStepper
+                  assets={includedAssets}
+                  currentAsset={currentAsset}
+                  onChange={setRequestedAssetId}
+                />
+              )}
+            </>
+          }
         />
-      )}
-      {includedAssets.length > 1 && (
-        <SwitchRow
-          label="Same for all"
-          hint="Turn this off to record different work for each asset."
-          value={isSameForAll.value}
-          onChange={isSameForAll.onChange}
-        />
-      )}
-      {currentAsset && includedAssets.length > 1 && !isSameForAll.value && (
-        <AssetStepper assets={includedAssets} currentAsset={currentAsset} onChange={setRequestedAssetId} />
       )}
       {currentAsset && (
         <WorkEntryFields

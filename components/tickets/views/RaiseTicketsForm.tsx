@@ -3,7 +3,9 @@ import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import { useMemo, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { EmbeddedMap } from '@/components/map/views/EmbeddedMap';
 import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -15,6 +17,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { priorityLabels } from '@/constants/labels';
 import { useDependencies } from '@/contexts/DependenciesContext';
+import { useLayout } from '@/hooks/useLayout';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 import { raiseTicketsSchema } from '@/lib/tickets/ticketSchemas';
@@ -26,6 +29,8 @@ import { raiseTicketsErrorMessages } from '../data/ticketMessages';
 import { useAssigneeOptions } from '../data/useAssigneeOptions';
 import { useCreateTickets } from '../data/useTicketMutations';
 import { useTicketPreview } from '../data/useTicketPreview';
+
+const MAP_HEIGHT = 300;
 
 const groupingOptions = toOptions<TicketGrouping>({
   per_asset: 'One per asset',
@@ -45,13 +50,15 @@ interface RaiseTicketsFormProps {
 
 export function RaiseTicketsForm({ assets, cableFaultId, onCreated }: RaiseTicketsFormProps) {
   const { createId } = useDependencies();
+  const { isWide } = useLayout();
   const assigneeOptions = useAssigneeOptions();
   const createTickets = useCreateTickets();
   // A double tap, or a retry after a lost reply, sends the same id and so raises nothing twice.
   const [deviceCreatedId, setDeviceCreatedId] = useState(createId);
 
   const assetIds = useMemo(() => assets.map((asset) => asset.id), [assets]);
-  const faultyCount = useMemo(() => assets.filter((asset) => asset.status === 'faulty').length, [assets]);
+  const faultyAssets = useMemo(() => assets.filter((asset) => asset.status === 'faulty'), [assets]);
+  const faultyCount = faultyAssets.length;
   const [hasScopeChoice] = useState(!cableFaultId && faultyCount > 0 && faultyCount < assets.length);
 
   const { control, handleSubmit, formState } = useForm({
@@ -100,7 +107,7 @@ export function RaiseTicketsForm({ assets, cableFaultId, onCreated }: RaiseTicke
     <Screen
       title={assets.length === 1 ? 'Raise ticket' : 'Raise tickets'}
       subtitle={describeAssets(assets, cableFaultId)}
-      layout="form"
+      layout="columns"
       background="surface"
       hasBackButton
       footer={
@@ -116,53 +123,67 @@ export function RaiseTicketsForm({ assets, cableFaultId, onCreated }: RaiseTicke
         </>
       }
     >
-      {hasScopeChoice && (
-        <Field label="Assets">
-          <SegmentedControl
-            label="Assets"
-            options={[
-              { value: true, label: `Only faulty (${formatNumber(faultyCount)})` },
-              { value: false, label: `All (${formatNumber(assets.length)})` },
-            ]}
-            value={onlyFaulty.value}
-            onChange={onlyFaulty.onChange}
-          />
-        </Field>
-      )}
-      {assets.length > 1 && (
-        <Field label="Tickets">
-          <SegmentedControl
-            label="Tickets"
-            options={groupingOptions}
-            value={grouping.value}
-            onChange={grouping.onChange}
-          />
-        </Field>
-      )}
-      <Field label="Priority" hint="Auto takes the priority of the most urgent fault, or P3 with no fault.">
-        <SegmentedControl
-          label="Priority"
-          options={priorityOptions}
-          value={priority.value}
-          onChange={priority.onChange}
-        />
-      </Field>
-      <SelectField<string | null>
-        label="Assign to"
-        options={[{ value: null, label: 'Nobody yet' }, ...assigneeOptions]}
-        value={assigneeId.value}
-        onChange={assigneeId.onChange}
+      <Columns
+        first={
+          <>
+            {hasScopeChoice && (
+              <Field label="Assets">
+                <SegmentedControl
+                  label="Assets"
+                  options={[
+                    { value: true, label: `Only faulty (${formatNumber(faultyCount)})` },
+                    { value: false, label: `All (${formatNumber(assets.length)})` },
+                  ]}
+                  value={onlyFaulty.value}
+                  onChange={onlyFaulty.onChange}
+                />
+              </Field>
+            )}
+            {assets.length > 1 && (
+              <Field label="Tickets">
+                <SegmentedControl
+                  label="Tickets"
+                  options={groupingOptions}
+                  value={grouping.value}
+                  onChange={grouping.onChange}
+                />
+              </Field>
+            )}
+            <Field
+              label="Priority"
+              hint="Auto takes the priority of the most urgent fault, or P3 with no fault."
+            >
+              <SegmentedControl
+                label="Priority"
+                options={priorityOptions}
+                value={priority.value}
+                onChange={priority.onChange}
+              />
+            </Field>
+            <SelectField<string | null>
+              label="Assign to"
+              options={[{ value: null, label: 'Nobody yet' }, ...assigneeOptions]}
+              value={assigneeId.value}
+              onChange={assigneeId.onChange}
+            />
+            <FormTextField
+              control={control}
+              name="instructions"
+              label="Instructions"
+              placeholder="Anything the crew should know"
+              multiline
+            />
+          </>
+        }
+        second={
+          <>
+            {isWide && <EmbeddedMap assets={onlyFaulty.value ? faultyAssets : assets} height={MAP_HEIGHT} />}
+            <QueryContent query={preview} errorMessages={raiseTicketsErrorMessages}>
+              {(data) => <TicketPreviewSummary preview={data} />}
+            </QueryContent>
+          </>
+        }
       />
-      <FormTextField
-        control={control}
-        name="instructions"
-        label="Instructions"
-        placeholder="Anything the crew should know"
-        multiline
-      />
-      <QueryContent query={preview} errorMessages={raiseTicketsErrorMessages}>
-        {(data) => <TicketPreviewSummary preview={data} />}
-      </QueryContent>
       {discardPrompt}
     </Screen>
   );
