@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import Cable from 'lucide-react-native/icons/cable';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -44,11 +45,21 @@ export function AssetActions({ asset }: AssetActionsProps) {
     buttons.push({ label: 'Fix now', icon: Wrench, onPress: () => fixNow(asset.id) });
   }
   if (permissions.includes('manage_tickets')) {
-    buttons.push({
-      label: 'Raise ticket',
-      icon: ClipboardPlus,
-      onPress: () => router.push(`/ticket/new?assetIds=${asset.id}`),
-    });
+    // The server raises no second ticket for an asset without a new fault.
+    const coveringTicket = hasUnticketedFault ? undefined : asset.open_tickets.at(0);
+    buttons.push(
+      coveringTicket
+        ? {
+            label: 'View ticket',
+            icon: ClipboardList,
+            onPress: () => router.push(`/ticket/${coveringTicket.id}`),
+          }
+        : {
+            label: 'Raise ticket',
+            icon: ClipboardPlus,
+            onPress: () => router.push(`/ticket/new?assetIds=${asset.id}`),
+          },
+    );
   }
   if (permissions.includes('edit_assets')) {
     buttons.push({ label: 'Edit', icon: Pencil, onPress: () => router.push(`/asset/edit/${asset.id}`) });

@@ -3,8 +3,8 @@ import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import { AssetRow } from '@/components/assets/views/AssetRow';
+import { DetailMap } from '@/components/assets/views/DetailMap';
 import { TicketReferenceRow } from '@/components/faults/views/TicketReferenceRow';
-import { EmbeddedMap } from '@/components/map/views/EmbeddedMap';
 import { Button } from '@/components/ui/Button';
 import { buildOptionalDetail, DetailGrid } from '@/components/ui/DetailGrid';
 import { ExpandableList } from '@/components/ui/ExpandableList';
@@ -18,11 +18,11 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { formatNumber } from '@/lib/format/numbers';
 import { formatCableFaultNumber, joinDetails } from '@/lib/format/text';
 
-import { useCableFault } from '../data/cableFaultQueries';
-import { formatDaysOpen } from '../data/cableFaultText';
 import { CableFaultActions } from './CableFaultActions';
 import { CableFaultStatusPill } from './CableFaultStatusPill';
 import { StatusSteps } from './StatusSteps';
+import { useCableFault } from '../data/cableFaultQueries';
+import { formatDaysOpen } from '../data/cableFaultText';
 
 interface CableFaultDetailScreenProps {
   cableFaultId: string;
@@ -50,6 +50,7 @@ export function CableFaultDetailScreen({ cableFaultId, hasBackButton }: CableFau
           <IconButton
             icon={Pencil}
             label="Edit cable fault"
+            variant="soft"
             onPress={() => router.push(`/cable-fault/edit/${cableFaultId}`)}
           />
         )
@@ -60,17 +61,17 @@ export function CableFaultDetailScreen({ cableFaultId, hasBackButton }: CableFau
       footer={isEditable && <CableFaultActions key={cableFaultId} cableFault={cableFault} />}
     >
       <StatusSteps status={cableFault.status} />
-      <EmbeddedMap assets={cableFault.assets} height={220} />
+      <DetailMap assets={cableFault.assets} />
       <DetailGrid
         columnCount={2}
         details={[
-          { label: 'Raised', value: formatDateTime(cableFault.raised_at) },
+          { label: 'Reported', value: formatDateTime(cableFault.raised_at) },
           {
             label: cableFault.closed_at ? 'Time to close' : 'Time since reported',
             value: formatDaysOpen(cableFault, now),
           },
-          buildOptionalDetail('Suspected section', cableFault.section_note),
-          buildOptionalDetail('Supply authority reference', cableFault.authority_ref),
+          { ...buildOptionalDetail('Suspected section', cableFault.section_note), columnSpan: 2 },
+          { ...buildOptionalDetail('Supply authority reference', cableFault.authority_ref), columnSpan: 2 },
         ]}
       />
       <Section

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { AssetRow } from '@/components/assets/views/AssetRow';
+import { DetailMap } from '@/components/assets/views/DetailMap';
 import { Banner } from '@/components/ui/Banner';
 import { buildOptionalDetail, DetailGrid } from '@/components/ui/DetailGrid';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,10 +18,10 @@ import { formatDate, toCalendarDate } from '@/lib/format/dates';
 import { formatMoney } from '@/lib/format/numbers';
 import { formatFaultNumber, joinDetails } from '@/lib/format/text';
 
-import { useClaim } from '../data/claimQueries';
 import { ClaimActions, isUndecided } from './ClaimActions';
 import { ClaimStatusPill } from './ClaimStatusPill';
 import { GuaranteeTimeline } from './GuaranteeTimeline';
+import { useClaim } from '../data/claimQueries';
 
 export function ClaimDetailScreen({ claimId, hasBackButton }: { claimId: string; hasBackButton?: boolean }) {
   const router = useRouter();
@@ -87,6 +88,7 @@ export function ClaimDetailScreen({ claimId, hasBackButton }: { claimId: string;
         />
         <AssetRow asset={asset} hasChevron onPress={() => router.push(`/asset/${asset.id}`)} />
       </Section>
+      <DetailMap assets={[asset]} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import Cable from 'lucide-react-native/icons/cable';
 
 import { AssetRow } from '@/components/assets/views/AssetRow';
-import { EmbeddedMap } from '@/components/map/views/EmbeddedMap';
+import { DetailMap } from '@/components/assets/views/DetailMap';
 import { Banner } from '@/components/ui/Banner';
 import { type Detail, DetailGrid } from '@/components/ui/DetailGrid';
 import { PendingScreen } from '@/components/ui/PendingScreen';
@@ -36,7 +36,6 @@ interface FaultDetailScreenProps {
 
 export function FaultDetailScreen({ faultId, prompt, hasBackButton }: FaultDetailScreenProps) {
   const router = useRouter();
-  const { isTablet } = useLayout();
   const { getFaultCode } = useLookups();
   const canManageFaults = usePermission('manage_faults');
   const queuedIds = useQueuedIds();
@@ -89,7 +88,7 @@ export function FaultDetailScreen({ faultId, prompt, hasBackButton }: FaultDetai
       {!!fault.cancel_reason && (
         <Banner tone="neutral" title="Reason for cancelling" message={fault.cancel_reason} />
       )}
-      <EmbeddedMap assets={[fault.asset]} height={isTablet ? 230 : 160} />
+      <DetailMap assets={[fault.asset]} />
       <FaultFacts fault={fault} />
       {fault.ticket && (
         <Section title="Repair">
@@ -105,6 +104,7 @@ export function FaultDetailScreen({ faultId, prompt, hasBackButton }: FaultDetai
 }
 
 function FaultFacts({ fault }: { fault: Fault }) {
+  const { isWide } = useLayout();
   const { getUserName } = useLookups();
   const { formatDateTime } = useDateFormat();
   const details: Detail[] = [
@@ -116,5 +116,5 @@ function FaultFacts({ fault }: { fault: Fault }) {
   if (fault.fixed_at) {
     details.push({ label: 'Fixed', value: formatDateTime(fault.fixed_at) });
   }
-  return <DetailGrid details={details} columnCount={2} />;
+  return <DetailGrid details={details} columnCount={isWide ? 'auto' : 2} />;
 }

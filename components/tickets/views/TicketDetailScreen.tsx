@@ -1,16 +1,19 @@
 import { useRouter } from 'expo-router';
 import Cable from 'lucide-react-native/icons/cable';
 
+import { DetailMap } from '@/components/assets/views/DetailMap';
 import { type Detail, DetailGrid } from '@/components/ui/DetailGrid';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { QueuedPill } from '@/components/ui/QueuedPill';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { ticketStatusLabels } from '@/constants/labels';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { useLookups } from '@/hooks/useLookups';
 import { useTicket } from '@/hooks/useTicket';
 import { useQueuedIds } from '@/hooks/useWriteQueue';
@@ -22,7 +25,6 @@ import type { Ticket } from '@/types/api';
 
 import { EditTicketButton, TicketActions } from './TicketActions';
 import { TicketAssets } from './TicketAssets';
-import { TicketMap } from './TicketMap';
 import { TicketNotices } from './TicketNotices';
 import { TicketStatusPill } from './TicketStatusPill';
 import { TicketWork } from './TicketWork';
@@ -35,6 +37,7 @@ interface TicketDetailScreenProps {
 
 export function TicketDetailScreen({ ticketId, hasBackButton }: TicketDetailScreenProps) {
   const query = useTicket(ticketId);
+  const { isWide } = useLayout();
   const { getFaultCode } = useLookups();
   const { formatDateTime } = useDateFormat();
   const isQueued = useQueuedIds().has(ticketId);
@@ -49,19 +52,34 @@ export function TicketDetailScreen({ ticketId, hasBackButton }: TicketDetailScre
       </Screen>
     );
   }
+
+  const pills = (
+    <>
+      <TicketStatusPill status={ticket.status} />
+      {isQueued && <QueuedPill />}
+    </>
+  );
+  const subtitle = joinDetails(
+    formatTicketNumber(ticket.number),
+    `raised ${lowercaseDayName(formatDateTime(ticket.created_at))}`,
+  );
+  // In a narrow pane the title fills the header's row.
+  const headerProps = isWide
+    ? { titleAccessory: pills, subtitle }
+    : {
+        toolbar: (
+          <Row wraps>
+            {pills}
+            <Text variant="caption" color="secondary">
+              {subtitle}
+            </Text>
+          </Row>
+        ),
+      };
   return (
     <Screen
       title={formatTicketTitle(ticket, getFaultCode)}
-      titleAccessory={
-        <>
-          <TicketStatusPill status={ticket.status} />
-          {isQueued && <QueuedPill />}
-        </>
-      }
-      subtitle={joinDetails(
-        formatTicketNumber(ticket.number),
-        `raised ${lowercaseDayName(formatDateTime(ticket.created_at))}`,
-      )}
+      {...headerProps}
       background="surface"
       hasBackButton={hasBackButton}
       actions={<EditTicketButton ticket={ticket} />}
@@ -98,8 +116,8 @@ function TicketOverview({ ticket }: { ticket: Ticket }) {
 
   return (
     <>
-      <TicketMap ticket={ticket} />
-      <DetailGrid details={details} />
+      <DetailMap assets={ticket.assets} />
+      <DetailGrid details={details} columnCount="auto" />
       {!!ticket.instructions && (
         <Section title="Instructions">
           <Text>{ticket.instructions}</Text>
