@@ -11,6 +11,7 @@ import type { Asset, Fault, FaultDetail } from '@/types/api';
 import { buildOfflineRead, type OfflineRead } from './offlineRead';
 import { useAssets } from './useAssets';
 import { usePendingWrites } from './usePendingWrites';
+import { useQueuedFaults } from './useQueuedFaults';
 
 /** Also reads a fault that is still queued. For an "already reported" one, data is the existing fault. */
 export function useFault(requestedId: string): OfflineRead<FaultDetail> {
@@ -19,6 +20,7 @@ export function useFault(requestedId: string): OfflineRead<FaultDetail> {
   const queuedReport = usePendingWrites()
     .filter((write) => write.kind === 'create_fault')
     .find((write) => write.payload.id === id);
+  const queuedFault = useQueuedFaults().find((fault) => fault.id === id);
   const query = useQuery({
     queryKey: ['faults', 'detail', id],
     queryFn: () => api.get('/faults/{id}', { path: { id } }),
@@ -42,7 +44,7 @@ export function useFault(requestedId: string): OfflineRead<FaultDetail> {
     return { ...cachedFault, asset: toAssetSummary(asset), cable_fault: serverFault?.cable_fault };
   }, [asset, id, queuedReport, serverFault]);
 
-  return buildOfflineRead(fault, queuedReport ? assetRead : query);
+  return buildOfflineRead(queuedFault ?? fault, queuedReport ? assetRead : query);
 }
 
 /** The fault with which the server will answer a queued report that is a duplicate. */

@@ -98,6 +98,60 @@ describe('Report fault', () => {
 
     expect(await screen.findByText('New fault · 7001 · High Street')).toBeVisible();
   });
+
+  test('a queued report that was undone leaves no section in the Faults tab', async () => {
+    const { device } = await openColumn();
+    await device.setOnline(false);
+    await pressText('Report fault');
+    await pressText('Undo');
+
+    await openPath('/faults');
+
+    await screen.findByText('All faults');
+    expect(screen.queryByText('Waiting to sync')).toBeNull();
+  });
+
+  test('closing the code picker with a typed note asks first', async () => {
+    await openColumn('clerk');
+    fireEvent.press(screen.getByLabelText('Choose another fault'));
+    fireEvent.changeText(await screen.findByLabelText('Note'), 'Dark since Monday');
+
+    fireEvent(screen.getByLabelText('What is wrong?'), 'requestClose');
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
+});
+
+describe('an offline report on an asset whose details are not cached', () => {
+  async function reportWithoutDetails() {
+    const device = createTestDevice();
+    await device.addAsset({ reference: '7001' });
+    const { fetch } = device.dependencies.transport;
+    device.dependencies.transport.fetch = async (request) =>
+      request.url.endsWith('/assets/details') ? new Response('{}', { status: 503 }) : fetch(request);
+    await renderApp({ device, role: 'operative' });
+    await tapMarker('7001');
+    await device.setOnline(false);
+    await pressText('Report fault');
+  }
+
+  test('takes a note', async () => {
+    await reportWithoutDetails();
+    await pressText('Add note');
+
+    fireEvent.changeText(await screen.findByLabelText('Note'), 'Dark since Monday');
+    await pressText('Save note');
+
+    expect(await screen.findByText('Dark since Monday')).toBeVisible();
+  });
+
+  test('is listed in the Faults tab', async () => {
+    await reportWithoutDetails();
+
+    await openPath('/faults');
+
+    expect(await screen.findByText('New fault · 7001 · High Street')).toBeVisible();
+  });
 });
 
 describe('Faults tab', () => {

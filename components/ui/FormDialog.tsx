@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import type { ErrorMessages } from '@/services/api/describeError';
@@ -6,8 +6,8 @@ import type { ErrorMessages } from '@/services/api/describeError';
 import { Button } from './Button';
 import { ButtonBar } from './ButtonBar';
 import { Dialog } from './Dialog';
-import { DiscardDialog } from './DiscardDialog';
 import { ErrorBanner } from './ErrorBanner';
+import { useDialogDiscardPrompt } from './useDialogDiscardPrompt';
 
 interface FormDialogProps<Values extends FieldValues, Output> {
   title: string;
@@ -38,8 +38,7 @@ export function FormDialog<Values extends FieldValues, Output>({
   ...titles
 }: FormDialogProps<Values, Output>) {
   const { isDirty } = useFormState({ control: form.control });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const requestClose = () => (isDirty ? setIsConfirmingDiscard(true) : onClose());
+  const { discardPrompt, requestClose } = useDialogDiscardPrompt(isDirty, onClose);
 
   return (
     <Dialog
@@ -61,9 +60,7 @@ export function FormDialog<Values extends FieldValues, Output>({
       {...titles}
     >
       {children}
-      {isConfirmingDiscard && (
-        <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
-      )}
+      {discardPrompt}
     </Dialog>
   );
 }

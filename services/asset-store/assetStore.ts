@@ -9,7 +9,7 @@ import { findAssetFault, toAssetSummary } from '@/lib/writes/recordSet';
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError, ConnectionError } from '@/services/api/errors';
 import type { OverlayRecords, PendingOverlay } from '@/services/write-queue/pendingOverlay';
-import type { Asset, AssetSummary, Bounds } from '@/types/api';
+import type { Asset, AssetSummary, Bounds, FaultDetail } from '@/types/api';
 
 import type { AssetChanges } from './cellTable';
 import type { ServerAssets } from './serverAssets';
@@ -33,6 +33,7 @@ export interface AssetStore {
   loadAssets: (ids: readonly string[]) => Promise<void>;
   retainAssets: ServerAssets['retainAssets'];
   findAssetOfFault: (faultId: string) => Asset | undefined;
+  listQueuedFaults: () => FaultDetail[];
   subscribeToDetails: (listener: () => void) => () => void;
   searchCache: (text: string) => Promise<AssetSearchResult>;
   /** Falls back to searchCache when the server is unreachable. */
@@ -140,6 +141,7 @@ export function createAssetStore(
       [...overlay.getRecords().assets.values(), ...details.itemsById.values()].find((asset) =>
         findAssetFault(asset, faultId),
       ),
+    listQueuedFaults: () => overlay.getRecords().queuedFaults,
     subscribeToDetails: detailChanges.subscribe,
     searchCache,
     searchServer,

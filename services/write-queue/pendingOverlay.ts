@@ -2,12 +2,13 @@ import { createEmitter } from '@/lib/async/emitter';
 import { indexById } from '@/lib/collections';
 import { applyPendingWrites, applyPendingWritesToSummary } from '@/lib/writes/applyPendingWrites';
 import { listAffectedIds } from '@/lib/writes/listAffectedIds';
+import { listQueuedFaults } from '@/lib/writes/listQueuedFaults';
 import { toAssetSummary } from '@/lib/writes/recordSet';
 import type { AssetChanges } from '@/services/asset-store/cellTable';
 import type { ServerAssets } from '@/services/asset-store/serverAssets';
 import type { LookupsStore } from '@/services/session/lookupsStore';
 import type { ServerTickets } from '@/services/ticket-store/serverTickets';
-import type { Asset, AssetSummary, Ticket } from '@/types/api';
+import type { Asset, AssetSummary, FaultDetail, Ticket } from '@/types/api';
 
 import type { WriteQueue } from './writeQueue';
 
@@ -15,6 +16,8 @@ export interface OverlayRecords {
   summaries: Map<string, AssetSummary>;
   assets: Map<string, Asset>;
   tickets: Map<string, Ticket>;
+  /** Includes those of assets whose details are not cached. */
+  queuedFaults: FaultDetail[];
 }
 
 /**
@@ -39,7 +42,12 @@ interface PendingOverlayOptions {
 export function startPendingOverlay(options: PendingOverlayOptions): PendingOverlay {
   const { queue, serverAssets, serverTickets, lookupsStore } = options;
   const changes = createEmitter<OverlayRecords>();
-  let records: OverlayRecords = { summaries: new Map(), assets: new Map(), tickets: new Map() };
+  let records: OverlayRecords = {
+    summaries: new Map(),
+    assets: new Map(),
+    tickets: new Map(),
+    queuedFaults: [],
+  };
   let affectedAssetIds = new Set<string>();
   let releaseAssets = () => {};
 
@@ -82,6 +90,11 @@ export function startPendingOverlay(options: PendingOverlayOptions): PendingOver
       summaries: indexById([...applied.assets.map(toAssetSummary), ...summariesWithoutDetails]),
       assets: appliedAssets,
       tickets: indexById(applied.tickets),
+      queuedFaults: listQueuedFaults(
+        { assets: applied.assets, summariesWithoutDetails },
+        pendingWrites,
+        lookups,
+      ),
     };
     changes.emit(previousRecords);
   }

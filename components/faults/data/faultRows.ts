@@ -1,12 +1,12 @@
 import { faultStatusLabels } from '@/constants/labels';
-import { groupBy } from '@/lib/collections';
+import { groupBy, upsertById } from '@/lib/collections';
+import { UNASSIGNED_NUMBER } from '@/lib/format/text';
 import type { FaultDetail } from '@/types/api';
 
 export interface FaultItemRow {
   type: 'fault';
   id: string;
-  /** Absent for a fault that is still in the write queue. */
-  fault?: FaultDetail;
+  fault: FaultDetail;
 }
 
 /** A header's id is its title. */
@@ -14,8 +14,8 @@ export type FaultRow = FaultItemRow | { type: 'header'; id: string; isUrgent: bo
 
 const URGENT_TITLE = 'Emergency · needs a ticket';
 
-function getSectionTitle({ fault }: FaultItemRow): string {
-  if (!fault) {
+function getSectionTitle(fault: FaultDetail): string {
+  if (fault.number === UNASSIGNED_NUMBER) {
     return 'Waiting to sync';
   }
   if (fault.status !== 'open') {
@@ -26,20 +26,18 @@ function getSectionTitle({ fault }: FaultItemRow): string {
 
 /** Returns undefined while there is nothing to show and the server's list has not loaded. */
 export function buildFaultRows(
-  faults: FaultDetail[] | undefined,
-  queuedFaultIds: string[],
+  serverFaults: FaultDetail[] | undefined,
+  queuedFaults: FaultDetail[],
 ): FaultRow[] | undefined {
-  if (!faults && queuedFaultIds.length === 0) {
+  const faults = upsertById(
+    queuedFaults.filter(({ status }) => status !== 'cancelled'),
+    serverFaults ?? [],
+  );
+  if (!serverFaults && faults.length === 0) {
     return undefined;
   }
-  const serverRows = (faults ?? []).map((fault): FaultItemRow => ({ type: 'fault', id: fault.id, fault }));
-  const queuedRows = queuedFaultIds
-    .filter((id) => !serverRows.some((row) => row.id === id))
-    .map((id): FaultItemRow => ({ type: 'fault', id }));
-
-  const sections = groupBy([...queuedRows, ...serverRows], getSectionTitle);
-  return [...sections].flatMap(([title, rows]): FaultRow[] => [
+  return [...groupBy(faults, getSectionTitle)].flatMap(([title, sectionFaults]): FaultRow[] => [
     { type: 'header', id: title, isUrgent: title === URGENT_TITLE },
-    ...rows,
+    ...sectionFaults.map((fault): FaultRow => ({ type: 'fault', id: fault.id, fault })),
   ]);
 }

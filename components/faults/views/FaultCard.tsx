@@ -3,7 +3,6 @@ import { DuePill } from '@/components/tickets/views/DuePill';
 import { QueuedPill } from '@/components/ui/QueuedPill';
 import { RecordCard, type RecordCardState } from '@/components/ui/RecordCard';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useFault } from '@/hooks/useFault';
 import { useLookups } from '@/hooks/useLookups';
 import { useQueuedIds } from '@/hooks/useWriteQueue';
 import { formatFaultNumber, joinDetails } from '@/lib/format/text';
@@ -45,10 +44,4 @@ export function FaultCard({ fault, ...cardState }: { fault: FaultDetail } & Reco
       {...cardState}
     />
   );
-}
-
-/** A fault that exists only on this device so far. */
-export function QueuedFaultCard({ faultId, ...cardState }: { faultId: string } & RecordCardState) {
-  const { data: fault } = useFault(faultId);
-  return fault?.id === faultId && fault.status !== 'cancelled' && <FaultCard fault={fault} {...cardState} />;
 }

@@ -7,6 +7,7 @@ import { toOptions } from '@/components/ui/OptionDialog';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
+import { useDialogDiscardPrompt } from '@/components/ui/useDialogDiscardPrompt';
 import { faultSourceLabels } from '@/constants/labels';
 import { useLookups } from '@/hooks/useLookups';
 import type { FaultCode, FaultSource } from '@/types/api';
@@ -30,6 +31,7 @@ export function FaultCodePicker({
   onClose,
 }: FaultCodePickerProps) {
   const [note, setNote] = useState('');
+  const { discardPrompt, requestClose } = useDialogDiscardPrompt(note.trim() !== '', onClose);
   const faultCodes = useLookups().fault_codes.filter(
     ({ hidden, is_cable_fault }) => !hidden && !is_cable_fault,
   );
@@ -39,7 +41,7 @@ export function FaultCodePicker({
       title="What is wrong?"
       subtitle={assetReference}
       ignoresBackdropPress={note !== ''}
-      onClose={onClose}
+      onClose={requestClose}
     >
       {onSourceChange && (
         <SegmentedControl
@@ -62,6 +64,7 @@ export function FaultCodePicker({
           />
         ))}
       </Section>
+      {discardPrompt}
     </Dialog>
   );
 }

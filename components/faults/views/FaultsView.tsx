@@ -19,13 +19,13 @@ import { usePermission } from '@/contexts/SessionContext';
 import { useIdSelection } from '@/hooks/useIdSelection';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenItem } from '@/hooks/useOpenItem';
-import { usePendingWrites } from '@/hooks/usePendingWrites';
+import { useQueuedFaults } from '@/hooks/useQueuedFaults';
 import { formatNumber } from '@/lib/format/numbers';
 
 import { type FaultFilter, useFaultList } from '../data/faultQueries';
 import { buildFaultRows, type FaultItemRow, type FaultRow } from '../data/faultRows';
 import { FaultActions } from './FaultActions';
-import { FaultCard, QueuedFaultCard } from './FaultCard';
+import { FaultCard } from './FaultCard';
 import { FaultDetailScreen } from './FaultDetailScreen';
 import { FaultFilters } from './FaultFilters';
 
@@ -43,10 +43,8 @@ export function FaultsView({ segmentControl }: { segmentControl: ReactNode }) {
   const isFiltered = Object.values(query).some(Boolean);
 
   const faultList = useFaultList(query);
-  const queuedFaultIds = usePendingWrites().flatMap((write) =>
-    write.kind === 'create_fault' ? write.payload.id : [],
-  );
-  const rows = buildFaultRows(faultList.data, isFiltered ? [] : queuedFaultIds);
+  const queuedFaults = useQueuedFaults();
+  const rows = buildFaultRows(faultList.data, isFiltered ? [] : queuedFaults);
   const [openRow, setOpenRow] = useOpenItem(
     rows?.find((row) => row.type === 'fault'),
     JSON.stringify(query),
@@ -65,7 +63,7 @@ export function FaultsView({ segmentControl }: { segmentControl: ReactNode }) {
     if (isTablet) {
       return { isSelected: row.id === openRow?.id, onPress: () => setOpenRow(row) };
     }
-    const cableFaultId = row.fault?.cable_fault_id;
+    const cableFaultId = row.fault.cable_fault_id;
     return { onPress: () => router.push(cableFaultId ? `/cable-fault/${cableFaultId}` : `/fault/${row.id}`) };
   }
 
@@ -73,11 +71,7 @@ export function FaultsView({ segmentControl }: { segmentControl: ReactNode }) {
     if (row.type === 'header') {
       return <SectionHeader title={row.id} color={row.isUrgent ? 'danger' : undefined} isInList />;
     }
-    return row.fault ? (
-      <FaultCard fault={row.fault} {...getCardState(row)} />
-    ) : (
-      <QueuedFaultCard faultId={row.id} {...getCardState(row)} />
-    );
+    return <FaultCard fault={row.fault} {...getCardState(row)} />;
   }
 
   return (
@@ -132,7 +126,7 @@ function FaultPane({ row }: { row: FaultItemRow | undefined }) {
       />
     );
   }
-  const cableFaultId = row.fault?.cable_fault_id;
+  const cableFaultId = row.fault.cable_fault_id;
   return cableFaultId ? (
     <CableFaultDetailScreen cableFaultId={cableFaultId} />
   ) : (
