@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 export interface Toast {
   message: string;
+  /** "success" by default. */
   tone?: 'success' | 'warning' | 'danger';
   /** Pressing one also hides the toast. */
   actions?: { label: string; onPress: () => void }[];

@@ -69,7 +69,7 @@ export function ConnectionCard() {
     mutationFn: useAuthService().syncNow,
     onSuccess() {
       if (!connection.store.getState().isOnline) {
-        showToast({ message: 'Still no connection' });
+        showToast({ tone: 'warning', message: 'Still no connection' });
       }
     },
   });

@@ -96,7 +96,7 @@ function RejectionActions({ item, onDiscard, onChangeReference }: RejectionActio
   const referenceConflict = findReferenceConflict(item);
 
   function retryItem(): void {
-    queue.retryItem(item.id).catch((error) => showToast({ message: describeError(error) }));
+    queue.retryItem(item.id).catch((error) => showToast({ tone: 'danger', message: describeError(error) }));
   }
 
   return (
