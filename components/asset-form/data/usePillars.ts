@@ -5,6 +5,7 @@ import { useDebounce } from 'use-debounce';
 import { useApi } from '@/contexts/SessionContext';
 import { useAssetStore } from '@/hooks/useAssetStore';
 import { useLookups } from '@/hooks/useLookups';
+import { createAssetMatcher } from '@/lib/assets/searchAssets';
 import { appendMissing } from '@/lib/collections';
 import { measureDistanceMetres } from '@/lib/geometry/mercator';
 import type { AssetSummary, Position } from '@/types/api';
@@ -43,9 +44,7 @@ export function usePillars(
       ),
   );
 
-  const cachedMatches = cachedPillars.filter(({ reference, street }) =>
-    `${reference} ${street}`.toLowerCase().includes(search.toLowerCase()),
-  );
+  const cachedMatches = cachedPillars.filter(createAssetMatcher(search));
   const pillars = appendMissing(cachedMatches, query.data?.items ?? []).slice(0, MAX_PILLAR_COUNT);
   return { pillars, isLoading: query.isLoading, error: query.error };
 }
