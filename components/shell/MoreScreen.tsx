@@ -6,10 +6,8 @@ import Layers from 'lucide-react-native/icons/layers';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { LinkList } from '@/components/ui/LinkList';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { roleLabels } from '@/constants/labels';
@@ -82,22 +80,15 @@ function MenuSection({ title, links }: { title: string; links: MenuLink[] }) {
   const router = useRouter();
   return (
     <Section title={title} gap="sm">
-      <Card style={styles.card}>
-        {links.map((link, index) => (
-          <ListRow
-            key={link.title}
-            title={link.title}
-            subtitle={link.subtitle}
-            icon={link.icon}
-            tone="primary"
-            hasChevron
-            hasDivider={index < links.length - 1}
-            onPress={() => router.navigate(link.href)}
-          />
-        ))}
-      </Card>
+      <LinkList
+        rows={links.map(({ title, subtitle, icon, href }) => ({
+          title,
+          subtitle,
+          icon,
+          tone: 'primary',
+          onPress: () => router.navigate(href),
+        }))}
+      />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: 0 } });

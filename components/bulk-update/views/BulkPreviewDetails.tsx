@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -88,7 +89,7 @@ function ValueTable({ update: { field, newValueText }, preview }: BulkPreviewDet
 
   return (
     <Section title={field.label} gap="sm">
-      <Card style={tableStyles.table}>
+      <ListCard>
         <Row aria-hidden style={tableStyles.header}>
           <Text variant="caption" color="secondary" style={tableStyles.value}>
             Before
@@ -110,7 +111,7 @@ function ValueTable({ update: { field, newValueText }, preview }: BulkPreviewDet
           />
         ))}
         {otherCount > 0 && <ValueRow before="Other values" after={newValueText} assetCount={otherCount} />}
-      </Card>
+      </ListCard>
     </Section>
   );
 }
@@ -158,7 +159,6 @@ function ValueRow({ before, after, assetCount }: ValueRowProps) {
 const styles = StyleSheet.create({ summary: { flex: 1 } });
 
 const useTableStyles = createThemedStyles(({ colors }) => ({
-  table: { gap: 0, paddingVertical: 0 },
   header: { paddingVertical: spacing.md },
   row: { paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
   value: { flex: 1 },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { OptionDialog } from '@/components/ui/OptionDialog';
 import { Pill } from '@/components/ui/Pill';
@@ -13,8 +14,6 @@ import {
   listDestinations,
 } from '@/lib/import/columnMapping';
 import type { FieldDefinition, ImportColumn, ImportMapping, ImportTarget } from '@/types/api';
-
-import { ListCard } from './ListCard';
 
 const targetTones: Partial<Record<ImportTarget, Tone>> = { ignore: 'neutral', new_field: 'primary' };
 

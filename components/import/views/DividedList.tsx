@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ExpandableList } from '@/components/ui/ExpandableList';
+import { ListCard } from '@/components/ui/ListCard';
 import { spacing } from '@/constants/design/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-
-import { ListCard } from './ListCard';
 
 interface DividedListProps<Item> {
   items: Item[];

@@ -2,11 +2,11 @@ import Hash from 'lucide-react-native/icons/hash';
 import MapPin from 'lucide-react-native/icons/map-pin';
 
 import { FieldRow } from '@/components/ui/FieldRow';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextField } from '@/components/ui/TextField';
 import { findColumnName, listPositionColumns } from '@/lib/import/columnMapping';
 
-import { ListCard } from './ListCard';
 import type { ImportDraft } from '../data/importRequests';
 
 const MAX_PREFIX_LENGTH = 20;

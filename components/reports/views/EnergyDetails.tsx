@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 
 import { Banner } from '@/components/ui/Banner';
+import { LinkList } from '@/components/ui/LinkList';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +11,6 @@ import { joinDetails } from '@/lib/format/text';
 import { buildUnknownWattageRequest, describeEnergyBasis } from '@/lib/reports/energy';
 import type { EnergyBasis, RunReportRequest } from '@/types/api';
 
-import { ListCard } from './ListCard';
 import { PaginationBar } from './PaginationBar';
 import { usePagedReport } from '../data/usePagedReport';
 
@@ -34,7 +34,7 @@ export function UnknownWattageSection({ request }: { request: RunReportRequest }
       <QueryContent query={query}>
         {(result) => (
           <>
-            <ListCard
+            <LinkList
               rows={result.rows.map(({ record_id, values }) => ({
                 icon: CircleQuestionMark,
                 tone: 'warning',

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonBar } from '@/components/ui/ButtonBar';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { toOptions } from '@/components/ui/OptionDialog';
 import { Pill } from '@/components/ui/Pill';
@@ -75,7 +76,7 @@ export function AccountScreen() {
         </Text>
       </Section>
       <Section title="About" gap="sm">
-        <Card style={styles.about}>
+        <ListCard>
           <ListRow icon={Info} title="Lampwright" subtitle={`Version ${appVersion}`} hasDivider />
           <ListRow
             icon={MapPinned}
@@ -83,7 +84,7 @@ export function AccountScreen() {
             subtitle="© OpenStreetMap contributors, under the Open Database License"
             hasDivider={false}
           />
-        </Card>
+        </ListCard>
       </Section>
       {isChangingPassword && <PasswordDialog onClose={() => setIsChangingPassword(false)} />}
     </Screen>
@@ -94,5 +95,4 @@ const styles = StyleSheet.create({
   profile: { gap: spacing.lg },
   identity: { flex: 1, gap: spacing.xs },
   name: { flexShrink: 1 },
-  about: { gap: 0, paddingVertical: 0 },
 });

@@ -3,6 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LinkList } from '@/components/ui/LinkList';
 import { Pill } from '@/components/ui/Pill';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Section } from '@/components/ui/Section';
@@ -13,14 +14,13 @@ import { subjectLabels } from '@/lib/reports/definition';
 import type { ReportDefinition, ReportOverview } from '@/types/api';
 
 import { useSavedReports } from '../../data/useSavedReports';
-import { ListCard } from '../ListCard';
 import { predefinedReports } from '../predefinedReports';
 
 export function PredefinedReportList({ overview }: { overview: ReportOverview }) {
   const router = useRouter();
   return (
     <Section title="Standard reports" gap="sm">
-      <ListCard
+      <LinkList
         rows={Object.entries(predefinedReports).map(([key, report]) => {
           const recordCount = report.countRecords(overview);
           return {
@@ -62,7 +62,7 @@ export function SavedReportList() {
               />
             </Card>
           ) : (
-            <ListCard
+            <LinkList
               rows={reports.map((report) => ({
                 title: report.name,
                 subtitle: describeDefinition(report.definition),

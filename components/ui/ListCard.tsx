@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
+import { Card } from './Card';
 
 /** A card for rows that bring their own vertical padding. */
 export function ListCard({ children }: { children: ReactNode }) {
