@@ -26,3 +26,12 @@ export function appendMissing<Item extends Identified>(items: Item[], additions:
   const itemsById = indexById(items);
   return [...items, ...additions.filter((addition) => !itemsById.has(addition.id))];
 }
+
+/** values without value if it is among them, else with it. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}

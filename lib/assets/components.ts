@@ -1,3 +1,4 @@
+import { sumValues } from '@/lib/collections';
 import { formatDate } from '@/lib/format/dates';
 import { formatWattage } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
@@ -11,7 +12,7 @@ export function listActiveComponents(components: Component[]): Component[] {
 /** The total wattage of the active components, or undefined when none has one. */
 export function calculateLoad(components: Component[]): number | undefined {
   const wattages = listActiveComponents(components).flatMap((component) => component.wattage_w ?? []);
-  return wattages.length > 0 ? wattages.reduce((total, wattage) => total + wattage) : undefined;
+  return wattages.length > 0 ? sumValues(wattages) : undefined;
 }
 
 /** "LED lantern · 42 W". */

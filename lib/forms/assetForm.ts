@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { listActiveComponents } from '@/lib/assets/components';
 import type { Asset, AssetSummary, AssetType, ComponentInput, FieldValues, Position } from '@/types/api';
 
 import { createCustomValuesSchema, listVisibleFields, toCustomTexts } from './customValues';
@@ -74,7 +75,7 @@ export function toAssetFormValues(asset: Asset, assetType: AssetType | undefined
       : null,
     // Hidden fields are included, so that one that is shown again while the form is open is not cleared.
     custom: toCustomTexts(assetType?.fields ?? [], asset.custom),
-    components: asset.components.filter((component) => !component.removed_on),
+    components: listActiveComponents(asset.components),
   };
 }
 

@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import type { FieldKind, Priority, Role } from '@/types/api';
 
-import { createNameSchema, createNumberSchema, MAX_NAME_LENGTH } from './textSchemas';
+import {
+  createNameSchema,
+  createNumberSchema,
+  createRequiredNumberSchema,
+  MAX_NAME_LENGTH,
+} from './textSchemas';
 
 const HOURS_PER_YEAR = 8760;
 const MAX_OPTION_COUNT = 200;
@@ -19,15 +24,13 @@ function resolveTimeZone(name: string): string | undefined {
   }
 }
 
-const BURNING_HOURS_MESSAGE = 'Enter whole hours from 1 to 8,760.';
-
 export const organisationSchema = z.object({
   name: createNameSchema('Enter a name.'),
   default_centre: z.object({ lat: z.number(), lng: z.number() }),
-  annual_burning_hours: createNumberSchema(
-    BURNING_HOURS_MESSAGE,
-    (hours) => hours >= 1 && hours <= HOURS_PER_YEAR,
-  ).pipe(z.int(BURNING_HOURS_MESSAGE)),
+  annual_burning_hours: createRequiredNumberSchema(
+    'Enter whole hours from 1 to 8,760.',
+    (hours) => Number.isInteger(hours) && hours >= 1 && hours <= HOURS_PER_YEAR,
+  ),
   currency: z
     .string()
     .trim()

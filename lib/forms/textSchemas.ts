@@ -36,3 +36,10 @@ export function createNumberSchema(
     return value;
   });
 }
+
+export function createRequiredNumberSchema(
+  message: string,
+  isAllowed?: (value: number) => boolean,
+): z.ZodType<number, string> {
+  return createNumberSchema(message, isAllowed).pipe(z.number(message));
+}

@@ -1,4 +1,5 @@
 import { fieldKindLabels, standardFieldLabels } from '@/constants/labels';
+import { listVisibleFields } from '@/lib/forms/customValues';
 import type {
   AssetType,
   FieldDefinition,
@@ -70,9 +71,7 @@ export function listMappableFields(
   mapping: ImportMapping,
 ): FieldDefinition[] {
   const hasTypeColumn = findColumnName(mapping, 'asset_type') !== undefined;
-  const fields = assetTypes
-    .filter(({ id }) => hasTypeColumn || id === typeId)
-    .flatMap((assetType) => assetType.fields.filter(({ hidden }) => !hidden));
+  const fields = assetTypes.filter(({ id }) => hasTypeColumn || id === typeId).flatMap(listVisibleFields);
   return [...new Map(fields.map((field) => [field.key, field])).values()];
 }
 

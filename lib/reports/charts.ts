@@ -1,5 +1,5 @@
 import type { Tone } from '@/constants/design/colors';
-import { groupBy } from '@/lib/collections';
+import { groupBy, sumValues } from '@/lib/collections';
 import { formatNumber } from '@/lib/format/numbers';
 import type { FieldValue, ReportColumn, ReportResult } from '@/types/api';
 
@@ -60,7 +60,7 @@ function buildChart(result: ReportResult, column: ReportColumn, locale: ReportLo
 
   function measureGroup(groupValue: FieldValue): Pick<ChartItem, 'value' | 'valueText'> {
     const rows = rowsByValue.get(groupValue) ?? [];
-    const value = rows.reduce((sum, row) => sum + Number(row.values[measure.key] ?? 0), 0);
+    const value = sumValues(rows.map((row) => Number(row.values[measure.key] ?? 0)));
     return { value, valueText: isEnergy ? formatEnergy(value) : formatNumber(value) };
   }
 

@@ -1,3 +1,5 @@
+import { sumValues } from '@/lib/collections';
+
 import type { DocumentTable } from './document';
 
 // Sizes in CSS pixels. The page is A4 without its margins at the scale of iOS, which prints largest.
@@ -66,9 +68,12 @@ function calculateColumnWidths({ columns, rows, totalRow }: DocumentTable, chara
     (length) => Math.min(length, MAX_UNBROKEN_CHARACTERS) * characterWidth + 2 * CELL_PADDING,
   );
   const extraWidths = lengths.map((length) => Math.max(0, length - MAX_UNBROKEN_CHARACTERS) * characterWidth);
-  const extraFraction = Math.min(1, Math.max(0, PAGE_WIDTH - sum(baseWidths)) / (sum(extraWidths) || 1));
+  const extraFraction = Math.min(
+    1,
+    Math.max(0, PAGE_WIDTH - sumValues(baseWidths)) / (sumValues(extraWidths) || 1),
+  );
   const widths = baseWidths.map((width, index) => width + extraWidths[index] * extraFraction);
-  return widths.map((width) => width / sum(widths));
+  return widths.map((width) => width / sumValues(widths));
 }
 
 function estimateRowHeight(cells: string[], lineLengths: number[]): number {
@@ -90,8 +95,4 @@ function countLines(text: string, lineLength: number): number {
     }
   }
   return lineCount;
-}
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }

@@ -18,8 +18,3 @@ export function matchesFilter(asset: AssetSummary, { typeIds, statuses }: MapFil
 export function hasStatusFilter({ statuses }: MapFilter): boolean {
   return statuses.length < mapStatuses.length;
 }
-
-/** values without value if it is among them, else with it. */
-export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
-}

@@ -1,3 +1,4 @@
+import { sumValues } from '@/lib/collections';
 import {
   type CellId,
   type CellRange,
@@ -110,7 +111,7 @@ export function createViewLoader(
   return async function loadView(view) {
     const range = getCellRange(view.bounds, summaries.zoom);
     const cachedCellIds = summaries.cellCache.listCellIds().filter((cellId) => containsCell(range, cellId));
-    const cachedSize = sum(cachedCellIds.map(summaries.cellCache.getCellSize));
+    const cachedSize = sumValues(cachedCellIds.map(summaries.cellCache.getCellSize));
     const fitsInMemory = cachedSize <= MAX_ASSET_COUNT * TYPICAL_SUMMARY_SIZE;
     if (fitsInMemory) {
       await summaries.restoreCells(cachedCellIds);
@@ -133,19 +134,15 @@ export function createViewLoader(
 /** The cells stay stale, so the next camera move or invalidation requests them again. */
 function ignoreBackgroundFailure(): void {}
 
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 function sumCounts(cells: CellCount[]): number {
-  return sum(cells.map((cell) => cell.ok_count + cell.faulty_count + cell.in_work_count));
+  return sumValues(cells.map((cell) => cell.ok_count + cell.faulty_count + cell.in_work_count));
 }
 
 function countAssets(assets: AssetSummary[]): Omit<CellCount, 'x' | 'y'> {
   const countStatus = (status: AssetStatus) => assets.filter((asset) => asset.status === status).length;
   return {
-    lat: sum(assets.map((asset) => asset.lat)) / assets.length,
-    lng: sum(assets.map((asset) => asset.lng)) / assets.length,
+    lat: sumValues(assets.map((asset) => asset.lat)) / assets.length,
+    lng: sumValues(assets.map((asset) => asset.lng)) / assets.length,
     ok_count: countStatus('ok'),
     faulty_count: countStatus('faulty'),
     in_work_count: countStatus('in_work'),

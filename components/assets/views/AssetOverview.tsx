@@ -66,7 +66,9 @@ export function AssetOverview({ assetId, onClose }: { assetId: string; onClose: 
           </View>
           <IconButton icon={X} label="Close" variant="soft" onPress={onClose} style={styles.closeButton} />
         </Row>
-        {summary && <AssetActions asset={{ unresolved_faults: [], open_tickets: [], ...summary }} />}
+        {summary && (
+          <AssetActions asset={assetQuery.data ?? { ...summary, unresolved_faults: [], open_tickets: [] }} />
+        )}
       </View>
       <QueryContent query={assetQuery}>{(asset) => <OverviewSections asset={asset} />}</QueryContent>
     </View>

@@ -17,6 +17,7 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { formatReferences } from '@/lib/bulk/bulkFields';
 import type { BulkUpdate } from '@/lib/bulk/bulkForm';
+import { sumValues } from '@/lib/collections';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { formatFieldValue } from '@/lib/format/text';
 import type { BulkPreview } from '@/types/api';
@@ -82,10 +83,7 @@ export function BulkPreviewDetails({
 
 function ValueTable({ update: { field, newValueText }, preview }: BulkPreviewDetailsProps) {
   const tableStyles = useTableStyles();
-  const otherCount = preview.before_values.reduce(
-    (count, row) => count - row.asset_count,
-    preview.asset_count,
-  );
+  const otherCount = preview.asset_count - sumValues(preview.before_values.map((row) => row.asset_count));
 
   return (
     <Section title={field.label} gap="sm">

@@ -6,15 +6,15 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/design/tokens';
 import { useLookups } from '@/hooks/useLookups';
-import { groupBy } from '@/lib/collections';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
+import { summariseSelection } from '@/lib/selection/summariseSelection';
 import type { AssetSummary } from '@/types/api';
 
 export function BulkSelectionSection({ assets }: { assets: AssetSummary[] }) {
   const { getAssetType } = useLookups();
-  const typeCounts = [...groupBy(assets, ({ type_id }) => type_id)].map(
-    ([typeId, typeAssets]) => `${formatNumber(typeAssets.length)} × ${getAssetType(typeId)?.name ?? 'Other'}`,
+  const typeCounts = summariseSelection(assets).typeCounts.map(
+    ({ typeId, count }) => `${formatNumber(count)} × ${getAssetType(typeId)?.name ?? 'Other'}`,
   );
 
   return (

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getAssetTypeIcon } from '@/components/assets/views/assetTypeIcon';
+import { toAssetTypeOptions } from '@/components/asset-form/views/assetTypeOptions';
 import { AssetTypeDialog } from '@/components/settings/views/AssetTypeDialog';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -44,11 +44,7 @@ export function AssetTypeChoice({ typeId, onChange, error }: AssetTypeChoiceProp
         <>
           <SelectField
             label="Asset type"
-            options={asset_types.map(({ id, name, icon }) => ({
-              value: id,
-              label: name,
-              icon: getAssetTypeIcon(icon),
-            }))}
+            options={toAssetTypeOptions(asset_types)}
             value={typeId}
             onChange={onChange}
             error={error}

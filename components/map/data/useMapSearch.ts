@@ -7,6 +7,7 @@ import { useAssetSearch } from '@/hooks/useAssetSearch';
 import { useAssetStore } from '@/hooks/useAssetStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AssetSearchResult } from '@/lib/assets/searchAssets';
+import { normaliseReference } from '@/lib/forms/references';
 import type { SearchResult } from '@/stores/mapStore';
 import type { AssetSummary } from '@/types/api';
 
@@ -26,7 +27,7 @@ interface MapSearch {
 }
 
 function findExactMatch({ items }: AssetSearchResult, text: string): AssetSummary | undefined {
-  return items.find((asset) => asset.reference.toLowerCase() === text.trim().toLowerCase());
+  return items.find((asset) => normaliseReference(asset.reference) === normaliseReference(text));
 }
 
 /** Streets come first, unless text is exactly an asset's reference. */

@@ -13,7 +13,8 @@ import { radii, spacing } from '@/constants/design/tokens';
 import { assetStatusLabels } from '@/constants/labels';
 import { useMapState } from '@/contexts/MapContext';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
-import { mapStatuses, toggleValue } from '@/lib/selection/assetFilter';
+import { toggleValue } from '@/lib/collections';
+import { mapStatuses } from '@/lib/selection/assetFilter';
 import type { AssetStatus } from '@/types/api';
 
 const statusDescriptions = {

@@ -7,7 +7,8 @@ import { spacing } from '@/constants/design/tokens';
 import { assetStatusLabels } from '@/constants/labels';
 import { useMapState } from '@/contexts/MapContext';
 import { useLookups } from '@/hooks/useLookups';
-import { hasStatusFilter, toggleValue } from '@/lib/selection/assetFilter';
+import { toggleValue } from '@/lib/collections';
+import { hasStatusFilter } from '@/lib/selection/assetFilter';
 
 import { LegendDialog } from './LegendDialog';
 import { PANEL_WIDTH, useMapLayout } from '../data/useMapLayout';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parseNumber } from '@/lib/format/numbers';
+import { createRequiredNumberSchema } from '@/lib/forms/textSchemas';
 import { findField } from '@/lib/reports/definition';
 import { getOperandKind, type OperandKind } from '@/lib/reports/filters';
 import type { ReportDateUnit, ReportField, ReportFilter, ReportOperator } from '@/types/api';
@@ -20,19 +20,12 @@ type Operand = Pick<ReportFilter, 'value' | 'values' | 'unit'>;
 
 const unit = z.custom<ReportDateUnit>();
 
-function createNumberSchema(message: string, isValid: (value: number) => boolean) {
-  return z
-    .string()
-    .transform(parseNumber)
-    .refine((value) => value !== undefined && isValid(value), message);
-}
-
 const operandSchemas: Record<OperandKind, z.ZodType<Operand>> = {
   none: z.object({}),
   unit: z.object({ unit }),
   duration: z.object({
     unit,
-    value: createNumberSchema(
+    value: createRequiredNumberSchema(
       `Enter a whole number from 1 to ${MAX_DURATION}`,
       (value) => Number.isInteger(value) && value >= 1 && value <= MAX_DURATION,
     ),
@@ -40,9 +33,9 @@ const operandSchemas: Record<OperandKind, z.ZodType<Operand>> = {
   options: z.object({ values: z.array(z.string()).min(1, 'Choose at least one') }),
   date: z.object({ value: z.iso.date('Choose a date') }),
   bool: z.object({ value: z.stringbool('Choose yes or no') }),
-  number: z.object({ value: createNumberSchema('Enter a number', Number.isFinite) }),
+  number: z.object({ value: createRequiredNumberSchema('Enter a number') }),
   money: z.object({
-    value: createNumberSchema('Enter an amount', (value) =>
+    value: createRequiredNumberSchema('Enter an amount', (value) =>
       /^\d{1,10}(\.\d{1,4})?$/.test(String(value)),
     ).transform(String),
   }),

@@ -4,20 +4,13 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { createNameSchema } from '@/lib/forms/textSchemas';
 import { omitUnavailableFields, restrictToFields } from '@/lib/reports/definition';
 import type { ReportDefinition, ReportFieldList, ReportSubject, SavedReport } from '@/types/api';
 
 import { useReportFields } from './useReportFields';
 
-export const MAX_NAME_LENGTH = 100;
-
-const nameSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name')
-    .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`),
-});
+const nameSchema = z.object({ name: createNameSchema('Enter a name') });
 
 export interface ReportBuilder {
   nameForm: UseFormReturn<z.infer<typeof nameSchema>>;

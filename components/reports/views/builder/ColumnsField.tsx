@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { PickerField } from '@/components/ui/PickerField';
+import { toggleValue } from '@/lib/collections';
 import { findField, MAX_COLUMN_COUNT } from '@/lib/reports/definition';
-import { toggleValue } from '@/lib/selection/assetFilter';
 import type { ReportField } from '@/types/api';
 
 import { toFieldOption } from './fieldOptions';

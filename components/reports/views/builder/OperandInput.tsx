@@ -5,8 +5,8 @@ import { Field } from '@/components/ui/Field';
 import { toOptions } from '@/components/ui/OptionDialog';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
+import { toggleValue } from '@/lib/collections';
 import type { OperandKind } from '@/lib/reports/filters';
-import { toggleValue } from '@/lib/selection/assetFilter';
 import type { ReportColumn, ReportDateUnit, ReportFilter } from '@/types/api';
 
 import { ChipField } from './ChipField';

@@ -11,13 +11,14 @@ import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { useToast } from '@/contexts/ToastContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLayout } from '@/hooks/useLayout';
+import { MAX_NAME_LENGTH } from '@/lib/forms/textSchemas';
 import { describeUnavailableFields } from '@/lib/reports/definition';
 import { describeError } from '@/services/api/describeError';
 import { hasErrorCode } from '@/services/api/errors';
 import type { SavedReport } from '@/types/api';
 
 import { reportErrorMessages } from '../../data/reportErrorMessages';
-import { MAX_NAME_LENGTH, useReportBuilder } from '../../data/useReportBuilder';
+import { useReportBuilder } from '../../data/useReportBuilder';
 import { useSaveReport } from '../../data/useSavedReports';
 import { SavedReportLoader } from '../SavedReportLoader';
 import { DefinitionFields } from './DefinitionFields';

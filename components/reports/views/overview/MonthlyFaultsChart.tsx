@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { getChartColor } from '@/constants/design/chartColors';
 import { radii } from '@/constants/design/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
+import { sumValues } from '@/lib/collections';
 import { formatNumber } from '@/lib/format/numbers';
 import type { MonthlyFaultCount } from '@/types/api';
 
@@ -27,7 +28,7 @@ export function MonthlyFaultsChart({ months }: { months: MonthlyFaultCount[] }) 
         <Row key={name}>
           <View style={[styles.swatch, { backgroundColor: color }]} />
           <Text variant="caption" color="secondary">
-            {`${formatNumber(values.reduce((total, value) => total + value))} ${name}`}
+            {`${formatNumber(sumValues(values))} ${name}`}
           </Text>
         </Row>
       ))}
