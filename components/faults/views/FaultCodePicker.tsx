@@ -10,6 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useDialogDiscardPrompt } from '@/components/ui/useDialogDiscardPrompt';
 import { faultSourceLabels } from '@/constants/labels';
 import { useLookups } from '@/hooks/useLookups';
+import { isFaultCodeReportable } from '@/lib/faults/faultCodes';
 import type { FaultCode, FaultSource } from '@/types/api';
 
 import { PriorityPill, priorityTones } from './PriorityPill';
@@ -32,9 +33,7 @@ export function FaultCodePicker({
 }: FaultCodePickerProps) {
   const [note, setNote] = useState('');
   const { discardPrompt, requestClose } = useDialogDiscardPrompt(note.trim() !== '', onClose);
-  const faultCodes = useLookups().fault_codes.filter(
-    ({ hidden, is_cable_fault }) => !hidden && !is_cable_fault,
-  );
+  const faultCodes = useLookups().fault_codes.filter(isFaultCodeReportable);
 
   return (
     <Dialog

@@ -51,15 +51,13 @@ export function useUploadTileArchive(): {
   return { upload, fraction };
 }
 
-export function useDeleteTileArchive(): UseMutationResult<void, Error, void> {
+export function useDeleteTileArchive(): () => Promise<void> {
   const api = useApi();
   const invalidateTopics = useInvalidateTopics();
   const { showToast } = useToast();
-  return useMutation({
-    async mutationFn() {
-      await api.delete('/tile-archive');
-      await invalidateTopics('lookups');
-      showToast({ message: 'Map removed' });
-    },
-  });
+  return async () => {
+    await api.delete('/tile-archive');
+    await invalidateTopics('lookups');
+    showToast({ message: 'Map removed' });
+  };
 }

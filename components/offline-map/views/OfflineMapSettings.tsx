@@ -1,6 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
 import Upload from 'lucide-react-native/icons/upload';
-import { useState } from 'react';
 
 import { useMapController } from '@/components/map/data/useMapController';
 import { MapCanvas } from '@/components/map/views/MapCanvas';
@@ -8,7 +6,7 @@ import { MapFrame } from '@/components/map/views/MapFrame';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { DetailGrid } from '@/components/ui/DetailGrid';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Row } from '@/components/ui/Row';
@@ -35,7 +33,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 export function OfflineMapSettings() {
   const tileArchive = useLookups().tile_archive;
   const { upload, fraction } = useUploadTileArchive();
-  const [isRemoving, setIsRemoving] = useState(false);
+  const deleteArchive = useDeleteTileArchive();
 
   return (
     <>
@@ -60,13 +58,13 @@ export function OfflineMapSettings() {
           isLoading={upload.isPending}
           onPress={upload.mutate}
         />
-        {tileArchive && (
-          <Button
+        {tileArchive && !upload.isPending && (
+          <DeleteButton
             label="Remove map"
-            icon={Trash}
-            variant="dangerSoft"
-            disabled={upload.isPending}
-            onPress={() => setIsRemoving(true)}
+            confirmTitle="Remove this map?"
+            confirmMessage="Every device goes back to the built-in map. Your assets are not affected."
+            confirmLabel="Remove"
+            onDelete={deleteArchive}
           />
         )}
       </Row>
@@ -76,7 +74,6 @@ export function OfflineMapSettings() {
           OpenStreetMap. Each device downloads it once and then shows it without a connection.
         </Text>
       </Section>
-      {isRemoving && <RemoveArchiveDialog onClose={() => setIsRemoving(false)} />}
     </>
   );
 }
@@ -118,22 +115,5 @@ function ArchiveDetails({ tileArchive }: { tileArchive: TileArchive }) {
         />
       )}
     </>
-  );
-}
-
-function RemoveArchiveDialog({ onClose }: { onClose: () => void }) {
-  const deleteArchive = useDeleteTileArchive();
-  return (
-    <ConfirmDialog
-      title="Remove this map?"
-      message="Every device goes back to the built-in map. Your assets are not affected."
-      confirmLabel="Remove"
-      isDestructive
-      isLoading={deleteArchive.isPending}
-      onConfirm={() => deleteArchive.mutate(undefined, { onSuccess: onClose })}
-      onCancel={onClose}
-    >
-      <ErrorBanner error={deleteArchive.error} />
-    </ConfirmDialog>
   );
 }

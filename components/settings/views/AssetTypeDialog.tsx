@@ -8,6 +8,7 @@ import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { assetTypeIcons } from '@/constants/assetTypeIcons';
 import { useLookups } from '@/hooks/useLookups';
+import { isFaultCodeReportable } from '@/lib/faults/faultCodes';
 import { assetTypeSchema } from '@/lib/forms/settingsSchemas';
 import type { AssetType, CreateAssetTypeRequest } from '@/types/api';
 
@@ -21,9 +22,7 @@ const iconOptions = Object.entries(assetTypeIcons).map(([name, { label }]) => ({
 
 /** Edits assetType or, without one, adds a type. */
 export function AssetTypeDialog({ assetType, onClose }: { assetType?: AssetType; onClose: () => void }) {
-  const faultCodes = useLookups().fault_codes.filter(
-    ({ hidden, is_cable_fault }) => !hidden && !is_cable_fault,
-  );
+  const faultCodes = useLookups().fault_codes.filter(isFaultCodeReportable);
   const form = useForm({
     resolver: zodResolver(assetTypeSchema),
     defaultValues: assetType ?? {

@@ -14,7 +14,7 @@ import { joinDetails } from '@/lib/format/text';
 import type { QueueItem } from '@/services/write-queue/queueItem';
 
 import { ConnectionCard } from './ConnectionCard';
-import { DiscardDialog } from './DiscardDialog';
+import { DiscardItemDialog } from './DiscardItemDialog';
 import { OfflineReadiness } from './OfflineReadiness';
 import { QueueItemCard } from './QueueItemCard';
 import { type ReferenceConflict, ReferenceDialog } from './ReferenceDialog';
@@ -87,7 +87,9 @@ export function SyncScreen() {
           />
         </View>
       </View>
-      {itemToDiscard && <DiscardDialog item={itemToDiscard} onClose={() => setItemToDiscard(undefined)} />}
+      {itemToDiscard && (
+        <DiscardItemDialog item={itemToDiscard} onClose={() => setItemToDiscard(undefined)} />
+      )}
       {referenceConflict && (
         <ReferenceDialog conflict={referenceConflict} onClose={() => setReferenceConflict(undefined)} />
       )}

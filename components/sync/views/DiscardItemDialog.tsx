@@ -8,7 +8,7 @@ import { formatCount } from '@/lib/format/numbers';
 import { listDependentItems } from '@/services/write-queue/itemDependencies';
 import { listPhotos, type QueueItem } from '@/services/write-queue/queueItem';
 
-export function DiscardDialog({ item, onClose }: { item: QueueItem; onClose: () => void }) {
+export function DiscardItemDialog({ item, onClose }: { item: QueueItem; onClose: () => void }) {
   const { queue } = useSessionServices();
   const dependentCount = useStore(queue.store, ({ items }) => listDependentItems(items, [item]).length);
   const discard = useMutation({ mutationFn: () => queue.discardItem(item.id), onSuccess: onClose });
