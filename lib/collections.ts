@@ -35,3 +35,12 @@ export function toggleValue<Value>(values: readonly Value[], value: Value): Valu
 export function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
+
+/** The properties of after whose values differ from those of before. */
+export function pickDifferences<Values extends object>(
+  before: NoInfer<Values>,
+  after: Values,
+): Partial<Values> {
+  const entries = Object.entries(after).filter(([key, value]) => value !== before[key as keyof Values]);
+  return Object.fromEntries(entries) as Partial<Values>;
+}

@@ -219,15 +219,37 @@ describe('Faults tab', () => {
   });
 });
 
-test("an affected asset's sheet leads to its cable fault", async () => {
-  const device = createTestDevice();
+async function addCableFault(device: TestDevice) {
   const assets = [
     await device.addAsset({ reference: '7001' }),
     await device.addAsset({ reference: '7002', lat: 51.5395 }),
   ];
-  await device
+  return device
     .getApi('admin')
     .post('/cable-faults', { body: { asset_ids: assets.map(({ id }) => id), authority_ref: 'DNO-5521' } });
+}
+
+test("editing a cable fault keeps another user's change to a different field", async () => {
+  const device = createTestDevice();
+  const { id } = await addCableFault(device);
+  const adminApi = device.getApi('admin');
+  await renderApp({ device, role: 'supervisor', path: `/cable-fault/edit/${id}` });
+  fireEvent.changeText(await screen.findByLabelText('Suspected section'), 'Outside 41');
+  await adminApi.patch('/cable-faults/{id}', { path: { id }, body: { authority_ref: 'DNO-6000' } });
+
+  await pressText('Save changes');
+
+  await waitFor(async () =>
+    expect(await adminApi.get('/cable-faults/{id}', { path: { id } })).toMatchObject({
+      section_note: 'Outside 41',
+      authority_ref: 'DNO-6000',
+    }),
+  );
+});
+
+test("an affected asset's sheet leads to its cable fault", async () => {
+  const device = createTestDevice();
+  await addCableFault(device);
   await renderApp({ device, role: 'operative' });
   await tapMarker('7001');
 

@@ -1,4 +1,4 @@
-import { indexById } from '@/lib/collections';
+import { indexById, pickDifferences } from '@/lib/collections';
 import type { FieldWrite } from '@/lib/writes/fieldWrite';
 import type { Asset, AssetPatch, ComponentChange, ComponentCorrection, ComponentInput } from '@/types/api';
 
@@ -100,11 +100,6 @@ function getCorrectableValues(component: FormComponent): Omit<ComponentCorrectio
 
 function toComponentInput({ replacedId, ...input }: FormComponent): ComponentInput {
   return input;
-}
-
-function pickDifferences<Values extends object>(before: Values, after: Values): Partial<Values> {
-  const entries = Object.entries(after).filter(([key, value]) => value !== before[key as keyof Values]);
-  return Object.fromEntries(entries) as Partial<Values>;
 }
 
 function isEmpty(collection: object): boolean {

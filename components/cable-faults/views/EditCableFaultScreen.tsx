@@ -1,23 +1,35 @@
+import { useState } from 'react';
+
 import { PendingScreen } from '@/components/ui/PendingScreen';
 import { useGoBack } from '@/hooks/useGoBack';
+import { pickDifferences } from '@/lib/collections';
+import type { CableFault } from '@/types/api';
 
 import { useCableFault, useUpdateCableFault } from '../data/cableFaultQueries';
 import { CableFaultForm } from './CableFaultForm';
 
 export function EditCableFaultScreen({ cableFaultId }: { cableFaultId: string }) {
-  const goBack = useGoBack();
   const cableFaultQuery = useCableFault(cableFaultId);
-  const update = useUpdateCableFault(cableFaultId);
-  if (!cableFaultQuery.data) {
-    return <PendingScreen title="Edit cable fault" hasBackButton query={cableFaultQuery} />;
-  }
+  return cableFaultQuery.data ? (
+    <CableFaultEditor cableFault={cableFaultQuery.data} />
+  ) : (
+    <PendingScreen title="Edit cable fault" hasBackButton query={cableFaultQuery} />
+  );
+}
+
+function CableFaultEditor({ cableFault }: { cableFault: CableFault }) {
+  const goBack = useGoBack();
+  const update = useUpdateCableFault(cableFault.id);
+  // Sending only what the user changed keeps an edit that arrives while the form is open.
+  const [initialCableFault] = useState(cableFault);
+
   return (
     <CableFaultForm
-      cableFault={cableFaultQuery.data}
+      cableFault={cableFault}
       isSaving={update.isPending}
       error={update.error}
       onSubmit={(values, onSaved) =>
-        update.mutate(values, {
+        update.mutate(pickDifferences(initialCableFault, values), {
           onSuccess() {
             onSaved();
             goBack();
