@@ -8,6 +8,7 @@ import { FormSelectField } from '@/components/ui/FormSelectField';
 import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useSession } from '@/contexts/SessionContext';
+import { pickDifferences } from '@/lib/collections';
 import { userPatchSchema } from '@/lib/forms/settingsSchemas';
 import type { User, UserPatch } from '@/types/api';
 
@@ -20,7 +21,8 @@ export function EditUserDialog({ user, onClose }: { user: User; onClose: () => v
   const form = useForm({ resolver: zodResolver(userPatchSchema), defaultValues: { ...user, password: '' } });
   const { control } = form;
   const saveMutation = useSettingsMutation({
-    sendRequest: (api, body: UserPatch) => api.patch('/users/{id}', { path, body }),
+    sendRequest: (api, values: UserPatch) =>
+      api.patch('/users/{id}', { path, body: pickDifferences(user, values) }),
     successMessage: 'User saved',
     onSuccess: onClose,
   });

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { Field } from '@/components/ui/Field';
@@ -6,6 +7,7 @@ import { FormDialog } from '@/components/ui/FormDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { pickDifferences } from '@/lib/collections';
 import { formatTicketNumber } from '@/lib/format/text';
 import { calculateDueAt, PRIORITIES } from '@/lib/tickets/ticketRules';
 import { editTicketSchema } from '@/lib/tickets/ticketSchemas';
@@ -20,10 +22,8 @@ const priorityOptions = PRIORITIES.map((priority) => ({ value: priority, label: 
 export function EditTicketDialog({ ticket, onClose }: { ticket: Ticket; onClose: () => void }) {
   const updateTicket = useUpdateTicket(ticket.id);
   const { formatDateTime } = useDateFormat();
-  const form = useForm({
-    resolver: zodResolver(editTicketSchema),
-    defaultValues: { priority: ticket.priority, instructions: ticket.instructions },
-  });
+  const [initialValues] = useState({ priority: ticket.priority, instructions: ticket.instructions });
+  const form = useForm({ resolver: zodResolver(editTicketSchema), defaultValues: initialValues });
 
   return (
     <FormDialog
@@ -32,7 +32,9 @@ export function EditTicketDialog({ ticket, onClose }: { ticket: Ticket; onClose:
       form={form}
       mutation={updateTicket}
       errorMessages={ticketErrorMessages}
-      onSubmit={(patch) => updateTicket.mutate(patch, { onSuccess: onClose })}
+      onSubmit={(values) =>
+        updateTicket.mutate(pickDifferences(initialValues, values), { onSuccess: onClose })
+      }
       onClose={onClose}
     >
       <Controller
