@@ -1,7 +1,7 @@
 import { createContext, type PropsWithChildren, use, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useOnForeground } from '@/hooks/useOnForeground';
 import { type AuthService, createAuthService } from '@/services/session/authService';
 import type { SessionState } from '@/stores/sessionStore';
 
@@ -18,16 +18,9 @@ export function AuthProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     void authService.start();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        void authService.syncNow();
-      }
-    });
-    return () => {
-      subscription.remove();
-      void authService.stop();
-    };
+    return () => void authService.stop();
   }, [authService]);
+  useOnForeground(authService.syncNow);
 
   return <AuthContext value={authService}>{children}</AuthContext>;
 }

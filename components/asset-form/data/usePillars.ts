@@ -1,9 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { useApi } from '@/contexts/SessionContext';
 import { useAssetStore } from '@/hooks/useAssetStore';
+import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 import { useLookups } from '@/hooks/useLookups';
 import { createAssetMatcher } from '@/lib/assets/searchAssets';
 import { appendMissing } from '@/lib/collections';
@@ -11,7 +11,6 @@ import { measureDistanceMetres } from '@/lib/geometry/mercator';
 import type { AssetSummary, Position } from '@/types/api';
 
 const MAX_PILLAR_COUNT = 30;
-const SEARCH_DELAY_MS = 250;
 
 /** Feeder pillars that match searchText: those on this device, nearest to origin first, and then the server's. */
 export function usePillars(
@@ -23,7 +22,7 @@ export function usePillars(
   const typeIds = useLookups()
     .asset_types.filter(({ is_feeder_pillar }) => is_feeder_pillar)
     .map(({ id }) => id);
-  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedSearch(searchText);
   const query = useQuery({
     queryKey: ['assets', 'pillars', typeIds, search],
     queryFn: () =>

@@ -14,6 +14,7 @@ import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { usePermission } from '@/contexts/SessionContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useGpsFix } from '@/hooks/useGpsFix';
 import { useLayout } from '@/hooks/useLayout';
 import { useLookups } from '@/hooks/useLookups';
 import { joinDetails } from '@/lib/format/text';
@@ -26,7 +27,6 @@ import { DetailsSection } from './DetailsSection';
 import { PositionModal } from './PositionModal';
 import { PositionSection } from './PositionSection';
 import { useAssetForm } from '../data/useAssetForm';
-import { useGpsFix } from '../data/useGpsFix';
 
 interface AssetFormScreenProps {
   /** Without one, the form adds an asset. */

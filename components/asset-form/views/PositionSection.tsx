@@ -10,12 +10,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useDependencies } from '@/contexts/DependenciesContext';
+import type { GpsFix } from '@/hooks/useGpsFix';
 import { formatNumber } from '@/lib/format/numbers';
 import { formatPosition } from '@/lib/format/text';
 import type { PlacedPosition } from '@/lib/forms/assetForm';
 
 import { PositionPreview } from './PositionPreview';
-import type { GpsFix } from '../data/useGpsFix';
 
 /** Columns stand about 30 m apart, so a worse fix could be nearer to the next one. */
 const MAX_GOOD_ACCURACY_METRES = 15;

@@ -1,8 +1,6 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 
-import { useDependencies } from '@/contexts/DependenciesContext';
-import { ApiError } from '@/services/api/errors';
+import { useDeviceCreatedId } from '@/hooks/useDeviceCreatedId';
 import type { CreateCableFaultRequest } from '@/types/api';
 
 import { useCreateCableFault } from '../data/cableFaultQueries';
@@ -10,10 +8,8 @@ import { CableFaultForm } from './CableFaultForm';
 
 export function NewCableFaultScreen() {
   const router = useRouter();
-  const { createId } = useDependencies();
   const creation = useCreateCableFault();
-  // A retry after a lost reply repeats the id. The server replays a refusal too, so one needs a new id.
-  const [deviceCreatedId, setDeviceCreatedId] = useState(createId);
+  const { deviceCreatedId, renewIdAfterRefusal } = useDeviceCreatedId();
 
   function createCableFault(values: CreateCableFaultRequest, onSaved: () => void): void {
     creation.mutate(
@@ -23,11 +19,7 @@ export function NewCableFaultScreen() {
           onSaved();
           router.replace(`/cable-fault/${id}`);
         },
-        onError(error) {
-          if (error instanceof ApiError) {
-            setDeviceCreatedId(createId());
-          }
-        },
+        onError: renewIdAfterRefusal,
       },
     );
   }

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
-import type { PermissionState, PhotoSource } from '@/services/dependencies';
+import { useOnForeground } from '@/hooks/useOnForeground';
+import type { PermissionState, PhotoPicker, PhotoSource } from '@/services/dependencies';
 
 export interface PhotoPermissions {
   permissions: Record<PhotoSource, PermissionState>;
@@ -18,19 +18,8 @@ export function usePhotoPermissions(): PhotoPermissions {
     gallery: 'undetermined',
   });
 
-  useEffect(() => {
-    async function readPermissions(): Promise<void> {
-      const camera = await photoPicker.getPermission('camera');
-      const gallery = await photoPicker.getPermission('gallery');
-      setPermissions({ camera, gallery });
-    }
-    void readPermissions();
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && readPermissions(),
-    );
-    return () => subscription.remove();
-  }, [photoPicker]);
+  useEffect(() => void readPermissions(photoPicker).then(setPermissions), [photoPicker]);
+  useOnForeground(() => readPermissions(photoPicker).then(setPermissions));
 
   async function requestPermission(source: PhotoSource): Promise<boolean> {
     const permission = await photoPicker.requestPermission(source);
@@ -39,4 +28,11 @@ export function usePhotoPermissions(): PhotoPermissions {
   }
 
   return { permissions, requestPermission };
+}
+
+async function readPermissions(photoPicker: PhotoPicker): Promise<PhotoPermissions['permissions']> {
+  return {
+    camera: await photoPicker.getPermission('camera'),
+    gallery: await photoPicker.getPermission('gallery'),
+  };
 }

@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
 import { CableFaultDetailScreen } from '@/components/cable-faults/views/CableFaultDetailScreen';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +15,7 @@ import { SectionHeader } from '@/components/ui/Section';
 import { SelectionButtons } from '@/components/ui/SelectionButtons';
 import { SplitView } from '@/components/ui/SplitView';
 import { usePermission } from '@/contexts/SessionContext';
+import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 import { useIdSelection } from '@/hooks/useIdSelection';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenItem } from '@/hooks/useOpenItem';
@@ -29,8 +29,6 @@ import { FaultCard } from './FaultCard';
 import { FaultDetailScreen } from './FaultDetailScreen';
 import { FaultFilters } from './FaultFilters';
 
-const SEARCH_DELAY_MS = 250;
-
 export function FaultsView({ segmentControl }: { segmentControl: ReactNode }) {
   const router = useRouter();
   const { isTablet } = useLayout();
@@ -38,7 +36,7 @@ export function FaultsView({ segmentControl }: { segmentControl: ReactNode }) {
   const selection = useIdSelection();
   const [filter, setFilter] = useState<FaultFilter>({});
   const [searchText, setSearchText] = useState('');
-  const [search] = useDebounce(searchText.trim() || undefined, SEARCH_DELAY_MS);
+  const search = useDebouncedSearch(searchText) || undefined;
   const query = { ...filter, search };
   const isFiltered = Object.values(query).some(Boolean);
 

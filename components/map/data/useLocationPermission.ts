@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
+import { useOnForeground } from '@/hooks/useOnForeground';
 import type { PermissionState } from '@/services/dependencies';
 
 interface LocationPermission {
@@ -20,13 +20,8 @@ export function useLocationPermission(): LocationPermission {
       .getPermission()
       .then((state) => (state === 'undetermined' ? location.requestPermission() : state))
       .then(setPermission);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') {
-        void location.getPermission().then(setPermission);
-      }
-    });
-    return () => subscription.remove();
   }, [location]);
+  useOnForeground(() => location.getPermission().then(setPermission));
 
   return {
     permission,

@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { useMapStores } from '@/contexts/MapContext';
 import { useAssetSearch } from '@/hooks/useAssetSearch';
 import { useAssetStore } from '@/hooks/useAssetStore';
+import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { AssetSearchResult } from '@/lib/assets/searchAssets';
 import { normaliseReference } from '@/lib/forms/references';
 import type { SearchResult } from '@/stores/mapStore';
 import type { AssetSummary } from '@/types/api';
-
-const SEARCH_DELAY_MS = 200;
 
 interface MapSearch {
   text: string;
@@ -43,7 +41,7 @@ export function useMapSearch(onClose: () => void): MapSearch {
   const { saveRecentResult, openAsset, clearHighlight, setCameraRequest } =
     useMapStores().mapStore.getState();
   const [text, setText] = useState('');
-  const [debouncedText] = useDebounce(text, SEARCH_DELAY_MS);
+  const debouncedText = useDebouncedSearch(text);
   const { data, error, refetch } = useAssetSearch(debouncedText);
 
   function closeSearch(): void {

@@ -1,10 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
-import { useDependencies } from '@/contexts/DependenciesContext';
+import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
+import { useGpsFix } from '@/hooks/useGpsFix';
 import type { TicketQuery } from '@/lib/tickets/ticketList';
-import type { LocationService } from '@/services/dependencies';
 import type { Position, TicketSort, TicketStatus } from '@/types/api';
 
 export type TicketView = 'open' | 'review' | Exclude<TicketStatus, 'assigned'>;
@@ -24,16 +22,13 @@ export interface TicketFilter {
   query: TicketQuery;
 }
 
-const SEARCH_DEBOUNCE_MS = 250;
-
 export function useTicketFilter(): TicketFilter {
-  const { location } = useDependencies();
   const [view, setView] = useState<TicketView>('open');
   const [assigneeId, setAssigneeId] = useState<string>();
   const [searchText, setSearchText] = useState('');
-  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
-  const originRequest = useMutation({ mutationFn: () => requestPosition(location) });
-  const origin = originRequest.data;
+  const search = useDebouncedSearch(searchText);
+  const gps = useGpsFix();
+  const origin = gps.fix;
 
   const query = useMemo(
     (): TicketQuery => ({
@@ -46,13 +41,6 @@ export function useTicketFilter(): TicketFilter {
     [view, assigneeId, search, origin],
   );
 
-  const locationStatuses = {
-    idle: undefined,
-    pending: 'locating',
-    error: 'unavailable',
-    success: origin ? undefined : 'denied',
-  } as const;
-
   return {
     view,
     setView,
@@ -60,15 +48,9 @@ export function useTicketFilter(): TicketFilter {
     setAssigneeId,
     searchText,
     setSearchText,
-    setSort: (sort) => (sort === 'distance' ? originRequest.mutate() : originRequest.reset()),
+    setSort: (sort) => (sort === 'distance' ? gps.requestFix() : gps.cancelFix()),
     origin,
-    locationStatus: locationStatuses[originRequest.status],
+    locationStatus: gps.isLocating ? 'locating' : gps.failure,
     query,
   };
-}
-
-/** Resolves to undefined when the permission is refused. */
-async function requestPosition(location: LocationService): Promise<Position | undefined> {
-  const permission = await location.requestPermission();
-  return permission === 'granted' ? location.getCurrentFix() : undefined;
 }
