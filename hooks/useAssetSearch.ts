@@ -1,12 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { AssetSearchResult } from '@/lib/assets/searchAssets';
+import { MAX_SEARCH_LENGTH } from '@/lib/forms/textSchemas';
 
 import { buildOfflineRead, type OfflineRead } from './offlineRead';
 import { useAssetStore } from './useAssetStore';
 import { useIsOnline } from './useIsOnline';
-
-const MAX_SEARCH_LENGTH = 200;
 
 /** Does not debounce text. data is undefined for blank text, and the previous result while the next one loads. */
 export function useAssetSearch(text: string): OfflineRead<AssetSearchResult> {

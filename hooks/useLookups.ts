@@ -6,6 +6,7 @@ import type { AssetType, FaultCode, Lookups } from '@/types/api';
 export interface IndexedLookups extends Lookups {
   getAssetType: (id: string) => AssetType | undefined;
   getFaultCode: (id: string) => FaultCode | undefined;
+  getFaultLabel: (faultCodeId: string) => string;
   getUserName: (id: string) => string;
 }
 
@@ -20,6 +21,7 @@ function indexLookups(lookups: Lookups): IndexedLookups {
     ...lookups,
     getAssetType: (id) => assetTypes.get(id),
     getFaultCode: (id) => faultCodes.get(id),
+    getFaultLabel: (faultCodeId) => faultCodes.get(faultCodeId)?.label ?? 'Fault',
     getUserName: (id) => userNames.get(id) ?? 'Unknown user',
   };
   indexes.set(lookups, indexedLookups);

@@ -8,6 +8,9 @@ import { getRejection, type PhotoInput, type QueuedPhoto } from '@/services/writ
 import type { EnqueuedWrite } from '@/services/write-queue/writeQueue';
 import { findWriteSubject } from '@/services/write-queue/writeSubject';
 
+export const STORAGE_FAILURE_MESSAGE =
+  'This could not be saved on the device. Free some storage and try again.';
+
 /** The returned function resolves once the write is stored on the device, and rejects if it cannot be. */
 export function useEnqueueWrite(): (write: FieldWrite, photos?: PhotoInput[]) => Promise<EnqueuedWrite> {
   const { queue, assetStore, ticketStore } = useSessionServices();

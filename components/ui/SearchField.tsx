@@ -5,6 +5,7 @@ import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } 
 
 import { radii, spacing } from '@/constants/design/tokens';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
+import { MAX_SEARCH_LENGTH } from '@/lib/forms/textSchemas';
 
 import { useInputStyles } from './Field';
 import { Icon } from './Icon';
@@ -34,7 +35,7 @@ export function SearchField({ isFloating, containerStyle, ...inputProps }: Searc
         placeholderTextColor={colors.textTertiary}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        maxLength={200}
+        maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

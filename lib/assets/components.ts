@@ -16,8 +16,13 @@ export function calculateLoad(components: Component[]): number | undefined {
 }
 
 /** "LED lantern · 42 W". */
-export function describeComponent({ kind, wattage_w }: Component): string {
+export function describeComponent({ kind, wattage_w }: Pick<Component, 'kind' | 'wattage_w'>): string {
   return joinDetails(kind, wattage_w !== undefined && formatWattage(wattage_w));
+}
+
+/** "Philips · 40 W". Empty when neither is known. */
+export function formatComponentRating({ make, wattage_w }: Pick<Component, 'make' | 'wattage_w'>): string {
+  return joinDetails(make, wattage_w !== undefined && formatWattage(wattage_w));
 }
 
 export function describeGuarantee(component: Component, today: string): string {

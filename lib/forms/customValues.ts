@@ -2,9 +2,7 @@ import { z } from 'zod';
 
 import type { AssetType, FieldDefinition, FieldKind, FieldValue, FieldValues } from '@/types/api';
 
-import { createNumberSchema, createTextSchema } from './textSchemas';
-
-const MAX_TEXT_VALUE_LENGTH = 4000;
+import { createNumberSchema, createTextSchema, MAX_NOTE_LENGTH } from './textSchemas';
 
 /** The part of a field definition that an input and its validation need. */
 export type FieldRule = Pick<FieldDefinition, 'label' | 'kind' | 'options' | 'required'>;
@@ -22,7 +20,7 @@ export function listVisibleFields(assetType: AssetType | undefined): FieldDefini
   return assetType?.fields.filter((field) => !field.hidden) ?? [];
 }
 
-const textValueSchema = createTextSchema(MAX_TEXT_VALUE_LENGTH).transform((text) => text || null);
+const textValueSchema = createTextSchema(MAX_NOTE_LENGTH).transform((text) => text || null);
 
 const valueSchemasByKind: Record<FieldKind, z.ZodType<FieldValue, string>> = {
   text: textValueSchema,

@@ -7,6 +7,11 @@ export const MAX_NAME_LENGTH = 100;
 /** The API's limit for a street, location description, make or supplier. */
 export const MAX_DESCRIPTION_LENGTH = 200;
 
+/** The API's limit for a note, a reason, instructions or the text of a custom field. */
+export const MAX_NOTE_LENGTH = 4000;
+
+export const MAX_SEARCH_LENGTH = 200;
+
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()

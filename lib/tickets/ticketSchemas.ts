@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { createTextSchema } from '@/lib/forms/textSchemas';
+import { createTextSchema, MAX_NOTE_LENGTH } from '@/lib/forms/textSchemas';
 
 import { PRIORITIES } from './ticketRules';
 
 /** Instructions, a reason or notes, within the API's limit. */
-export const noteSchema = createTextSchema(4000);
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 const prioritySchema = z.enum(PRIORITIES);
 

@@ -1,8 +1,9 @@
 import { differenceInMilliseconds } from 'date-fns';
 
 import { priorityLabels, responseTimeLabels } from '@/constants/labels';
+import { formatComponentRating } from '@/lib/assets/components';
 import { formatDuration, formatRelativeDay, formatTime } from '@/lib/format/dates';
-import { formatCount, formatNumber, formatWattage } from '@/lib/format/numbers';
+import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 import type {
   AppliedComponentChange,
@@ -55,11 +56,6 @@ export function formatPriority(priority: Priority): string {
 export function formatDistance(metres: number): string {
   const roundedMetres = Math.round(metres / 10) * 10;
   return roundedMetres < 1000 ? `${roundedMetres} m` : `${formatNumber(metres / 1000, 1)} km`;
-}
-
-/** "Philips · 40 W". Empty when neither is known. */
-export function formatComponentRating({ make, wattage_w }: Pick<Component, 'make' | 'wattage_w'>): string {
-  return joinDetails(make, wattage_w !== undefined && formatWattage(wattage_w));
 }
 
 /** One line for each component that change took out or put in. */

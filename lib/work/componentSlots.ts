@@ -1,9 +1,8 @@
-import { listActiveComponents } from '@/lib/assets/components';
+import { formatComponentRating, listActiveComponents } from '@/lib/assets/components';
 import { groupBy } from '@/lib/collections';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 import { toComponentDraft } from '@/lib/forms/componentSchema';
-import { formatComponentRating } from '@/lib/tickets/ticketText';
 import { isLantern } from '@/lib/writes/components';
 import type { Asset, Component } from '@/types/api';
 
@@ -66,7 +65,7 @@ export function createRemoval(slot: ComponentSlot): ComponentChangeDraft {
 }
 
 /** A like-for-like replacement, prefilled with what the components on assetIds have in common. */
-export function createReplacement(slot: ComponentSlot, assetIds: ReadonlySet<string>): ComponentChangeDraft {
+function createReplacement(slot: ComponentSlot, assetIds: ReadonlySet<string>): ComponentChangeDraft {
   const drafts = slot
     .filter((component) => assetIds.has(component.asset_id))
     .map((component) => toComponentDraft({ ...component, installed_on: undefined }));

@@ -113,14 +113,15 @@ function patchComponents(asset: Asset, patch: AssetPatch, origin: ChangeOrigin, 
   );
   const changes = componentChanges.map(({ removed_component, new_component }, index) => ({
     fieldKey: 'component',
-    before: removed_component && describeComponent(removed_component),
-    after: new_component && describeComponent(new_component),
+    before: removed_component && formatComponentValue(removed_component),
+    after: new_component && formatComponentValue(new_component),
     index,
   }));
   return recordChanges(applyComponentChanges(asset, componentChanges), changes, origin);
 }
 
-function describeComponent(component: Component): string {
+/** The text that the server stores in history for a component. */
+function formatComponentValue(component: Component): string {
   const { kind, make, wattage_w, supplier, installed_on, guarantee_months } = component;
   const parts = [
     kind,

@@ -4,7 +4,7 @@ import { type Control, useForm, type UseFormReturn, useWatch } from 'react-hook-
 
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useLookups } from '@/hooks/useLookups';
-import { useEnqueueWrite } from '@/hooks/useWriteQueue';
+import { STORAGE_FAILURE_MESSAGE, useEnqueueWrite } from '@/hooks/useWriteQueue';
 import {
   type AssetFormValues,
   convertCustomTexts,
@@ -78,9 +78,7 @@ export function useAssetForm(storedAsset: Asset | undefined): AssetForm {
       }
       return assetId;
     } catch {
-      form.setError('root', {
-        message: 'This could not be saved on the device. Free some storage and try again.',
-      });
+      form.setError('root', { message: STORAGE_FAILURE_MESSAGE });
       return undefined;
     }
   }

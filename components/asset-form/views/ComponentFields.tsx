@@ -5,7 +5,7 @@ import { DateField } from '@/components/ui/DateField';
 import { FieldRow } from '@/components/ui/FieldRow';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/design/tokens';
-import { formatWattage } from '@/lib/format/numbers';
+import { formatComponentRating } from '@/lib/assets/components';
 import { joinDetails } from '@/lib/format/text';
 import { type ComponentDraft, toComponentDraft } from '@/lib/forms/componentSchema';
 import type { ComponentSuggestion } from '@/types/api';
@@ -82,7 +82,7 @@ function SuggestionChips({ value, onChange, suggestions }: ComponentFieldsProps)
       {matchingSuggestions.map((suggestion, index) => (
         <Chip
           key={index}
-          label={describeSuggestion(suggestion)}
+          label={joinDetails(suggestion.kind, formatComponentRating(suggestion))}
           onPress={() => onChange({ ...toComponentDraft(suggestion), installed_on: value.installed_on })}
         />
       ))}
@@ -91,10 +91,6 @@ function SuggestionChips({ value, onChange, suggestions }: ComponentFieldsProps)
       ))}
     </ChipRow>
   );
-}
-
-function describeSuggestion({ kind, make, wattage_w }: ComponentSuggestion): string {
-  return joinDetails(kind, make, wattage_w !== undefined && formatWattage(wattage_w));
 }
 
 const styles = StyleSheet.create({ fields: { gap: spacing.md } });

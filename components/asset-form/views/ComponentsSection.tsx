@@ -12,8 +12,8 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useDependencies } from '@/contexts/DependenciesContext';
+import { describeComponent } from '@/lib/assets/components';
 import { formatDate } from '@/lib/format/dates';
-import { formatWattage } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 import type { FormComponent } from '@/lib/forms/assetForm';
 import type { Asset, ComponentInput } from '@/types/api';
@@ -58,13 +58,13 @@ export function ComponentsSection({
         </Text>
       )}
       {components.map((component) => {
-        const { id, kind, make, supplier, wattage_w, installed_on } = component;
+        const { id, kind, make, supplier, installed_on } = component;
         return (
           <Row key={id}>
             <View style={styles.summary}>
               <ListRow
                 icon={getComponentIcon(kind)}
-                title={joinDetails(kind, wattage_w !== undefined && formatWattage(wattage_w))}
+                title={describeComponent(component)}
                 subtitle={joinDetails(
                   make,
                   supplier,

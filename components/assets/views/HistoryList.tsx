@@ -31,7 +31,7 @@ import type { HistoryEntry } from '@/types/api';
 
 export function HistoryList({ entries, assetTypeId }: { entries: HistoryEntry[]; assetTypeId: string }) {
   const router = useRouter();
-  const { getAssetType, getFaultCode, getUserName } = useLookups();
+  const { getAssetType, getFaultLabel, getUserName } = useLookups();
   const { formatDay } = useDateFormat();
   const queuedIds = useQueuedIds();
   const canOpenTicket = useCanOpenTicket();
@@ -48,7 +48,7 @@ export function HistoryList({ entries, assetTypeId }: { entries: HistoryEntry[];
   }: HistoryEntry): ListRowProps | undefined {
     if (fault) {
       return {
-        title: getFaultCode(fault.fault_code_id)?.label ?? 'Fault',
+        title: getFaultLabel(fault.fault_code_id),
         subtitle: joinDetails(
           fault.number !== UNASSIGNED_NUMBER && formatFaultNumber(fault.number),
           faultSourceLabels[fault.source],

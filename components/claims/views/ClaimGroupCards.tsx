@@ -22,7 +22,7 @@ interface ClaimGroupCardsProps {
 
 export function ClaimGroupCards({ group, getCardState }: ClaimGroupCardsProps) {
   const styles = useStyles();
-  const { organisation, getFaultCode } = useLookups();
+  const { organisation, getFaultLabel } = useLookups();
   const { formatDay } = useDateFormat();
   return (
     <View style={group.title !== undefined && styles.repeatedClaims}>
@@ -39,7 +39,7 @@ export function ClaimGroupCards({ group, getCardState }: ClaimGroupCardsProps) {
           badge={<ClaimStatusPill status={claim.status} />}
           pills={
             <>
-              <Pill label={getFaultCode(claim.fault.fault_code_id)?.label ?? 'Fault'} />
+              <Pill label={getFaultLabel(claim.fault.fault_code_id)} />
               {!!claim.component.removed_on && <Pill label="Replaced" tone="success" icon={Replace} />}
             </>
           }

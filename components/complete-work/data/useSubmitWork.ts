@@ -1,11 +1,10 @@
 import { useRef } from 'react';
 
-import { STORAGE_FAILURE_MESSAGE } from '@/components/tickets/data/ticketMessages';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLookups } from '@/hooks/useLookups';
-import { useEnqueueWrite } from '@/hooks/useWriteQueue';
+import { STORAGE_FAILURE_MESSAGE, useEnqueueWrite } from '@/hooks/useWriteQueue';
 import { buildWorkSubmission } from '@/lib/work/buildWorkSubmission';
 import type { WorkDraft } from '@/lib/work/workDraft';
 import type { WorkAsset } from '@/lib/work/workSchema';

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { ExpandableList } from '@/components/ui/ExpandableList';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { toggleValue } from '@/lib/collections';
 import { formatNumber } from '@/lib/format/numbers';
 import type { AssetSummary } from '@/types/api';
 
@@ -15,12 +16,6 @@ interface AssetChecklistProps {
 
 export function AssetChecklist({ assets, checkedIds, onChange, error }: AssetChecklistProps) {
   const isEveryAssetChecked = checkedIds.size === assets.length;
-
-  function toggleAsset(id: string): void {
-    onChange(
-      checkedIds.has(id) ? [...checkedIds].filter((checkedId) => checkedId !== id) : [...checkedIds, id],
-    );
-  }
 
   return (
     <Section
@@ -40,7 +35,7 @@ export function AssetChecklist({ assets, checkedIds, onChange, error }: AssetChe
             key={asset.id}
             asset={asset}
             isChecked={checkedIds.has(asset.id)}
-            onPress={() => toggleAsset(asset.id)}
+            onPress={() => onChange(toggleValue([...checkedIds], asset.id))}
           />
         )}
       />

@@ -12,7 +12,7 @@ import { FaultStatusPill } from './FaultStatusPill';
 import { PriorityPill } from './PriorityPill';
 
 export function FaultCard({ fault, ...cardState }: { fault: FaultDetail } & RecordCardState) {
-  const { getFaultCode } = useLookups();
+  const { getFaultLabel } = useLookups();
   const { formatDateTime } = useDateFormat();
   const isQueued = useQueuedIds().has(fault.id);
   if (fault.cable_fault) {
@@ -26,7 +26,7 @@ export function FaultCard({ fault, ...cardState }: { fault: FaultDetail } & Reco
   }
   return (
     <RecordCard
-      title={getFaultCode(fault.fault_code_id)?.label ?? 'Fault'}
+      title={getFaultLabel(fault.fault_code_id)}
       subtitle={joinDetails(formatFaultNumber(fault.number), fault.asset.reference, fault.asset.street)}
       badge={<PriorityPill priority={fault.priority} />}
       pills={

@@ -11,6 +11,7 @@ import { useDialogDiscardPrompt } from '@/components/ui/useDialogDiscardPrompt';
 import { faultSourceLabels } from '@/constants/labels';
 import { useLookups } from '@/hooks/useLookups';
 import { isFaultCodeReportable } from '@/lib/faults/faultCodes';
+import { MAX_NOTE_LENGTH } from '@/lib/forms/textSchemas';
 import type { FaultCode, FaultSource } from '@/types/api';
 
 import { PriorityPill, priorityTones } from './PriorityPill';
@@ -50,7 +51,13 @@ export function FaultCodePicker({
           onChange={onSourceChange}
         />
       )}
-      <TextField label="Note" placeholder="Optional" maxLength={4000} value={note} onChangeText={setNote} />
+      <TextField
+        label="Note"
+        placeholder="Optional"
+        maxLength={MAX_NOTE_LENGTH}
+        value={note}
+        onChangeText={setNote}
+      />
       <Section title="Tap a fault to report it">
         {faultCodes.map((faultCode) => (
           <ListRow

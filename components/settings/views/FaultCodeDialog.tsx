@@ -1,23 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 
+import { priorityOptions } from '@/components/faults/views/priorityOptions';
 import { Field } from '@/components/ui/Field';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { toOptions } from '@/components/ui/OptionDialog';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { priorityLabels, responseTimeLabels } from '@/constants/labels';
-import { joinDetails } from '@/lib/format/text';
 import { faultCodeSchema } from '@/lib/forms/settingsSchemas';
 import type { CreateFaultCodeRequest, FaultCode } from '@/types/api';
 
 import { settingsErrorMessages, useSettingsMutation } from '../data/useSettingsMutation';
-
-const priorityOptions = toOptions(priorityLabels).map(({ value, label }) => ({
-  value,
-  label: joinDetails(label, responseTimeLabels[value]),
-}));
 
 /** Edits faultCode or, without one, adds a code. */
 export function FaultCodeDialog({ faultCode, onClose }: { faultCode?: FaultCode; onClose: () => void }) {

@@ -1,9 +1,6 @@
 import type { ErrorMessages } from '@/services/api/describeError';
 import type { ReviewReason } from '@/types/api';
 
-export const STORAGE_FAILURE_MESSAGE =
-  'This could not be saved on the device. Free some storage and try again.';
-
 export const ticketErrorMessages: ErrorMessages = {
   not_found: 'This ticket does not exist.',
   not_permitted: 'This ticket is not assigned to you.',

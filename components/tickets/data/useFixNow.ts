@@ -3,9 +3,7 @@ import { useRef } from 'react';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useToast } from '@/contexts/ToastContext';
-import { useEnqueueWrite } from '@/hooks/useWriteQueue';
-
-import { STORAGE_FAILURE_MESSAGE } from './ticketMessages';
+import { STORAGE_FAILURE_MESSAGE, useEnqueueWrite } from '@/hooks/useWriteQueue';
 
 /** The returned function queues a ticket for the asset, assigned to the user, and opens Complete work on it. */
 export function useFixNow(): (assetId: string) => Promise<void> {

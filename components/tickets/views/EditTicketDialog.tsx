@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { priorityOptions } from '@/components/faults/views/priorityOptions';
 import { Field } from '@/components/ui/Field';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -9,15 +10,13 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { pickDifferences } from '@/lib/collections';
 import { formatTicketNumber } from '@/lib/format/text';
-import { calculateDueAt, PRIORITIES } from '@/lib/tickets/ticketRules';
+import { calculateDueAt } from '@/lib/tickets/ticketRules';
 import { editTicketSchema } from '@/lib/tickets/ticketSchemas';
-import { formatPriority, lowercaseDayName } from '@/lib/tickets/ticketText';
+import { lowercaseDayName } from '@/lib/tickets/ticketText';
 import type { Ticket } from '@/types/api';
 
 import { ticketErrorMessages } from '../data/ticketMessages';
 import { useUpdateTicket } from '../data/useTicketMutations';
-
-const priorityOptions = PRIORITIES.map((priority) => ({ value: priority, label: formatPriority(priority) }));
 
 export function EditTicketDialog({ ticket, onClose }: { ticket: Ticket; onClose: () => void }) {
   const updateTicket = useUpdateTicket(ticket.id);

@@ -11,14 +11,13 @@ import { Row } from '@/components/ui/Row';
 import { usePermission } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useEnqueueWrite } from '@/hooks/useWriteQueue';
+import { STORAGE_FAILURE_MESSAGE, useEnqueueWrite } from '@/hooks/useWriteQueue';
 import { isTicketOpen } from '@/lib/tickets/ticketRules';
 import type { Ticket } from '@/types/api';
 
 import { AssignTicketDialog } from './AssignTicketDialog';
 import { CancelTicketDialog } from './CancelTicketDialog';
 import { EditTicketDialog } from './EditTicketDialog';
-import { STORAGE_FAILURE_MESSAGE } from '../data/ticketMessages';
 
 /** The state of a dialog for an online-only action. Offline, opening it explains that instead. */
 function useOnlineDialog(): { isOpen: boolean; open: () => void; close: () => void } {

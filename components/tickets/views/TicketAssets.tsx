@@ -70,7 +70,7 @@ function TicketAssetRow({ asset, faults }: { asset: TicketAsset; faults: Fault[]
 
 function FaultLines({ fault }: { fault: Fault }) {
   const styles = useStyles();
-  const { getFaultCode } = useLookups();
+  const { getFaultLabel } = useLookups();
   const details = joinDetails(
     formatFaultNumber(fault.number),
     faultSourceLabels[fault.source],
@@ -79,7 +79,7 @@ function FaultLines({ fault }: { fault: Fault }) {
   return (
     <View style={styles.fault}>
       <Text variant="caption" color="secondary">
-        <Text variant="captionStrong">{getFaultCode(fault.fault_code_id)?.label ?? 'Fault'}</Text>
+        <Text variant="captionStrong">{getFaultLabel(fault.fault_code_id)}</Text>
         {` · ${details}`}
       </Text>
       {fault.notes.map((note) => (
