@@ -1,5 +1,5 @@
 import { assetStatusLabels } from '@/constants/labels';
-import { calculateLoad } from '@/lib/assets/components';
+import { calculateLoad, listActiveComponents } from '@/lib/assets/components';
 import { listVisibleFields } from '@/lib/forms/customValues';
 import { isLantern } from '@/lib/writes/components';
 import type { Asset, Component, FieldValue } from '@/types/api';
@@ -21,7 +21,7 @@ const standardColumns: Column[] = [
   ['Latitude', (asset) => asset.lat],
   ['Longitude', (asset) => asset.lng],
   ['Circuit', (asset) => asset.circuit_reference],
-  ['Wattage (W)', sumWattage],
+  ['Wattage (W)', (asset) => calculateLoad(asset.components)],
   ['Lantern make', (asset) => getLanternValue(asset, 'make')],
   ['Lantern supplier', (asset) => getLanternValue(asset, 'supplier')],
   ['Lantern install date', (asset) => getLanternValue(asset, 'installed_on')],
@@ -48,14 +48,9 @@ export const assetExportRoutes = [
   }),
 ];
 
-/** Returns undefined when no active component has a wattage. */
-export function sumWattage(asset: Asset): number | undefined {
-  return calculateLoad(asset.components);
-}
-
 /** Returns undefined unless the active lanterns agree. */
 function getLanternValue(asset: Asset, property: keyof Component): FieldValue | undefined {
-  const lanterns = asset.components.filter((component) => isLantern(component) && !component.removed_on);
+  const lanterns = listActiveComponents(asset.components).filter(isLantern);
   const [value, ...otherValues] = new Set(lanterns.map((lantern) => lantern[property]));
   return otherValues.length === 0 ? value : undefined;
 }

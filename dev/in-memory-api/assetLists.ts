@@ -1,10 +1,12 @@
+import { countCellAssets } from '@/lib/assets/countCellAssets';
 import { searchAssets } from '@/lib/assets/searchAssets';
 import { groupBy } from '@/lib/collections';
 import { containsPosition } from '@/lib/geometry/bounds';
-import { projectPosition } from '@/lib/geometry/mercator';
+import { getCellId } from '@/lib/geometry/cells';
 import { selectInPolygon } from '@/lib/geometry/polygon';
+import { MAX_SELECTION_SIZE } from '@/lib/selection/selectionLimit';
 import { toAssetSummary } from '@/lib/writes/recordSet';
-import type { Asset, AssetStatus, CellCount, Position } from '@/types/api';
+import type { Asset } from '@/types/api';
 
 import { getPage } from './pagination';
 import { listActiveAssets, sortByReference, toAssetResponse } from './queries';
@@ -30,8 +32,8 @@ export const assetListRoutes = [
   }),
 
   defineRoute('get', '/assets/cells', 'read_assets', ({ state }, { query }) => {
-    const cells = groupBy(filterAssets(state, query), (asset) => JSON.stringify(getTile(asset, query.zoom)));
-    return { items: [...cells.values()].map((assets) => summariseCell(assets, query.zoom)) };
+    const cells = groupBy(filterAssets(state, query), (asset) => getCellId(asset, query.zoom));
+    return { items: [...cells.values()].map((assets) => countCellAssets(assets, query.zoom)) };
   }),
 
   defineRoute('post', '/assets/details', 'read_assets', ({ state }, { body }) => {
@@ -42,7 +44,7 @@ export const assetListRoutes = [
 
   defineRoute('post', '/assets/select', 'read_assets', ({ state }, { body }) => {
     const assets = selectInPolygon(filterAssets(state, body), body.polygon);
-    return { items: requireAssetLimit(assets, 'polygon', 2000).map(toAssetSummary) };
+    return { items: requireAssetLimit(assets, 'polygon', MAX_SELECTION_SIZE).map(toAssetSummary) };
   }),
 ];
 
@@ -57,23 +59,4 @@ function filterAssets(
       (type_ids.length === 0 || type_ids.includes(asset.type_id)) &&
       (!circuit_id || asset.circuit_id === circuit_id),
   );
-}
-
-function getTile(position: Position, zoom: number): Pick<CellCount, 'x' | 'y'> {
-  const { x, y } = projectPosition(position);
-  return { x: Math.floor(x * 2 ** zoom), y: Math.floor(y * 2 ** zoom) };
-}
-
-function summariseCell(assets: Asset[], zoom: number): CellCount {
-  const countStatus = (status: AssetStatus) => assets.filter((asset) => asset.status === status).length;
-  const calculateMean = (axis: keyof Position) =>
-    assets.reduce((sum, asset) => sum + asset[axis], 0) / assets.length;
-  return {
-    ...getTile(assets[0], zoom),
-    lat: calculateMean('lat'),
-    lng: calculateMean('lng'),
-    ok_count: countStatus('ok'),
-    faulty_count: countStatus('faulty'),
-    in_work_count: countStatus('in_work'),
-  };
 }

@@ -1,9 +1,10 @@
 import { standardFieldLabels } from '@/constants/labels';
+import { listActiveComponents } from '@/lib/assets/components';
 import { upsertById } from '@/lib/collections';
 import { listVisibleFields } from '@/lib/forms/customValues';
 import { applyCustomValues, type ChangeOrigin, recordChanges } from '@/lib/writes/assetFields';
 import { patchStandardFields } from '@/lib/writes/assetWrites';
-import { buildComponent } from '@/lib/writes/components';
+import { buildComponent, isLantern } from '@/lib/writes/components';
 import type { Asset, FieldValue } from '@/types/api';
 
 import { getById } from './refusals';
@@ -27,8 +28,8 @@ export function readValues(state: ApiState, asset: Asset, key: string): StoredVa
   }
   const property = toLanternProperty(key);
   if (property) {
-    return asset.components
-      .filter(({ kind, removed_on }) => /lantern/i.test(kind) && !removed_on)
+    return listActiveComponents(asset.components)
+      .filter(isLantern)
       .map((lantern) => ({
         assetId,
         componentId: lantern.id,

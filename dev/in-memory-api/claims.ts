@@ -66,7 +66,7 @@ export function sumAmounts(claims: Pick<Claim, 'amount'>[]): string {
   return String(scaledTotal / AMOUNT_SCALE);
 }
 
-export function toClaim(state: ApiState, { assetId, ...claim }: StoredClaim): Claim {
+function toClaim(state: ApiState, { assetId, ...claim }: StoredClaim): Claim {
   const asset = getById(state.assets, 'asset', assetId);
   return {
     ...claim,

@@ -1,3 +1,4 @@
+import { listActiveComponents } from '@/lib/assets/components';
 import type { Asset, ComponentSuggestion } from '@/types/api';
 
 import { listActiveAssets } from './queries';
@@ -26,8 +27,7 @@ export const lookupRoutes = [
 
 function listComponentSuggestions(assets: Asset[]): ComponentSuggestion[] {
   const suggestions = assets
-    .flatMap((asset) => asset.components)
-    .filter((component) => !component.removed_on)
+    .flatMap((asset) => listActiveComponents(asset.components))
     .sort((first, second) => (second.installed_on ?? '').localeCompare(first.installed_on ?? ''))
     .map(({ kind, make, wattage_w, supplier, guarantee_months }) => ({
       kind,

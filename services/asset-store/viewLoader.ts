@@ -1,3 +1,4 @@
+import { countCellAssets } from '@/lib/assets/countCellAssets';
 import { sumValues } from '@/lib/collections';
 import {
   type CellId,
@@ -6,13 +7,12 @@ import {
   countCells,
   formatBoundingBox,
   getCellRange,
-  getCellTile,
   getRangeBounds,
   listCellIds,
 } from '@/lib/geometry/cells';
 import type { ApiClient } from '@/services/api/apiClient';
 import { ConnectionError, hasErrorCode } from '@/services/api/errors';
-import type { AssetStatus, AssetSummary, Bounds, CellCount } from '@/types/api';
+import type { Bounds, CellCount } from '@/types/api';
 
 import type { ServerAssets } from './serverAssets';
 
@@ -102,7 +102,7 @@ export function createViewLoader(
     for (const cellId of cellIds) {
       const assets = (await summaries.readCell(cellId)).items.filter((asset) => asset.status !== 'removed');
       if (assets.length > 0) {
-        counts.push({ ...getCellTile(cellId, summaries.zoom), ...countAssets(assets) });
+        counts.push(countCellAssets(assets, summaries.zoom));
       }
     }
     return counts;
@@ -136,15 +136,4 @@ function ignoreBackgroundFailure(): void {}
 
 function sumCounts(cells: CellCount[]): number {
   return sumValues(cells.map((cell) => cell.ok_count + cell.faulty_count + cell.in_work_count));
-}
-
-function countAssets(assets: AssetSummary[]): Omit<CellCount, 'x' | 'y'> {
-  const countStatus = (status: AssetStatus) => assets.filter((asset) => asset.status === status).length;
-  return {
-    lat: sumValues(assets.map((asset) => asset.lat)) / assets.length,
-    lng: sumValues(assets.map((asset) => asset.lng)) / assets.length,
-    ok_count: countStatus('ok'),
-    faulty_count: countStatus('faulty'),
-    in_work_count: countStatus('in_work'),
-  };
 }

@@ -1,8 +1,10 @@
 import { assetStatusLabels } from '@/constants/labels';
+import { calculateLoad, listActiveComponents } from '@/lib/assets/components';
+import { sumValues } from '@/lib/collections';
+import { listVisibleFields } from '@/lib/forms/customValues';
 import { toAssetSummary } from '@/lib/writes/recordSet';
 import type { EnergyBasis, ReportColumn } from '@/types/api';
 
-import { sumWattage } from '../assetExport';
 import { listActiveAssets } from '../queries';
 import { getById } from '../refusals';
 import type { ApiState } from '../state';
@@ -11,7 +13,7 @@ import { defineChoice, defineColumn, defineCount, type ReportRecord, type Subjec
 export function listAssetFields(state: ApiState, typeId: string | undefined): ReportColumn[] {
   const customFields = state.asset_types
     .filter((assetType) => !typeId || assetType.id === typeId)
-    .flatMap((assetType) => assetType.fields.filter((field) => !field.hidden))
+    .flatMap(listVisibleFields)
     .map(({ key, label, kind, options }) => ({
       ...defineColumn(`custom.${key}`, label, kind),
       options: options.map((option) => ({ value: option, label: option })),
@@ -48,7 +50,10 @@ export function createRecord(
 export function buildAssetSubject(state: ApiState, typeId?: string): Subject {
   return {
     records: listActiveAssets(state).map((asset) =>
-      createRecord(state, asset.id, asset.id, { status: asset.status, wattage_w: sumWattage(asset) }),
+      createRecord(state, asset.id, asset.id, {
+        status: asset.status,
+        wattage_w: calculateLoad(asset.components),
+      }),
     ),
     fields: [
       ...listAssetFields(state, typeId),
@@ -67,7 +72,7 @@ export function buildAssetSubject(state: ApiState, typeId?: string): Subject {
 export function buildEnergySubject(state: ApiState, basis: EnergyBasis): Subject {
   const assets = buildAssetSubject(state);
   function calculateKwh(records: ReportRecord[]): number {
-    const watts = records.reduce((total, { values }) => total + Number(values.wattage_w ?? 0), 0);
+    const watts = sumValues(records.map(({ values }) => Number(values.wattage_w ?? 0)));
     return (watts * basis.annual_burning_hours * basis.day_count) / (1000 * 365);
   }
   const cost = {
@@ -91,7 +96,7 @@ export function buildEnergySubject(state: ApiState, basis: EnergyBasis): Subject
 export function buildComponentSubject(state: ApiState, typeId?: string): Subject {
   return {
     records: listActiveAssets(state)
-      .flatMap((asset) => asset.components.filter((component) => !component.removed_on))
+      .flatMap((asset) => listActiveComponents(asset.components))
       .map(({ asset_id, kind, make, installed_on }) =>
         createRecord(state, asset_id, asset_id, { component_kind: kind, make, installed_on }),
       ),
