@@ -1,7 +1,11 @@
 package asset
 
 import (
+	"encoding/json"
+
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -29,6 +33,9 @@ const derivedStatusSQL = `
 		ELSE 'ok'
 	END`
 
+// nextVersionSQL has the time of the change as its parameter.
+const nextVersionSQL = "version = version + 1, updated_at = greatest(updated_at, ?)"
+
 // MarkChanged derives the status of the locked assets with ids, increments their versions and publishes
 // one event with the assets topic and otherTopics. A command calls it once, after its other writes,
 // for every asset whose fields, components, faults or tickets it changed.
@@ -36,15 +43,32 @@ func MarkChanged(scope access.Scope, ids []uuid.UUID, otherTopics ...api.EventTo
 	if len(ids) == 0 {
 		return nil
 	}
+	update := gorm.Expr("UPDATE assets SET status = "+derivedStatusSQL+", "+nextVersionSQL+" WHERE org_id = ? AND id = ?",
+		scope.Now, scope.OrgID, database.AnyUUID(ids))
+	return updateAndPublish(scope, update, ids, otherTopics)
+}
+
+// AssignValues applies assignment to the locked assets with ids. In assignment, the jsonb column value is the
+// item of values at the asset's index. It replaces MarkChanged, which would write each row a second time,
+// in a command that cannot change a status.
+func AssignValues(scope access.Scope, ids []uuid.UUID, values []any, assignment clause.Expr, otherTopics ...api.EventTopic) error {
+	valuesJSON, err := json.Marshal(values)
+	if err != nil {
+		return err
+	}
+	update := gorm.Expr(`
+		UPDATE assets SET ?, `+nextVersionSQL+`
+		FROM ROWS FROM (unnest(?::uuid[]), jsonb_array_elements(?::jsonb)) AS assigned (asset_id, value)
+		WHERE org_id = ? AND id = asset_id`,
+		assignment, scope.Now, database.UUIDArray(ids), string(valuesJSON), scope.OrgID)
+	return updateAndPublish(scope, update, ids, otherTopics)
+}
+
+func updateAndPublish(scope access.Scope, update clause.Expr, ids []uuid.UUID, otherTopics []api.EventTopic) error {
 	var bounds api.Bounds
 	err := scope.DB.Raw(`
-		WITH changed AS (
-			UPDATE assets SET status = `+derivedStatusSQL+`, version = version + 1, updated_at = greatest(updated_at, ?)
-			WHERE org_id = ? AND id = ?
-			RETURNING lat, lng
-		)
-		SELECT min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north FROM changed`,
-		scope.Now, scope.OrgID, database.AnyUUID(ids)).Scan(&bounds).Error
+		WITH changed AS (? RETURNING lat, lng)
+		SELECT min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north FROM changed`, update).Scan(&bounds).Error
 	if err != nil {
 		return err
 	}

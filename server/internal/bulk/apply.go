@@ -1,9 +1,6 @@
 package bulk
 
 import (
-	"maps"
-	"slices"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm/clause"
 
@@ -54,8 +51,5 @@ func storeChanges(scope access.Scope, changedField field, fieldKey string, chang
 	for index, change := range displayChanges {
 		history[index] = asset.Change{AssetID: change.AssetID, FieldKey: fieldKey, Before: change.Before, After: change.After}
 	}
-	if err := asset.RecordChanges(scope, source, history); err != nil {
-		return nil, err
-	}
-	return history, asset.MarkChanged(scope, slices.Collect(maps.Keys(collectAssetIDs(changes))), api.EventTopicBulkBatches)
+	return history, asset.RecordChanges(scope, source, history)
 }

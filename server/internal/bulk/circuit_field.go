@@ -41,10 +41,7 @@ func (circuitField) planChanges(scope access.Scope, assets []model.Asset, newVal
 }
 
 func (circuitField) writeChanges(scope access.Scope, changes []model.BulkChange) error {
-	return executeWithChanges(scope, changes, `
-		UPDATE assets SET circuit_id = changes.after
-		FROM json_to_recordset(@changes) AS changes (asset_id uuid, after uuid)
-		WHERE assets.id = changes.asset_id AND assets.org_id = @org_id`)
+	return writeToAssets(scope, changes, gorm.Expr("circuit_id = (value #>> '{}')::uuid"))
 }
 
 func resolvePillarID(scope access.Scope, newValue any) (*uuid.UUID, error) {

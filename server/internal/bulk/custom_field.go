@@ -1,8 +1,6 @@
 package bulk
 
 import (
-	"database/sql"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -65,10 +63,7 @@ func (custom customField) planChanges(_ access.Scope, assets []model.Asset, newV
 }
 
 func (custom customField) writeChanges(scope access.Scope, changes []model.BulkChange) error {
-	return executeWithChanges(scope, changes, `
-		UPDATE assets SET custom = jsonb_strip_nulls(custom || jsonb_build_object(CAST(@key AS text), changes.after))
-		FROM json_to_recordset(@changes) AS changes (asset_id uuid, after jsonb)
-		WHERE assets.id = changes.asset_id AND assets.org_id = @org_id`, sql.Named("key", custom.key))
+	return writeToAssets(scope, changes, gorm.Expr("custom = jsonb_strip_nulls(custom || jsonb_build_object(?::text, value))", custom.key))
 }
 
 // canRestore reports whether the type with typeID still has the field, with a kind that fits priorValue.

@@ -1,9 +1,9 @@
 package bulk
 
 import (
-	"encoding/json"
 	"unicode/utf8"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -20,7 +20,7 @@ type field interface {
 	buildCondition(text string) clause.Expr
 	// planChanges validates newValue and returns a change for each of assets that can hold it, even if it already does.
 	planChanges(scope access.Scope, assets []model.Asset, newValue any) ([]model.BulkChange, error)
-	// writeChanges stores the After value of each change in one statement.
+	// writeChanges stores the After value of each change, increments the assets' versions and publishes one event.
 	writeChanges(scope access.Scope, changes []model.BulkChange) error
 }
 
@@ -44,14 +44,13 @@ func newChange(changedAsset model.Asset, before, after any) model.BulkChange {
 	return model.BulkChange{AssetID: changedAsset.ID, Before: before, After: after, ResultingVersion: changedAsset.Version + 1}
 }
 
-// executeWithChanges runs statement with the parameters @org_id and @changes, which is a JSON array.
-func executeWithChanges(scope access.Scope, changes []model.BulkChange, statement string, namedArgs ...any) error {
-	changesJSON, err := json.Marshal(changes)
-	if err != nil {
-		return err
+// writeToAssets is writeChanges for a column of the table assets. In assignment, value is After as jsonb.
+func writeToAssets(scope access.Scope, changes []model.BulkChange, assignment clause.Expr) error {
+	ids, values := make([]uuid.UUID, len(changes)), make([]any, len(changes))
+	for index, change := range changes {
+		ids[index], values[index] = change.AssetID, change.After
 	}
-	namedArgs = append(namedArgs, map[string]any{"org_id": scope.OrgID, "changes": string(changesJSON)})
-	return scope.DB.Exec(statement, namedArgs...).Error
+	return asset.AssignValues(scope, ids, values, assignment, api.EventTopicBulkBatches)
 }
 
 func normaliseStandardValue(kind api.FieldKind, value any) (any, error) {
@@ -96,10 +95,7 @@ func (streetField) planChanges(_ access.Scope, assets []model.Asset, newValue an
 }
 
 func (streetField) writeChanges(scope access.Scope, changes []model.BulkChange) error {
-	return executeWithChanges(scope, changes, `
-		UPDATE assets SET street = coalesce(changes.after, '')
-		FROM json_to_recordset(@changes) AS changes (asset_id uuid, after text)
-		WHERE assets.id = changes.asset_id AND assets.org_id = @org_id`)
+	return writeToAssets(scope, changes, gorm.Expr("street = coalesce(value #>> '{}', '')"))
 }
 
 // convertEmptyToNil returns nil for "", which is how a text column stores an absent value.

@@ -1,6 +1,7 @@
 package bulk
 
 import (
+	"encoding/json"
 	"fmt"
 	"maps"
 	"math"
@@ -106,9 +107,17 @@ func validateInstallationDate(text string) error {
 }
 
 func (lantern lanternField) writeChanges(scope access.Scope, changes []model.BulkChange) error {
-	return executeWithChanges(scope, changes, fmt.Sprintf(`
+	changesJSON, err := json.Marshal(changes)
+	if err != nil {
+		return err
+	}
+	statement := fmt.Sprintf(`
 		UPDATE components SET %s = coalesce(changes.after, %s)
-		FROM json_to_recordset(@changes) AS changes (component_id uuid, after %s)
-		WHERE components.id = changes.component_id AND components.org_id = @org_id`,
-		lantern.column, lantern.absentSQL, lantern.sqlType))
+		FROM json_to_recordset(?) AS changes (component_id uuid, after %s)
+		WHERE components.id = changes.component_id AND components.org_id = ?`,
+		lantern.column, lantern.absentSQL, lantern.sqlType)
+	if err := scope.DB.Exec(statement, string(changesJSON), scope.OrgID).Error; err != nil {
+		return err
+	}
+	return asset.MarkChanged(scope, slices.Collect(maps.Keys(collectAssetIDs(changes))), api.EventTopicBulkBatches)
 }
