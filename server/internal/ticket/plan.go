@@ -104,7 +104,8 @@ func groupCandidates(candidates []candidate, request api.CreateTicketsRequest) p
 		}
 		priority := optional.GetOr(request.Priority, optional.GetOr(candidate.OpenFaultPriority, api.PriorityP3))
 		if request.Grouping == api.TicketGroupingPerAsset || len(result.tickets) == 0 {
-			result.tickets = append(result.tickets, plannedTicket{id: uuid.New(), priority: priority})
+			// Version 7 ids increase, so the tickets of one request share a few index pages.
+			result.tickets = append(result.tickets, plannedTicket{id: uuid.Must(uuid.NewV7()), priority: priority})
 		}
 		ticket := &result.tickets[len(result.tickets)-1]
 		ticket.priority = min(ticket.priority, priority)
