@@ -66,7 +66,7 @@ function listVisibleTickets(scope: Scope): Ticket[] {
   return [...scope.state.tickets.values()].filter((ticket) => isTicketVisible(scope, ticket));
 }
 
-function patchTicket(ticket: Ticket, patch: TicketPatch): Ticket {
+export function patchTicket(ticket: Ticket, patch: TicketPatch): Ticket {
   const priority = patch.priority ?? ticket.priority;
   const patchedTicket: Ticket = {
     ...ticket,

@@ -1,10 +1,13 @@
 import { upsertById } from '@/lib/collections';
+import { queryTickets } from '@/lib/tickets/ticketList';
 
 import { toUser } from './access';
+import { commitUpdate } from './commit';
 import { createConflictError, getById } from './refusals';
 import { defineRoute } from './router';
 import { defineSettingsRoute, requireUnique } from './settingsRoute';
 import { addUser, type ApiState, type StoredUser } from './state';
+import { patchTicket } from './tickets';
 
 function listMembers(state: ApiState): StoredUser[] {
   return state.users.filter((user) => !user.isRemoved);
@@ -39,7 +42,9 @@ export const userRoutes = [
     return toUser(user);
   }),
 
-  defineSettingsRoute('delete', '/users/{id}', ({ state }, { path }) => {
-    changeUser(state, path.id, { active: false, isRemoved: true });
+  defineSettingsRoute('delete', '/users/{id}', (scope, { path }) => {
+    changeUser(scope.state, path.id, { active: false, isRemoved: true });
+    const tickets = queryTickets([...scope.state.tickets.values()], { assignee_id: path.id });
+    commitUpdate(scope, { tickets: tickets.map((ticket) => patchTicket(ticket, { assignee_id: null })) });
   }),
 ];

@@ -75,6 +75,16 @@ describeBackends((createOrganisation) => {
     expect(ticket).toMatchObject({ status: 'assigned', assets: [{ status: 'ok' }] });
   });
 
+  test('removing a user unassigns their open ticket', async () => {
+    const { api, addUser, addAsset, raiseTicket } = await createOrganisation();
+    const { user } = await addUser('operative');
+    const { id } = await raiseTicket([(await addAsset('A1')).id], { assignee_id: user.id });
+
+    await api.delete('/users/{id}', { path: { id: user.id } });
+
+    expect((await api.get('/tickets/{id}', { path: { id } })).status).toBe('new');
+  });
+
   test('a clerk cannot be assigned', async () => {
     const { addUser, addAsset, raiseTicket } = await createOrganisation();
     const clerk = await addUser('clerk');
