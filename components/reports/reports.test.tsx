@@ -233,7 +233,7 @@ describe('report builder', () => {
 
     await pressText('Save report');
 
-    expect(await screen.findByText('Enter a name')).toBeVisible();
+    expect(await screen.findByText('Enter a name.')).toBeVisible();
   });
 
   test('a name that is taken is explained', async () => {

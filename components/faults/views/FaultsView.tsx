@@ -120,7 +120,7 @@ function FaultPane({ row }: { row: FaultItemRow | undefined }) {
         icon={TriangleAlert}
         tone="neutral"
         title="No fault selected"
-        message="A fault's details, notes and repair appear here."
+        message="A fault’s details, notes and repair appear here."
       />
     );
   }

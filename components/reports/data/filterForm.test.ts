@@ -18,14 +18,14 @@ test.each([
 });
 
 test.each([
-  ['text', { field: '' }, 'Choose a field'],
-  ['text', { value: ' ' }, 'Enter the text to match'],
-  ['number', { value: 'eight' }, 'Enter a number'],
-  ['money', { value: '-1' }, 'Enter an amount'],
-  ['bool', {}, 'Choose yes or no'],
-  ['choice', { operator: 'any_of' }, 'Choose at least one'],
-  ['date', {}, 'Choose a date'],
-  ['date', { operator: 'within_last', value: '1.5' }, 'Enter a whole number from 1 to 999'],
+  ['text', { field: '' }, 'Choose a field.'],
+  ['text', { value: ' ' }, 'Enter the text to match.'],
+  ['number', { value: 'eight' }, 'Enter a number.'],
+  ['money', { value: '-1' }, 'Enter an amount.'],
+  ['bool', {}, 'Choose yes or no.'],
+  ['choice', { operator: 'any_of' }, 'Choose at least one.'],
+  ['date', {}, 'Choose a date.'],
+  ['date', { operator: 'within_last', value: '1.5' }, 'Enter a whole number from 1 to 999.'],
 ] as const)('a %s filter from %j is refused with "%s"', (kind, form, expected) => {
   expect(parseFilter(kind, form).error?.issues[0].message).toBe(expected);
 });

@@ -26,27 +26,27 @@ const operandSchemas: Record<OperandKind, z.ZodType<Operand>> = {
   duration: z.object({
     unit,
     value: createRequiredNumberSchema(
-      `Enter a whole number from 1 to ${MAX_DURATION}`,
+      `Enter a whole number from 1 to ${MAX_DURATION}.`,
       (value) => Number.isInteger(value) && value >= 1 && value <= MAX_DURATION,
     ),
   }),
-  options: z.object({ values: z.array(z.string()).min(1, 'Choose at least one') }),
-  date: z.object({ value: z.iso.date('Choose a date') }),
-  bool: z.object({ value: z.stringbool('Choose yes or no') }),
-  number: z.object({ value: createRequiredNumberSchema('Enter a number') }),
+  options: z.object({ values: z.array(z.string()).min(1, 'Choose at least one.') }),
+  date: z.object({ value: z.iso.date('Choose a date.') }),
+  bool: z.object({ value: z.stringbool('Choose yes or no.') }),
+  number: z.object({ value: createRequiredNumberSchema('Enter a number.') }),
   money: z.object({
-    value: createRequiredNumberSchema('Enter an amount', (value) =>
+    value: createRequiredNumberSchema('Enter an amount.', (value) =>
       /^\d{1,10}(\.\d{1,4})?$/.test(String(value)),
     ).transform(String),
   }),
-  text: z.object({ value: z.string().trim().min(1, 'Enter the text to match') }),
+  text: z.object({ value: z.string().trim().min(1, 'Enter the text to match.') }),
 };
 
 export function createFilterSchema(fields: ReportField[]): z.ZodType<ReportFilter, FilterFormValues> {
   return z.custom<FilterFormValues>().transform((form, context) => {
     const field = findField(fields, form.field);
     if (!field) {
-      context.addIssue({ code: 'custom', path: ['field'], message: 'Choose a field' });
+      context.addIssue({ code: 'custom', path: ['field'], message: 'Choose a field.' });
       return z.NEVER;
     }
     const operand = operandSchemas[getOperandKind(form.operator, field.column)].safeParse(form);

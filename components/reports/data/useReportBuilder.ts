@@ -10,7 +10,7 @@ import type { ReportDefinition, ReportFieldList, ReportSubject, SavedReport } fr
 
 import { useReportFields } from './useReportFields';
 
-const nameSchema = z.object({ name: createNameSchema('Enter a name') });
+const nameSchema = z.object({ name: createNameSchema('Enter a name.') });
 
 export interface ReportBuilder {
   nameForm: UseFormReturn<z.infer<typeof nameSchema>>;
