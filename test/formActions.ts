@@ -9,6 +9,11 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+export async function pressLabel(label: string | RegExp) {
+  const element = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(element));
+}
+
 export async function enterText(label: string, text: string) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));

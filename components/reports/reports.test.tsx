@@ -1,23 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addAssetType } from '@/dev/in-memory-api/state';
-import { createTestDevice, renderApp, type TestDevice } from '@/test/renderApp';
+import { pressLabel, selectOption } from '@/test/formActions';
+import { createTestDevice, pressText, renderApp, type TestDevice } from '@/test/renderApp';
 import type { ReportDefinition } from '@/types/api';
-
-async function pressText(text: string) {
-  const element = await screen.findByText(text);
-  await act(async () => fireEvent.press(element));
-}
-
-async function pressLabel(label: string | RegExp) {
-  const element = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(element));
-}
-
-async function selectOption(label: string, name: string) {
-  await pressLabel(new RegExp(`^${label}:`));
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
-}
 
 async function exportPdf(device: TestDevice, buttonLabel = 'Export PDF') {
   const sharePdf = jest.mocked(device.dependencies.fileSharing.sharePdf);

@@ -35,7 +35,7 @@ function failSyncRequests() {
   return failRequest;
 }
 
-async function pressButton(label: string) {
+async function pressLastText(label: string) {
   const buttons = await screen.findAllByText(label);
   await act(async () => fireEvent.press(buttons.at(-1)!));
 }
@@ -55,9 +55,9 @@ test('a taken reference can be corrected and sent', async () => {
   await renderWithQueue(newAsset);
   await screen.findByText('Another asset already has this reference.');
 
-  await pressButton('Change reference');
+  await pressLastText('Change reference');
   fireEvent.changeText(screen.getByLabelText('Reference'), 'LC-2');
-  await pressButton('Save and retry');
+  await pressLastText('Save and retry');
 
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
   expect(device.state.assets.get(newAsset.payload.id)?.reference).toBe('LC-2');
@@ -67,9 +67,9 @@ test('Discard names the dependent items before deleting them', async () => {
   const newAsset = buildNewAsset(asset, 'LC-1');
   await renderWithQueue(newAsset, buildFaultReport(newAsset.payload.id));
 
-  await pressButton('Discard');
+  await pressLastText('Discard');
   expect(screen.getByText(/along with 1 later item that needs it/)).toBeOnTheScreen();
-  await pressButton('Discard');
+  await pressLastText('Discard');
 
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
 });
@@ -79,9 +79,9 @@ test('signing out with a pending write warns first and keeps the write', async (
   await renderWithQueue(buildFaultReport(asset.id));
   await openPath('/account');
 
-  await pressButton('Sign out');
+  await pressLastText('Sign out');
   expect(screen.getByText('Sign out with 1 item not sent?')).toBeOnTheScreen();
-  await pressButton('Sign out anyway');
+  await pressLastText('Sign out anyway');
 
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   expect(await device.dependencies.keyValueStore.getAllKeys()).toContainEqual(

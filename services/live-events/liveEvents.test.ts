@@ -2,7 +2,7 @@ import { createLiveEvents } from './liveEvents';
 
 const CONFIRMATION = '{"topics":[]}';
 
-function connect() {
+function connectLiveEvents() {
   const sockets = [];
   const callbacks = { onEvent: jest.fn(), onEventsMissed: jest.fn(), onClose: jest.fn() };
   function openSocket(url, listeners) {
@@ -23,7 +23,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('the token is sent as the first message and not in the URL', () => {
-  const { sockets } = connect();
+  const { sockets } = connectLiveEvents();
 
   sockets[0].onOpen();
 
@@ -32,7 +32,7 @@ test('the token is sent as the first message and not in the URL', () => {
 });
 
 test('messages after the confirmation are events', () => {
-  const { sockets, onEvent } = connect();
+  const { sockets, onEvent } = connectLiveEvents();
 
   sockets[0].onMessage(CONFIRMATION);
   sockets[0].onMessage('{"topics":["claims"]}');
@@ -41,7 +41,7 @@ test('messages after the confirmation are events', () => {
 });
 
 test('a closed socket is reopened and prompts a refetch once confirmed', () => {
-  const { sockets, onEventsMissed } = connect();
+  const { sockets, onEventsMissed } = connectLiveEvents();
   sockets[0].onMessage(CONFIRMATION);
   onEventsMissed.mockClear();
 
@@ -53,7 +53,7 @@ test('a closed socket is reopened and prompts a refetch once confirmed', () => {
 });
 
 test('a socket that cannot be opened prompts a refetch instead', () => {
-  const { sockets, onEventsMissed } = connect();
+  const { sockets, onEventsMissed } = connectLiveEvents();
 
   sockets[0].onClose(1006);
 
@@ -61,7 +61,7 @@ test('a socket that cannot be opened prompts a refetch instead', () => {
 });
 
 test('close code 4401 is reported as a refused token', () => {
-  const { sockets, onClose } = connect();
+  const { sockets, onClose } = connectLiveEvents();
 
   sockets[0].onClose(4401);
 
@@ -69,7 +69,7 @@ test('close code 4401 is reported as a refused token', () => {
 });
 
 test('no socket is opened after disconnect', () => {
-  const { liveEvents, sockets } = connect();
+  const { liveEvents, sockets } = connectLiveEvents();
 
   liveEvents.disconnect();
   sockets[0].onClose(1000);

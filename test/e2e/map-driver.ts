@@ -39,7 +39,7 @@ export async function waitForMap(page: Page) {
   await idleMap.waitFor({ timeout: DRAW_TIMEOUT_MS });
 }
 
-export async function projectToPage(page: Page, positions: Position[]) {
+async function projectToPage(page: Page, positions: Position[]) {
   const viewport = await getViewport(page);
   const frameBox = (await getMapFrame(page).boundingBox())!;
   return positions
@@ -48,7 +48,7 @@ export async function projectToPage(page: Page, positions: Position[]) {
 }
 
 /** The status whose colour is on the screen at position, or undefined where no marker is drawn or it is dimmed. */
-export async function readMarkerStatus(page: Page, position: Position): Promise<AssetStatus | undefined> {
+async function readMarkerStatus(page: Page, position: Position): Promise<AssetStatus | undefined> {
   const [{ x, y }] = await projectToPage(page, [position]);
   const clip = { x: x - SAMPLE_SIZE / 2, y: y - SAMPLE_SIZE / 2, width: SAMPLE_SIZE, height: SAMPLE_SIZE };
   const png = await page.screenshot({ clip, scale: 'css' });

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { getUserWithRole } from '@/dev/in-memory-api/queries';
 import type { TestDevice } from '@/test/renderApp';
 import type { CreateAssetRequest, CreateTicketsRequest } from '@/types/api';
@@ -41,9 +39,4 @@ export async function raiseTicket(
 
 export function getTicket(device: TestDevice, id: string) {
   return device.getApi('supervisor').get('/tickets/{id}', { path: { id } });
-}
-
-export async function pressLabel(label: string) {
-  const element = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(element));
 }

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addField } from '@/dev/in-memory-api/fields';
-import { enterText } from '@/test/formActions';
+import { enterText, pressLabel } from '@/test/formActions';
 import { createTestDevice, launchApp, openPath, pressText, renderApp } from '@/test/renderApp';
-import { addFaultyColumn, getTicket, pressLabel, raiseTicket } from '@/test/tickets/ticketActions';
+import { addFaultyColumn, getTicket, raiseTicket } from '@/test/tickets/ticketActions';
 
 async function openCompleteWork({ references = ['A1'], device = createTestDevice() } = {}) {
   const assetIds = await Promise.all(references.map((reference) => addFaultyColumn(device, reference)));

@@ -5,9 +5,9 @@ import { subDays } from 'date-fns';
 
 import { getUserWithRole } from '@/dev/in-memory-api/queries';
 import { createTickets } from '@/dev/in-memory-api/ticketCreation';
-import { enterText } from '@/test/formActions';
+import { enterText, pressLabel } from '@/test/formActions';
 import { createTestDevice, openPath, pressText, renderApp } from '@/test/renderApp';
-import { addFaultyColumn, getTicket, pressLabel, raiseTicket } from '@/test/tickets/ticketActions';
+import { addFaultyColumn, getTicket, raiseTicket } from '@/test/tickets/ticketActions';
 
 /** T-1 is the operative's and far away. T-2 is unassigned and at the device's position. */
 async function createDeviceWithTickets() {
