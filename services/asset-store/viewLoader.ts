@@ -16,7 +16,7 @@ import type { Bounds, CellCount } from '@/types/api';
 
 import type { ServerAssets } from './serverAssets';
 
-/** The server's limit for one bounding box. The cells around a view of about 20,000 assets reach it. */
+/** The server's limit for one bounding box. It applies to the whole cells around a view, not to the view. */
 const MAX_ASSET_COUNT = 25_000;
 const TYPICAL_SUMMARY_SIZE = 220;
 

@@ -1,5 +1,5 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -14,7 +14,7 @@ import { LegendDialog } from './LegendDialog';
 import { PANEL_WIDTH, useMapLayout } from '../data/useMapLayout';
 
 /** The status and type chips: beside the search field on a tablet and below it on a phone. */
-export function MapFilters() {
+export const MapFilters = memo(function MapFilters() {
   const assetTypes = useLookups().asset_types;
   const { isTablet, margins, panelTop } = useMapLayout();
   const filter = useMapState((state) => state.filter);
@@ -51,6 +51,6 @@ export function MapFilters() {
       {isLegendOpen && <LegendDialog onClose={() => setIsLegendOpen(false)} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ container: { position: 'absolute', right: spacing.lg } });
