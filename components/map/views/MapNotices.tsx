@@ -19,6 +19,7 @@ import { AssetMarkers } from './AssetMarkers';
 import { DownloadNotice } from './DownloadNotice';
 import { EmptyMapCard } from './EmptyMapCard';
 import { MapNotice } from './MapNotice';
+import { StreetMapNotice } from './StreetMapNotice';
 import { useAddAsset } from '../data/useAddAsset';
 import { DEFAULT_ZOOM } from '../data/useMapController';
 import type { UserLocation } from '../data/useUserLocation';
@@ -48,6 +49,7 @@ export function MapNotices({ controller, userLocation, padding }: MapNoticesProp
         />
       )}
       <DownloadNotice />
+      <StreetMapNotice />
       {highlightCount > 0 && (
         <MapNotice
           icon={Focus}
