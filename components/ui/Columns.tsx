@@ -4,12 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { COLUMN_GAP, spacing } from '@/constants/design/tokens';
 import { useLayout } from '@/hooks/useLayout';
 
+interface ColumnsProps {
+  first: ReactNode;
+  second: ReactNode;
+  /** Stacks them at any width, as inside another column. */
+  isStacked?: boolean;
+}
+
 /** Side by side in a wide window and otherwise stacked. The tree is the same, so a rotation keeps their state. */
-export function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
-  const { isWide } = useLayout();
-  const columnStyle = [styles.stack, isWide && styles.half];
+export function Columns({ first, second, isStacked }: ColumnsProps) {
+  const isSideBySide = useLayout().isWide && !isStacked;
+  const columnStyle = [styles.stack, isSideBySide && styles.half];
   return (
-    <View style={isWide ? styles.row : styles.stack}>
+    <View style={isSideBySide ? styles.row : styles.stack}>
       <View style={columnStyle}>{first}</View>
       <View style={columnStyle}>{second}</View>
     </View>

@@ -74,13 +74,26 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
+  const entryFields = currentAsset && (
+    <WorkEntryFields
+      key={editedKey}
+      entry={getEntry(entries.value, editedKey)}
+      errors={formState.errors.entries?.[editedKey in entries.value ? editedKey : SHARED_ENTRY_KEY]}
+      onChange={(patch) => entries.onChange(patchEntry(form.getValues('entries'), editedKey, patch))}
+      assets={isSameForAll.value ? includedAssets : [currentAsset]}
+      slots={slots}
+      isStacked={assets.length > 1}
+      isAddingPhotos={isAddingPhotos}
+      onAddPhotos={(source) => addPhotos(editedKey, source)}
+    />
+  );
+
   return (
     <Screen
       title="Complete work"
       subtitle={joinDetails(
         formatTicketNumber(ticket.number),
-        assets.length === 1 && assets[0].reference,
-        assets[0].street,
+        assets.length === 1 ? assets[0].reference : assets[0].street,
         hasStoredDraft && !hasSaveFailed && 'Draft saved',
       )}
       layout="columns"
@@ -124,7 +137,7 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
         />
       )}
       {!!ticket.instructions && <Banner title="Instructions" message={ticket.instructions} />}
-      {assets.length > 1 && (
+      {assets.length > 1 ? (
         <Columns
           first={
             <AssetChecklist
@@ -151,21 +164,12 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
                   onChange={setRequestedAssetId}
                 />
               )}
+              {entryFields}
             </>
           }
         />
-      )}
-      {currentAsset && (
-        <WorkEntryFields
-          key={editedKey}
-          entry={getEntry(entries.value, editedKey)}
-          errors={formState.errors.entries?.[editedKey in entries.value ? editedKey : SHARED_ENTRY_KEY]}
-          onChange={(patch) => entries.onChange(patchEntry(form.getValues('entries'), editedKey, patch))}
-          assets={isSameForAll.value ? includedAssets : [currentAsset]}
-          slots={slots}
-          isAddingPhotos={isAddingPhotos}
-          onAddPhotos={(source) => addPhotos(editedKey, source)}
-        />
+      ) : (
+        entryFields
       )}
       {discardPrompt}
     </Screen>

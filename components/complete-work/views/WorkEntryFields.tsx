@@ -15,12 +15,14 @@ import { WorkTypeSection } from './WorkTypeSection';
 
 interface WorkEntryFieldsProps extends EntrySectionProps {
   slots: ComponentSlot[];
+  isStacked: boolean;
   isAddingPhotos: boolean;
   onAddPhotos: (source: PhotoSource) => void;
 }
 
 export function WorkEntryFields({
   slots,
+  isStacked,
   isAddingPhotos,
   onAddPhotos,
   ...sectionProps
@@ -29,6 +31,7 @@ export function WorkEntryFields({
   const assetIds = new Set(assets.map((asset) => asset.id));
   return (
     <Columns
+      isStacked={isStacked}
       first={
         <>
           <WorkTypeSection
