@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import { useState } from 'react';
 
@@ -16,6 +17,7 @@ export function FaultActions({ faults, onDone }: { faults: Fault[]; onDone?: () 
     ...new Set(faults.filter(({ status }) => status === 'open').map(({ asset_id }) => asset_id)),
   ];
   const isSingle = faults.length === 1;
+  const ticketId = isSingle ? faults[0].ticket?.id : undefined;
 
   function openTicketForm(): void {
     router.push(`/ticket/new?assetIds=${unticketedAssetIds.join(',')}`);
@@ -31,7 +33,13 @@ export function FaultActions({ faults, onDone }: { faults: Fault[]; onDone?: () 
           disabled={faults.length === 0}
           onPress={() => setIsCancelling(true)}
         />
-        {(!isSingle || unticketedAssetIds.length > 0) && (
+        {ticketId && unticketedAssetIds.length === 0 ? (
+          <Button
+            label="View ticket"
+            icon={ClipboardList}
+            onPress={() => router.push(`/ticket/${ticketId}`)}
+          />
+        ) : (
           <Button
             label={isSingle ? 'Raise ticket' : 'Raise tickets'}
             icon={ClipboardPlus}
