@@ -13,5 +13,8 @@ export function useReportCharts(request: RunReportRequest): Chart[] {
   const isIncomplete = firstPage !== undefined && needsMoreGroups(firstPage);
   const allGroups = useReportResult({ ...groupsRequest, limit: MAX_PAGE_SIZE }, isIncomplete).data;
   const result = isIncomplete ? allGroups : firstPage;
-  return result ? buildCharts(result, organisation) : [];
+  const charts = result ? buildCharts(result, organisation) : [];
+  // Beside another chart, a single bar only repeats the total.
+  const comparingCharts = charts.filter(({ items }) => items.length > 1);
+  return comparingCharts.length > 0 ? comparingCharts : charts;
 }
