@@ -30,15 +30,13 @@ export function BulkFilterSection({ form: { control, setValue }, fields }: BulkF
 
   return (
     <Section title="Which assets" gap="md">
-      <FieldRow>
-        <SelectField
-          label="Asset type"
-          options={[{ value: '', label: 'All types', icon: Shapes }, ...toAssetTypeOptions(asset_types)]}
-          value={typeId.value}
-          onChange={typeId.onChange}
-        />
-        <StreetFilterField control={control} />
-      </FieldRow>
+      <SelectField
+        label="Asset type"
+        options={[{ value: '', label: 'All types', icon: Shapes }, ...toAssetTypeOptions(asset_types)]}
+        value={typeId.value}
+        onChange={typeId.onChange}
+      />
+      <StreetFilterField control={control} />
       <Field label="Status">
         <SegmentedControl
           label="Status"
