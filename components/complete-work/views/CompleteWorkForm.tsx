@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useRef, useState } from 'react';
 import { type FieldErrors, useController } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useLayout } from '@/hooks/useLayout';
 import { formatCount } from '@/lib/format/numbers';
 import { formatTicketNumber, joinDetails } from '@/lib/format/text';
 import { isTicketOpen } from '@/lib/tickets/ticketRules';
@@ -17,15 +18,15 @@ import { listComponentSlots } from '@/lib/work/componentSlots';
 import { getEntry, getEntryKey, patchEntry, SHARED_ENTRY_KEY, type WorkDraft } from '@/lib/work/workDraft';
 import type { Ticket } from '@/types/api';
 
-import { AssetChecklist } from './AssetChecklist';
-import { AssetStepper } from './AssetStepper';
-import { DiscardDraftButton } from './DiscardDraftButton';
-import { WorkEntryFields } from './WorkEntryFields';
 import { useAddPhotos } from '../data/useAddPhotos';
 import { useSubmitWork } from '../data/useSubmitWork';
 import type { FormAsset } from '../data/useWorkAssets';
 import { useWorkDraftStorage } from '../data/useWorkDraftStorage';
 import { useWorkForm } from '../data/useWorkForm';
+import { AssetChecklist } from './AssetChecklist';
+import { AssetStepper } from './AssetStepper';
+import { DiscardDraftButton } from './DiscardDraftButton';
+import { WorkEntryFields } from './WorkEntryFields';
 
 interface CompleteWorkFormProps {
   ticket: Ticket;
@@ -36,7 +37,9 @@ interface CompleteWorkFormProps {
 
 export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft }: CompleteWorkFormProps) {
   const goBack = useGoBack();
+  const { isWide } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
+  const checklistHeightRef = useRef(0);
   const storage = useWorkDraftStorage(ticket.id);
   const submitWork = useSubmitWork(ticket.id, assets, storage);
   const { form, hasSaveFailed } = useWorkForm(initialDraft, assets, storage);
@@ -71,7 +74,8 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
     const draft = form.getValues();
     const invalidAssetId = includedAssets.find((asset) => errors.entries?.[getEntryKey(draft, asset.id)])?.id;
     setRequestedAssetId(invalidAssetId);
-    scrollRef.current?.scrollTo({ y: 0 });
+    const isErrorBelowChecklist = !isWide && !errors.assetIds;
+    scrollRef.current?.scrollTo({ y: isErrorBelowChecklist ? checklistHeightRef.current : 0 });
   }
 
   const entryFields = currentAsset && (
@@ -140,12 +144,14 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
       {assets.length > 1 ? (
         <Columns
           first={
-            <AssetChecklist
-              assets={assets}
-              checkedIds={includedIds}
-              onChange={assetIds.onChange}
-              error={assetIdsState.error?.message}
-            />
+            <View onLayout={({ nativeEvent }) => (checklistHeightRef.current = nativeEvent.layout.height)}>
+              <AssetChecklist
+                assets={assets}
+                checkedIds={includedIds}
+                onChange={assetIds.onChange}
+                error={assetIdsState.error?.message}
+              />
+            </View>
           }
           second={
             <>
