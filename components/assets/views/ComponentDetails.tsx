@@ -7,16 +7,19 @@ import type { Component } from '@/types/api';
 import { ComponentRow } from './ComponentRow';
 
 export function ComponentDetails({ component }: { component: Component }) {
+  const hasDetails = !!(component.make || component.supplier || component.installed_on);
   return (
     <View>
       <ComponentRow component={component} />
-      <DetailGrid
-        details={[
-          buildOptionalDetail('Make', component.make),
-          buildOptionalDetail('Supplier', component.supplier),
-          buildOptionalDetail('Installed', component.installed_on && formatDate(component.installed_on)),
-        ]}
-      />
+      {hasDetails && (
+        <DetailGrid
+          details={[
+            buildOptionalDetail('Make', component.make),
+            buildOptionalDetail('Supplier', component.supplier),
+            buildOptionalDetail('Installed', component.installed_on && formatDate(component.installed_on)),
+          ]}
+        />
+      )}
     </View>
   );
 }

@@ -11,8 +11,8 @@ import { formatNumber } from '@/lib/format/numbers';
 import { describeComponentChange } from '@/lib/tickets/ticketText';
 import type { WorkRecord } from '@/types/api';
 
-import { PhotoStrip } from './PhotoStrip';
 import { reviewReasonMessages } from '../data/ticketMessages';
+import { PhotoStrip } from './PhotoStrip';
 
 /** The notes, components, readings and photos of workRecord. Its parent shows the work type, author and time. */
 export function WorkRecordDetails({ workRecord }: { workRecord: WorkRecord }) {
@@ -32,7 +32,7 @@ export function WorkRecordDetails({ workRecord }: { workRecord: WorkRecord }) {
         </Row>
       )}
       {!!workRecord.notes && <Text>{workRecord.notes}</Text>}
-      {components.length > 0 && <DetailGrid details={components} columnCount={1} />}
+      {components.length > 0 && <DetailGrid details={components} columnCount="auto" />}
       {readings.length > 0 && <DetailGrid details={readings} columnCount={2} />}
       <PhotoStrip workRecord={workRecord} />
     </View>
