@@ -111,12 +111,14 @@ test('claims', async ({ page, capture }) => {
   await signInToDemo(page, 'admin');
   await openFromMore(page, 'Guarantee claims');
   await getButton(page, 'Select').waitFor();
+  await waitForVisibleMaps(page);
   await capture('claim-list');
 
   await getButton(page, /Flagged/)
     .first()
     .click();
   await getButton(page, 'Accept').waitFor();
+  await waitForMap(page);
   await capture('claim-detail');
 
   await returnToList(page);

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { WIDE_MIN_WIDTH } from '@/constants/design/tokens';
 import { signIn } from '@/test/e2e/fixtures';
 import { getTextbox, pressButton } from '@/test/e2e/form-actions';
 import { offsetPosition, waitForMap } from '@/test/e2e/map-driver';
@@ -83,6 +84,9 @@ test('raising and completing a ticket', async ({ page, capture, organisation }) 
   await page.goto(`/ticket/new?assetIds=${assets.map((asset) => asset.id)}`);
   await page.getByRole('radio', { name: 'One grouped ticket' }).click();
   await expect(page.getByRole('button', { name: 'Raise 1 ticket' })).toBeEnabled();
+  if (page.viewportSize()!.width >= WIDE_MIN_WIDTH) {
+    await waitForMap(page);
+  }
   await capture('raise-tickets');
   await pressButton(page, 'Raise 1 ticket');
 
