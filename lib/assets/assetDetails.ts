@@ -1,5 +1,6 @@
 import { formatWattage } from '@/lib/format/numbers';
 import { formatFieldValue, formatPosition } from '@/lib/format/text';
+import { listVisibleFields } from '@/lib/forms/customValues';
 import type { Asset, AssetType, FieldDefinition } from '@/types/api';
 
 import { calculateLoad } from './components';
@@ -39,8 +40,7 @@ export function listAssetDetails(asset: Asset, assetType: AssetType | undefined)
     details.push({ label: 'Load', value: 'Unknown', color: 'tertiary' });
   }
 
-  const visibleFields = assetType?.fields.filter((field) => !field.hidden) ?? [];
-  const customDetails = visibleFields.map((field) => describeCustomField(asset, field));
+  const customDetails = listVisibleFields(assetType).map((field) => describeCustomField(asset, field));
   details.push(...customDetails.filter(({ color }) => color !== 'tertiary'));
   if (asset.circuit_reference) {
     details.push({ label: 'Circuit', value: asset.circuit_reference });

@@ -12,9 +12,9 @@ import { assetStatusLabels } from '@/constants/labels';
 import { useLookups } from '@/hooks/useLookups';
 import { type BulkFormValues, emptyFieldInput } from '@/lib/bulk/bulkForm';
 
+import type { BulkForm } from '../data/useBulkForm';
 import { BulkValueInput, toFieldOptions } from './BulkValueInput';
 import { StreetFilterField } from './StreetFilterField';
-import type { BulkForm } from '../data/useBulkForm';
 
 const statusOptions: Option<BulkFormValues['status']>[] = [
   { value: '', label: 'Any' },

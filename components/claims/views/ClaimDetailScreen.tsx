@@ -18,14 +18,14 @@ import { formatDate, toCalendarDate } from '@/lib/format/dates';
 import { formatMoney } from '@/lib/format/numbers';
 import { formatFaultNumber, joinDetails } from '@/lib/format/text';
 
+import { useClaim } from '../data/claimQueries';
 import { ClaimActions, isUndecided } from './ClaimActions';
 import { ClaimStatusPill } from './ClaimStatusPill';
 import { GuaranteeTimeline } from './GuaranteeTimeline';
-import { useClaim } from '../data/claimQueries';
 
 export function ClaimDetailScreen({ claimId, hasBackButton }: { claimId: string; hasBackButton?: boolean }) {
   const router = useRouter();
-  const { organisation, getFaultCode } = useLookups();
+  const { organisation, getFaultLabel } = useLookups();
   const { formatDay, timeZone } = useDateFormat();
   const canDecide = usePermission('decide_claims');
   const claimQuery = useClaim(claimId);
@@ -74,7 +74,7 @@ export function ClaimDetailScreen({ claimId, hasBackButton }: { claimId: string;
       <GuaranteeTimeline component={component} faultDate={toCalendarDate(fault.raised_at, timeZone)} />
       <Section title="Fault and asset">
         <ListRow
-          title={getFaultCode(fault.fault_code_id)?.label ?? 'Fault'}
+          title={getFaultLabel(fault.fault_code_id)}
           subtitle={joinDetails(
             formatFaultNumber(fault.number),
             formatDay(fault.raised_at),

@@ -36,7 +36,7 @@ interface FaultDetailScreenProps {
 
 export function FaultDetailScreen({ faultId, prompt, hasBackButton }: FaultDetailScreenProps) {
   const router = useRouter();
-  const { getFaultCode } = useLookups();
+  const { getFaultLabel } = useLookups();
   const canManageFaults = usePermission('manage_faults');
   const queuedIds = useQueuedIds();
   const faultQuery = useFault(faultId);
@@ -49,7 +49,7 @@ export function FaultDetailScreen({ faultId, prompt, hasBackButton }: FaultDetai
   const isUnresolved = fault.status === 'open' || fault.status === 'ticketed';
   return (
     <Screen
-      title={getFaultCode(fault.fault_code_id)?.label ?? 'Fault'}
+      title={getFaultLabel(fault.fault_code_id)}
       subtitle={joinDetails(formatFaultNumber(fault.number), fault.asset.reference, fault.asset.street)}
       titleAccessory={
         <>

@@ -15,14 +15,14 @@ import { hasStatusFilter, NO_FILTER } from '@/lib/selection/assetFilter';
 import type { MapPadding } from '@/map-page/messages';
 import type { MapController } from '@/services/map/mapController';
 
+import { useAddAsset } from '../data/useAddAsset';
+import { DEFAULT_ZOOM } from '../data/useMapController';
+import type { UserLocation } from '../data/useUserLocation';
 import { AssetMarkers } from './AssetMarkers';
 import { DownloadNotice } from './DownloadNotice';
 import { EmptyMapCard } from './EmptyMapCard';
 import { MapNotice } from './MapNotice';
 import { StreetMapNotice } from './StreetMapNotice';
-import { useAddAsset } from '../data/useAddAsset';
-import { DEFAULT_ZOOM } from '../data/useMapController';
-import type { UserLocation } from '../data/useUserLocation';
 
 interface MapNoticesProps {
   controller: MapController;

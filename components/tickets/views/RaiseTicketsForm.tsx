@@ -16,19 +16,18 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { priorityLabels } from '@/constants/labels';
-import { useDependencies } from '@/contexts/DependenciesContext';
+import { useDeviceCreatedId } from '@/hooks/useDeviceCreatedId';
 import { useLayout } from '@/hooks/useLayout';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 import { raiseTicketsSchema } from '@/lib/tickets/ticketSchemas';
-import { ApiError } from '@/services/api/errors';
 import type { AssetSummary, CreatedTickets, Priority, TicketGrouping } from '@/types/api';
 
-import { TicketPreviewSummary } from './TicketPreviewSummary';
 import { raiseTicketsErrorMessages } from '../data/ticketMessages';
 import { useAssigneeOptions } from '../data/useAssigneeOptions';
 import { useCreateTickets } from '../data/useTicketMutations';
 import { useTicketPreview } from '../data/useTicketPreview';
+import { TicketPreviewSummary } from './TicketPreviewSummary';
 
 const MAP_HEIGHT = 300;
 
@@ -49,12 +48,10 @@ interface RaiseTicketsFormProps {
 }
 
 export function RaiseTicketsForm({ assets, cableFaultId, onCreated }: RaiseTicketsFormProps) {
-  const { createId } = useDependencies();
   const { isWide } = useLayout();
   const assigneeOptions = useAssigneeOptions();
   const createTickets = useCreateTickets();
-  // A double tap, or a retry after a lost reply, sends the same id and so raises nothing twice.
-  const [deviceCreatedId, setDeviceCreatedId] = useState(createId);
+  const { deviceCreatedId, renewIdAfterRefusal } = useDeviceCreatedId();
 
   const assetIds = useMemo(() => assets.map((asset) => asset.id), [assets]);
   const faultyAssets = useMemo(() => assets.filter((asset) => asset.status === 'faulty'), [assets]);
@@ -97,8 +94,7 @@ export function RaiseTicketsForm({ assets, cableFaultId, onCreated }: RaiseTicke
           allowLeaving();
           onCreated(result);
         },
-        // The server stores a refusal under its id, so a corrected request needs a new one.
-        onError: (error) => error instanceof ApiError && setDeviceCreatedId(createId()),
+        onError: renewIdAfterRefusal,
       },
     ),
   );
