@@ -43,6 +43,8 @@ const nodeProject = {
 module.exports = {
   // With a cold cache, the first test that mounts the app also compiles every screen.
   testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     { ...nodeProject, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.server.test.ts'] },
     {
