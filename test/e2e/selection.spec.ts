@@ -52,3 +52,27 @@ test('a rotation that changes the layout keeps the selection', async ({ page, or
 
   await expect(page.getByRole('heading', { name: '4 assets selected' })).toBeInViewport();
 });
+
+test("a selection's energy report totals the known wattage and lists the unknown", async ({
+  page,
+  organisation,
+}) => {
+  const lantern = { kind: 'Lantern', wattage_w: 70 };
+  const assets = await Promise.all(
+    [[lantern], [lantern], []].map((components, index) =>
+      organisation.addAsset({
+        reference: `700${index + 1}`,
+        components,
+        ...offsetPosition(TEST_CENTRE, index * 25 - 25, 30),
+      }),
+    ),
+  );
+  await signIn(page, await organisation.addUser('supervisor'));
+  await selectAround(page, assets);
+
+  await page.getByRole('button', { name: 'Energy report' }).click();
+
+  await expect(page.getByText('574 kWh', { exact: true }).first()).toBeVisible();
+  const unknownSection = page.getByRole('heading', { name: 'Unknown wattage' }).locator('../..');
+  await expect(unknownSection.getByText(/^700\d$/)).toHaveText(['7003']);
+});

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { measureDistanceMetres } from '@/lib/geometry/mercator';
 import { signIn } from '@/test/e2e/fixtures';
 import {
   dragThrough,
@@ -13,9 +14,20 @@ import {
 } from '@/test/e2e/map-driver';
 import { TEST_CENTRE } from '@/test/server/test-organisation';
 
-import { expect, signInToDemo, test } from './fixtures';
+import { createDemoApi, expect, signInToDemo, test } from './fixtures';
 
 const getSearchField = (page: Page) => page.getByLabel('Search reference or street');
+
+/** The nearest to the centre, so that its history is populated and the map around it is complete. */
+async function findRepairedColumnReference() {
+  const api = await createDemoApi('supervisor');
+  const { items } = await api.get('/faults', { query: { status: 'fixed', source: 'public', search: 'LC-' } });
+  const columns = items.map(({ asset }) => asset).filter(({ status }) => status === 'ok');
+  columns.sort(
+    (first, second) => measureDistanceMetres(first, TEST_CENTRE) - measureDistanceMetres(second, TEST_CENTRE),
+  );
+  return columns[0].reference;
+}
 
 test('map and search', async ({ page, capture }) => {
   await signInToDemo(page, 'supervisor');
@@ -39,10 +51,9 @@ test('map and search', async ({ page, capture }) => {
   await expect(page.getByRole('heading', { name: 'Streets' })).toBeVisible();
   await capture('map-search');
 
-  await page
-    .getByRole('button', { name: /Column · / })
-    .first()
-    .click();
+  const reference = await findRepairedColumnReference();
+  await getSearchField(page).fill(reference);
+  await page.getByRole('button', { name: reference }).click();
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
   await waitForMap(page);
   await capture('map-asset');
