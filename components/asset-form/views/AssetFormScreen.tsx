@@ -20,13 +20,13 @@ import { useLookups } from '@/hooks/useLookups';
 import { joinDetails } from '@/lib/format/text';
 import type { Asset, Position } from '@/types/api';
 
+import { useAssetForm } from '../data/useAssetForm';
 import { AssetFormFooter } from './AssetFormFooter';
 import { ComponentsSection } from './ComponentsSection';
 import { DeleteAssetButton } from './DeleteAssetButton';
 import { DetailsSection } from './DetailsSection';
 import { PositionModal } from './PositionModal';
 import { PositionSection } from './PositionSection';
-import { useAssetForm } from '../data/useAssetForm';
 
 interface AssetFormScreenProps {
   /** Without one, the form adds an asset. */

@@ -18,8 +18,8 @@ import { joinDetails } from '@/lib/format/text';
 import type { FormComponent } from '@/lib/forms/assetForm';
 import type { Asset, ComponentInput } from '@/types/api';
 
-import { ComponentDialog } from './ComponentDialog';
 import type { AssetFormControl } from '../data/useAssetForm';
+import { ComponentDialog } from './ComponentDialog';
 
 export function ComponentsSection({
   control,

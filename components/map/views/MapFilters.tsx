@@ -10,8 +10,8 @@ import { useLookups } from '@/hooks/useLookups';
 import { toggleValue } from '@/lib/collections';
 import { hasStatusFilter } from '@/lib/selection/assetFilter';
 
-import { LegendDialog } from './LegendDialog';
 import { PANEL_WIDTH, useMapLayout } from '../data/useMapLayout';
+import { LegendDialog } from './LegendDialog';
 
 /** The status and type chips: beside the search field on a tablet and below it on a phone. */
 export const MapFilters = memo(function MapFilters() {

@@ -18,13 +18,13 @@ import { formatNumber } from '@/lib/format/numbers';
 import { calculateCentre } from '@/lib/geometry/bounds';
 import type { TileArchive } from '@/types/api';
 
-import { TransferProgress } from './TransferProgress';
 import { useArchiveDownload } from '../data/useArchiveDownload';
 import {
   archiveErrorMessages,
   useDeleteTileArchive,
   useUploadTileArchive,
 } from '../data/useTileArchiveMutations';
+import { TransferProgress } from './TransferProgress';
 
 const PREVIEW_ZOOM = 15;
 const BYTES_PER_MEGABYTE = 1024 * 1024;

@@ -11,8 +11,8 @@ import { joinDetails } from '@/lib/format/text';
 import { buildUnknownWattageRequest, describeEnergyBasis } from '@/lib/reports/energy';
 import type { EnergyBasis, RunReportRequest } from '@/types/api';
 
-import { PaginationBar } from './PaginationBar';
 import { usePagedReport } from '../data/usePagedReport';
+import { PaginationBar } from './PaginationBar';
 
 const UNKNOWN_PAGE_SIZE = 10;
 

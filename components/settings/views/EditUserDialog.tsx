@@ -12,8 +12,8 @@ import { pickDifferences } from '@/lib/collections';
 import { userPatchSchema } from '@/lib/forms/settingsSchemas';
 import type { User, UserPatch } from '@/types/api';
 
-import { roleOptions } from './roleOptions';
 import { settingsErrorMessages, useSettingsMutation } from '../data/useSettingsMutation';
+import { roleOptions } from './roleOptions';
 
 export function EditUserDialog({ user, onClose }: { user: User; onClose: () => void }) {
   const isOwnAccount = useSession().user.id === user.id;

@@ -25,9 +25,9 @@ import { describeError } from '@/services/api/describeError';
 import { getRejection, type QueueItem } from '@/services/write-queue/queueItem';
 import type { SyncKind } from '@/types/api';
 
+import { describeQueueItem, describeRejection } from '../data/describeQueueItem';
 import { PhotoProgress } from './PhotoProgress';
 import { findReferenceConflict, type ReferenceConflict } from './ReferenceDialog';
-import { describeQueueItem, describeRejection } from '../data/describeQueueItem';
 
 const ACTIONS_MAX_WIDTH = 380;
 

@@ -13,12 +13,12 @@ import { formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 import type { QueueItem } from '@/services/write-queue/queueItem';
 
+import { type QueueRow, useQueueRows } from '../data/useQueueRows';
 import { ConnectionCard } from './ConnectionCard';
 import { DiscardItemDialog } from './DiscardItemDialog';
 import { OfflineReadiness } from './OfflineReadiness';
 import { QueueItemCard } from './QueueItemCard';
 import { type ReferenceConflict, ReferenceDialog } from './ReferenceDialog';
-import { type QueueRow, useQueueRows } from '../data/useQueueRows';
 
 const SIDE_COLUMN_WIDTH = 320;
 

@@ -9,8 +9,8 @@ import { toggleValue } from '@/lib/collections';
 import type { OperandKind } from '@/lib/reports/filters';
 import type { ReportColumn, ReportDateUnit, ReportFilter } from '@/types/api';
 
-import { ChipField } from './ChipField';
 import type { FilterFormValues } from '../../data/filterForm';
+import { ChipField } from './ChipField';
 
 const calendarUnitOptions = toOptions({ week: 'Week', month: 'Month', year: 'Year' });
 const durationUnitOptions = toOptions<ReportDateUnit>({
