@@ -32,7 +32,9 @@ function reportViewport(map: MapLibreMap): void {
 export function markBusy(map: MapLibreMap): void {
   map.getContainer().setAttribute('aria-busy', 'true');
   // A change that needs no repaint would otherwise never be followed by "idle".
-  map.triggerRepaint();
+  if (map.loaded()) {
+    map.triggerRepaint();
+  }
 }
 
 /** Resolves once the map accepts data. Rejects when WebGL is unavailable. */

@@ -22,7 +22,6 @@ function createMessageHandler(map: MapLibreMap): MessageHandler {
   const drawLoops = createLoopRenderer(map);
 
   return (message) => {
-    markBusy(map);
     switch (message.type) {
       case 'moveCamera':
         moveCamera(map, message.target, true);
@@ -42,6 +41,7 @@ function createMessageHandler(map: MapLibreMap): MessageHandler {
         drawPosition(map, 'user', message.position);
         break;
     }
+    markBusy(map);
   };
 }
 

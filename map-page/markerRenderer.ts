@@ -96,8 +96,13 @@ export function createMarkerRenderer(map: MapLibreMap): MarkerRenderer {
     },
 
     setOverlay(nextOverlay) {
+      const wasDimmed = overlay.selectedMarkers !== undefined;
+      const isDimmed = nextOverlay.selectedMarkers !== undefined;
+      // Setting the same value would still draw a frame.
+      if (isDimmed !== wasDimmed) {
+        map.setGlobalStateProperty(IS_DIMMED_STATE, isDimmed);
+      }
       overlay = nextOverlay;
-      map.setGlobalStateProperty(IS_DIMMED_STATE, overlay.selectedMarkers !== undefined);
       drawForeground();
     },
   };
