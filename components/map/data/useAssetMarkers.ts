@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useAssetStore } from '@/hooks/useAssetStore';
 import { containsPosition } from '@/lib/geometry/bounds';
-import { expandToCells } from '@/lib/geometry/cells';
+import { DETAIL_CELL_ZOOM, expandToCells, getCellRange } from '@/lib/geometry/cells';
 import { type MapFilter, matchesFilter } from '@/lib/selection/assetFilter';
 import type { CellMarker } from '@/map-page/messages';
 import type { MapController } from '@/services/map/mapController';
@@ -41,9 +41,11 @@ export function useAssetMarkers(controller: MapController, filter: MapFilter): M
     useShallow(() => viewport && expandToCells(viewport.bounds)),
   );
 
+  // loadView gives the same result for views of the same cells and zoom level, such as the predicted and actual one.
+  const viewKey = viewport && [getCellRange(viewport.bounds, DETAIL_CELL_ZOOM), Math.floor(viewport.zoom)];
   const { typeIds, statuses } = filter;
   const { data, isFetching, isPending, refetch } = useQuery({
-    queryKey: ['assets', 'map-view', viewport?.bounds, typeIds],
+    queryKey: ['assets', 'map-view', viewKey, typeIds],
     queryFn: viewport
       ? async () => {
           const view = await assetStore.loadView({ bounds: viewport.bounds, zoom: viewport.zoom, typeIds });
