@@ -1,5 +1,6 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -20,10 +21,12 @@ export function SelectionList({ onAddArea }: { onAddArea: () => void }) {
   const { listedAssets, selectedAssets, selectedIds, loops } = selection;
   const toggleAsset = useAssetToggle(selection.toggleAsset);
   const SheetScrollView = useBottomSheetScrollableCreator();
+  // FlashList mounts and measures its first rows before anything is painted, which would delay the count.
+  const showsRows = useDeferredValue(true, false);
 
   return (
     <FlashList
-      data={listedAssets}
+      data={showsRows ? listedAssets : []}
       extraData={selectedIds}
       keyExtractor={(asset) => asset.id}
       renderItem={({ item }) => (
