@@ -10,7 +10,11 @@ import { useShallowSnapshot } from './useShallowSnapshot';
 /** The user's open tickets by due date, including those whose completion is still queued. */
 export function useOwnTickets(): OfflineRead<Ticket[]> {
   const { ticketStore } = useSessionServices();
-  const query = useQuery(buildOwnTicketsQuery(ticketStore, usePermission('complete_work')));
+  const query = useQuery({
+    ...buildOwnTicketsQuery(ticketStore, usePermission('complete_work')),
+    // SessionProvider keeps this query fresh, and opening an asset must not cause a request.
+    refetchOnMount: false,
+  });
   const tickets = useShallowSnapshot(ticketStore.subscribe, ticketStore.listOwnTickets);
   return buildOfflineRead(tickets, query);
 }

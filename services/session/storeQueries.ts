@@ -15,7 +15,6 @@ export function buildStoreQuery(queryKey: [EventTopic, ...unknown[]], load: () =
     queryFn: () => load().then(() => null),
     staleTime: 0,
     gcTime: 0,
-    notifyOnChangeProps: ['error', 'isFetched'],
   };
 }
 

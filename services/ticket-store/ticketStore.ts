@@ -1,5 +1,3 @@
-import { compareAsc } from 'date-fns';
-
 import { upsertById } from '@/lib/collections';
 import type { ServerAssets } from '@/services/asset-store/serverAssets';
 import type { PendingOverlay } from '@/services/write-queue/pendingOverlay';
@@ -41,12 +39,7 @@ export function createTicketStore({
       ({ id, assignee_id }) =>
         assignee_id === userId && serverTickets.ticketsById.get(id)?.assignee_id !== userId,
     );
-    return (
-      ownTickets &&
-      upsertById(ownTickets, newlyOwnTickets).sort(
-        (first, second) => compareAsc(first.due_at, second.due_at) || first.number - second.number,
-      )
-    );
+    return ownTickets && sortByDueDate(upsertById(ownTickets, newlyOwnTickets));
   }
 
   async function loadOwnTickets(): Promise<void> {
@@ -75,4 +68,12 @@ export function createTicketStore({
       return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     },
   };
+}
+
+/** This runs during render, so each due_at is parsed once rather than at each comparison. */
+function sortByDueDate(tickets: Ticket[]): Ticket[] {
+  return tickets
+    .map((ticket) => ({ ticket, dueTime: Date.parse(ticket.due_at) }))
+    .sort((first, second) => first.dueTime - second.dueTime || first.ticket.number - second.ticket.number)
+    .map(({ ticket }) => ticket);
 }

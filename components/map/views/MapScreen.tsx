@@ -15,6 +15,7 @@ import { calculateBounds } from '@/lib/geometry/bounds';
 
 import { AssetPanel } from './AssetPanel';
 import { MapButtons } from './MapButtons';
+import { MapCamera } from './MapCamera';
 import { MapCanvas } from './MapCanvas';
 import { MapFilters } from './MapFilters';
 import { MapNotices } from './MapNotices';
@@ -23,7 +24,6 @@ import { MapSearch } from './MapSearch';
 import { useAssetTap } from './useAssetTap';
 import { useAddAsset } from '../data/useAddAsset';
 import { useHighlightedAssets } from '../data/useHighlightedAssets';
-import { useMapCamera } from '../data/useMapCamera';
 import { useMapController } from '../data/useMapController';
 import { useMapLayout } from '../data/useMapLayout';
 import { useMapOverlay } from '../data/useMapOverlay';
@@ -55,7 +55,6 @@ function RestoredMap() {
   const userLocation = useUserLocation(controller, padding);
   const addAsset = useAddAsset(controller);
   const subjects = showsSelection ? selection.selectedAssets : highlight.assets;
-  useMapCamera({ controller, padding, subjects: highlight.isLoaded ? subjects : undefined });
 
   const toggleAsset = useAssetToggle(selection.toggleAsset);
   const { handleTap, chooser } = useAssetTap(
@@ -84,6 +83,11 @@ function RestoredMap() {
   return (
     <>
       <MapCanvas controller={controller} overlay={overlay} bottomInset={insets.bottom} onTap={handleTap} />
+      <MapCamera
+        controller={controller}
+        padding={padding}
+        subjects={highlight.isLoaded ? subjects : undefined}
+      />
       <MapNotices controller={controller} userLocation={userLocation} padding={padding} />
       {showsControls && <MapFilters />}
       {showsControls && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -19,7 +19,7 @@ interface MapSearchProps {
   onOpenChange: (isOpen: boolean) => void;
 }
 
-export function MapSearch({ isOpen, onOpenChange }: MapSearchProps) {
+export const MapSearch = memo(function MapSearch({ isOpen, onOpenChange }: MapSearchProps) {
   const styles = useStyles();
   const { isTablet, margins } = useMapLayout();
   const search = useMapSearch(() => onOpenChange(false));
@@ -57,7 +57,7 @@ export function MapSearch({ isOpen, onOpenChange }: MapSearchProps) {
       </Row>
     </>
   );
-}
+});
 
 function ResultsPopover({ onClose, children }: { onClose: () => void; children: ReactNode }) {
   const styles = useStyles();

@@ -10,15 +10,18 @@ import type { Position } from '@/types/api';
 
 const SAVE_DELAY_MS = 500;
 
-interface MapCameraOptions {
+interface MapCameraProps {
   controller: MapController;
   padding: MapPadding;
   /** What a request without bounds shows, or undefined while that is loading. */
   subjects: readonly Position[] | undefined;
 }
 
-/** Carries out the map store's camera requests, keeps subjects in view on rotation, and saves the camera. */
-export function useMapCamera({ controller, padding, subjects }: MapCameraOptions): void {
+/**
+ * Carries out the map store's camera requests, keeps subjects in view on rotation, and saves the camera.
+ * It is a component so that clearing a request does not render the whole screen again.
+ */
+export function MapCamera({ controller, padding, subjects }: MapCameraProps) {
   const { mapStore } = useMapStores();
   const { saveCamera, setCameraRequest } = mapStore.getState();
   const request = useMapState((state) => state.cameraRequest);
@@ -49,4 +52,6 @@ export function useMapCamera({ controller, padding, subjects }: MapCameraOptions
       }),
     [controller, mapStore, saveCameraLater, setCameraRequest],
   );
+
+  return null;
 }
