@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -12,11 +13,11 @@ interface IconProps {
 }
 
 /** A decorative icon in a text colour. The control around it carries the label. */
-export function Icon({ icon: Glyph, size = 20, color = 'default' }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'default' }: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={getTextColor(colors, color)} strokeWidth={size < 16 ? 2.4 : 2} />
     </View>
   );
-}
+});
