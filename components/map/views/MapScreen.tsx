@@ -13,6 +13,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useMapState, useMapStores } from '@/contexts/MapContext';
 import { calculateBounds } from '@/lib/geometry/bounds';
 
+import { useAddAsset } from '../data/useAddAsset';
+import { useHighlightedAssets } from '../data/useHighlightedAssets';
+import { useMapController } from '../data/useMapController';
+import { useMapLayout } from '../data/useMapLayout';
+import { useMapOverlay } from '../data/useMapOverlay';
+import { useUserLocation } from '../data/useUserLocation';
 import { AssetPanel } from './AssetPanel';
 import { MapButtons } from './MapButtons';
 import { MapCamera } from './MapCamera';
@@ -22,12 +28,6 @@ import { MapNotices } from './MapNotices';
 import { MapPanel } from './MapPanel';
 import { MapSearch } from './MapSearch';
 import { useAssetTap } from './useAssetTap';
-import { useAddAsset } from '../data/useAddAsset';
-import { useHighlightedAssets } from '../data/useHighlightedAssets';
-import { useMapController } from '../data/useMapController';
-import { useMapLayout } from '../data/useMapLayout';
-import { useMapOverlay } from '../data/useMapOverlay';
-import { useUserLocation } from '../data/useUserLocation';
 
 export function MapScreen() {
   const isRestored = useMapState((state) => state.isRestored);

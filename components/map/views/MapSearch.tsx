@@ -10,9 +10,9 @@ import { radii, spacing } from '@/constants/design/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
-import { RecentResults, SearchResults } from './SearchResults';
 import { PANEL_WIDTH, useMapLayout } from '../data/useMapLayout';
 import { useMapSearch } from '../data/useMapSearch';
+import { RecentResults, SearchResults } from './SearchResults';
 
 interface MapSearchProps {
   isOpen: boolean;

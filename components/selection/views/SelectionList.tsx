@@ -10,9 +10,9 @@ import { spacing } from '@/constants/design/tokens';
 import { useMapStores } from '@/contexts/MapContext';
 import { useLayout } from '@/hooks/useLayout';
 
+import { useAssetToggle } from '../data/useAssetToggle';
 import { SelectionActions } from './SelectionActions';
 import { SelectionSummary } from './SelectionSummary';
-import { useAssetToggle } from '../data/useAssetToggle';
 
 /** The content of the selection sheet: the summary, the actions, then a row to tick for each asset. */
 export function SelectionList({ onAddArea }: { onAddArea: () => void }) {
