@@ -69,7 +69,7 @@ test('reports: energy of a selection', async ({ page, capture }) => {
     [-60, 60].map((metres) => offsetPosition(organisation.default_centre, metres, metres)),
   );
 
-  await openReport(page, 'Energy report', 'by asset type');
+  await openReport(page, 'Energy report', 'by wattage');
   await capture('report-energy');
 
   await page.getByRole('radio', { name: 'Custom' }).click();
