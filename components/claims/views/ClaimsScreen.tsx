@@ -19,7 +19,7 @@ import { useIdSelection } from '@/hooks/useIdSelection';
 import { useLayout } from '@/hooks/useLayout';
 import { useLookups } from '@/hooks/useLookups';
 import { useOpenItem } from '@/hooks/useOpenItem';
-import { formatMoney, formatNumber } from '@/lib/format/numbers';
+import { formatCount, formatMoney, formatNumber } from '@/lib/format/numbers';
 
 import { groupClaimsByComponent } from '../data/claimGroups';
 import { type ClaimFilter, useClaimList, useClaimSummary } from '../data/claimQueries';
@@ -83,17 +83,29 @@ export function ClaimsScreen() {
         </Screen>
       }
       detail={
-        openId ? (
-          <ClaimDetailScreen claimId={openId} />
-        ) : (
+        selection.selectedIds ? (
           <EmptyState
             icon={ShieldCheck}
-            tone="neutral"
-            title="No claim selected"
-            message="Its component, guarantee and fault appear here."
+            title={`${formatCount(selectedClaims.length, 'claim')} ticked`}
+            message="Tick claims in the list to accept or reject them together."
           />
+        ) : (
+          <ClaimPane claimId={openId} />
         )
       }
+    />
+  );
+}
+
+function ClaimPane({ claimId }: { claimId: string | undefined }) {
+  return claimId ? (
+    <ClaimDetailScreen claimId={claimId} />
+  ) : (
+    <EmptyState
+      icon={ShieldCheck}
+      tone="neutral"
+      title="No claim selected"
+      message="Its component, guarantee and fault appear here."
     />
   );
 }

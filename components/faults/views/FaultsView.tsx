@@ -20,7 +20,7 @@ import { useIdSelection } from '@/hooks/useIdSelection';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenItem } from '@/hooks/useOpenItem';
 import { useQueuedFaults } from '@/hooks/useQueuedFaults';
-import { formatNumber } from '@/lib/format/numbers';
+import { formatCount, formatNumber } from '@/lib/format/numbers';
 
 import { type FaultFilter, useFaultList } from '../data/faultQueries';
 import { buildFaultRows, type FaultItemRow, type FaultRow } from '../data/faultRows';
@@ -108,7 +108,17 @@ export function FaultsView({ segmentControl }: { segmentControl: ReactNode }) {
           />
         </Screen>
       }
-      detail={<FaultPane row={openRow} />}
+      detail={
+        selection.selectedIds ? (
+          <EmptyState
+            icon={TriangleAlert}
+            title={`${formatCount(selectedFaults.length, 'fault')} ticked`}
+            message="Tick faults in the list to raise their tickets or cancel them together."
+          />
+        ) : (
+          <FaultPane row={openRow} />
+        )
+      }
     />
   );
 }
