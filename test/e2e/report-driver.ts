@@ -24,8 +24,3 @@ export async function readPdfPages(pdf: Buffer): Promise<string[]> {
   const { text } = await extractText(new Uint8Array(pdf));
   return text.map((pageText) => pageText.replace(/\s+/g, ' '));
 }
-
-export async function selectOption(page: Page, label: string, optionName: string | RegExp) {
-  await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
-  await page.getByRole('radio', { name: optionName, exact: true }).click();
-}

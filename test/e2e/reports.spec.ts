@@ -5,7 +5,8 @@ import type { Page } from '@playwright/test';
 import type { TestOrganisation } from '@/test/server/test-organisation';
 
 import { expect, openTab, signIn, test } from './fixtures';
-import { downloadExport, printReport, readPdfPages, selectOption } from './report-driver';
+import { selectOption } from './form-actions';
+import { downloadExport, printReport, readPdfPages } from './report-driver';
 
 async function openReport(page: Page, organisation: TestOrganisation, name: RegExp) {
   await signIn(page, organisation.admin);

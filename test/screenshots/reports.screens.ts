@@ -1,8 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { signIn } from '@/test/e2e/fixtures';
+import { selectOption } from '@/test/e2e/form-actions';
 import { offsetPosition, selectAround } from '@/test/e2e/map-driver';
-import { selectOption } from '@/test/e2e/report-driver';
 
 import { createDemoApi, expect, openTab, signInToDemo, test } from './fixtures';
 
@@ -89,7 +89,7 @@ test('reports: builder', async ({ page, capture }) => {
   await page.getByLabel('Name').fill('Columns last tested over four years ago, by street');
   await selectOption(page, 'Asset type', 'Column');
   await getButton(page, 'Add filter').click();
-  await selectOption(page, 'Field', /^Last tested/);
+  await selectOption(page, 'Field', 'Last tested');
   await selectOption(page, 'Condition', 'is older than');
   await page.getByLabel('Number of years').fill('4');
   await capture('report-builder-filter');
