@@ -1,9 +1,8 @@
+import { subDays, subMonths } from 'date-fns';
+import inventory from '@/dev/demo/inventory.json';
 import { toIsoDate } from '@/lib/format/dates';
 import { createAsset } from '@/lib/writes/assetWrites';
 import type { AssetType, ComponentInput, CreateAssetTypeRequest } from '@/types/api';
-import { subDays, subMonths } from 'date-fns';
-
-import inventory from '@/dev/demo/inventory.json';
 
 import { commitUpdate } from './commit';
 import { addField } from './fields';

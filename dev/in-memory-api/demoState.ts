@@ -1,5 +1,5 @@
-import type { Asset, Role } from '@/types/api';
 import { subHours } from 'date-fns';
+import type { Asset, Role } from '@/types/api';
 
 import { createCableFault } from './cableFaults';
 import { addDemoInventory } from './demoInventory';

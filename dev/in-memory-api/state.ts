@@ -1,3 +1,4 @@
+import logins from '@/dev/demo/logins.json';
 import type { RecordSet } from '@/lib/writes/recordSet';
 import type { ApiError } from '@/services/api/errors';
 import type {
@@ -16,8 +17,6 @@ import type {
   SavedReport,
   User,
 } from '@/types/api';
-
-import logins from '@/dev/demo/logins.json';
 
 export interface StoredUser extends User {
   password: string;

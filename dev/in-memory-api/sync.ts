@@ -1,6 +1,6 @@
+import { min } from 'date-fns';
 import type { FieldWrite } from '@/lib/writes/fieldWrite';
 import type { SyncResult } from '@/types/api';
-import { min } from 'date-fns';
 
 import { createDeactivatedError } from './access';
 import { captureResult } from './idempotency';

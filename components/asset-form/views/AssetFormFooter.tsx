@@ -8,8 +8,8 @@ import { useDependencies } from '@/contexts/DependenciesContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { FormErrorBanner } from './FormErrorBanner';
 import type { AssetForm } from '../data/useAssetForm';
+import { FormErrorBanner } from './FormErrorBanner';
 
 interface AssetFormFooterProps {
   assetForm: AssetForm;

@@ -6,10 +6,10 @@ import { useLookups } from '@/hooks/useLookups';
 import { listVisibleFields } from '@/lib/forms/customValues';
 import type { Asset, AssetType, Position } from '@/types/api';
 
+import type { AssetFormControl } from '../data/useAssetForm';
 import { CircuitField } from './CircuitField';
 import { CustomFieldInput } from './CustomFieldInput';
 import { StreetField } from './StreetField';
-import type { AssetFormControl } from '../data/useAssetForm';
 
 interface DetailsSectionProps {
   control: AssetFormControl;

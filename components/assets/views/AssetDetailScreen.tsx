@@ -13,12 +13,12 @@ import { listActiveComponents } from '@/lib/assets/components';
 import { joinDetails } from '@/lib/format/text';
 import type { Asset, Component } from '@/types/api';
 
+import { useAssetHistory } from '../data/useAssetHistory';
 import { AssetActions } from './AssetActions';
 import { AssetStatusPill } from './AssetStatusPill';
 import { ComponentDetails } from './ComponentDetails';
 import { DetailMap } from './DetailMap';
 import { HistoryList } from './HistoryList';
-import { useAssetHistory } from '../data/useAssetHistory';
 
 export function AssetDetailScreen({ assetId }: { assetId: string }) {
   const { isWide } = useLayout();

@@ -5,8 +5,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { emptyFieldInput } from '@/lib/bulk/bulkForm';
 
-import { BulkValueInput, toFieldOptions } from './BulkValueInput';
 import type { BulkForm } from '../data/useBulkForm';
+import { BulkValueInput, toFieldOptions } from './BulkValueInput';
 
 const actionOptions = [
   { value: false, label: 'Set a value' },

@@ -7,10 +7,10 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { emptyFieldInput } from '@/lib/bulk/bulkForm';
 import { formatCount } from '@/lib/format/numbers';
 
-import { bulkErrorMessages } from './bulkErrorMessages';
-import { countChangedAssets } from './BulkPreviewDetails';
 import type { BulkForm } from '../data/useBulkForm';
 import type { BulkSteps } from '../data/useBulkSteps';
+import { bulkErrorMessages } from './bulkErrorMessages';
+import { countChangedAssets } from './BulkPreviewDetails';
 
 interface BulkFooterProps {
   form: BulkForm['form'];

@@ -10,6 +10,8 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
 import type { BulkBatch } from '@/types/api';
 
+import { useBulkForm } from '../data/useBulkForm';
+import { useBulkSteps } from '../data/useBulkSteps';
 import { BatchList } from './BatchList';
 import { BulkChangeSection } from './BulkChangeSection';
 import { BulkFilterSection } from './BulkFilterSection';
@@ -18,8 +20,6 @@ import { BulkPreviewDetails } from './BulkPreviewDetails';
 import { BulkResult } from './BulkResult';
 import { BulkSelectionSection } from './BulkSelectionSection';
 import { UndoBatchDialog } from './UndoBatchDialog';
-import { useBulkForm } from '../data/useBulkForm';
-import { useBulkSteps } from '../data/useBulkSteps';
 
 const tabOptions = [
   { value: 'new', label: 'New update' },

@@ -9,8 +9,8 @@ import { formatCount } from '@/lib/format/numbers';
 import { ApiError } from '@/services/api/errors';
 import type { BulkBatch } from '@/types/api';
 
-import { bulkErrorMessages } from './bulkErrorMessages';
 import { useUndoBulkBatch } from '../data/useBulkBatches';
+import { bulkErrorMessages } from './bulkErrorMessages';
 
 interface UndoBatchDialogProps {
   batch: BulkBatch;

@@ -18,11 +18,11 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { formatNumber } from '@/lib/format/numbers';
 import { formatCableFaultNumber, joinDetails } from '@/lib/format/text';
 
+import { useCableFault } from '../data/cableFaultQueries';
+import { formatDaysOpen } from '../data/cableFaultText';
 import { CableFaultActions } from './CableFaultActions';
 import { CableFaultStatusPill } from './CableFaultStatusPill';
 import { StatusSteps } from './StatusSteps';
-import { useCableFault } from '../data/cableFaultQueries';
-import { formatDaysOpen } from '../data/cableFaultText';
 
 interface CableFaultDetailScreenProps {
   cableFaultId: string;

@@ -11,10 +11,10 @@ import { useTicket } from '@/hooks/useTicket';
 import { createWorkDraft, type WorkDraft } from '@/lib/work/workDraft';
 import type { Ticket } from '@/types/api';
 
-import { CompleteWorkForm } from './CompleteWorkForm';
 import { useStartTicket } from '../data/useStartTicket';
 import { useWorkAssets } from '../data/useWorkAssets';
 import { useStoredWorkDraft } from '../data/useWorkDraftStorage';
+import { CompleteWorkForm } from './CompleteWorkForm';
 
 /** Loads the ticket, then its draft, then its assets. The form takes its initial values from all three. */
 export function CompleteWorkScreen({ ticketId }: { ticketId: string }) {

@@ -18,12 +18,12 @@ import {
 } from '@/lib/import/columnMapping';
 import type { ImportInspection } from '@/types/api';
 
+import type { ImportDraft } from '../data/importRequests';
+import type { ImportFlow } from '../data/useImportFlow';
 import { ColumnList } from './ColumnList';
 import { importErrorMessages } from './importErrorMessages';
 import { MappingSummary } from './MappingSummary';
 import { StepScreen } from './StepScreen';
-import type { ImportDraft } from '../data/importRequests';
-import type { ImportFlow } from '../data/useImportFlow';
 
 interface ColumnsStepProps {
   flow: ImportFlow;

@@ -8,10 +8,10 @@ import { formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 import type { ImportResult } from '@/types/api';
 
-import { DividedList } from './DividedList';
-import { importErrorMessages } from './importErrorMessages';
 import type { ImportDraft } from '../data/importRequests';
 import { useExportFailedRows } from '../data/useExportFailedRows';
+import { DividedList } from './DividedList';
+import { importErrorMessages } from './importErrorMessages';
 
 export function FailedRows({ draft, result }: { draft: ImportDraft; result: ImportResult }) {
   const exportMutation = useExportFailedRows();

@@ -18,11 +18,11 @@ import { useDependencies } from '@/contexts/DependenciesContext';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useLookups } from '@/hooks/useLookups';
 
+import { MAX_FILE_BYTES } from '../data/importRequests';
+import type { ImportFlow } from '../data/useImportFlow';
 import { AssetTypeChoice } from './AssetTypeChoice';
 import { FILE_TOO_LARGE_MESSAGE, importErrorMessages } from './importErrorMessages';
 import { StepScreen } from './StepScreen';
-import { MAX_FILE_BYTES } from '../data/importRequests';
-import type { ImportFlow } from '../data/useImportFlow';
 
 export function FileStep({ flow }: { flow: ImportFlow }) {
   const styles = useStyles();

@@ -1,11 +1,11 @@
 import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 
+import { useImportFlow } from '../data/useImportFlow';
 import { ColumnsStep } from './ColumnsStep';
 import { FileStep } from './FileStep';
 import { ImportingStep } from './ImportingStep';
 import { PreviewStep } from './PreviewStep';
 import { ResultStep } from './ResultStep';
-import { useImportFlow } from '../data/useImportFlow';
 
 export function ImportScreen() {
   const flow = useImportFlow();

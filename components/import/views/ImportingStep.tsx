@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/design/tokens';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 
-import { StepScreen } from './StepScreen';
 import { useProcessedRowCount } from '../data/useProcessedRowCount';
+import { StepScreen } from './StepScreen';
 
 /** The part of the progress bar that sending the file fills. */
 const UPLOAD_SHARE = 0.2;

@@ -10,14 +10,14 @@ import { useLayout } from '@/hooks/useLayout';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 
+import { countWrittenAssets, type ImportDraft } from '../data/importRequests';
+import type { ImportFlow, ImportPreview } from '../data/useImportFlow';
 import { ChangeList } from './ChangeList';
 import { FailedRows } from './FailedRows';
 import { importErrorMessages } from './importErrorMessages';
 import { OutcomeCounts } from './OutcomeCounts';
 import { QuestionList } from './QuestionList';
 import { StepScreen } from './StepScreen';
-import { countWrittenAssets, type ImportDraft } from '../data/importRequests';
-import type { ImportFlow, ImportPreview } from '../data/useImportFlow';
 
 const conflictOptions = [
   { value: false, label: 'Keep current values' },

@@ -10,8 +10,8 @@ import { formatCount } from '@/lib/format/numbers';
 import { isSameQuestion } from '@/lib/import/questions';
 import type { ImportColumnMapping, ImportMapping } from '@/types/api';
 
-import { QuestionAnswer } from './QuestionAnswer';
 import type { ImportPreview } from '../data/useImportFlow';
+import { QuestionAnswer } from './QuestionAnswer';
 
 interface QuestionListProps {
   preview: ImportPreview;

@@ -10,10 +10,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { formatCount } from '@/lib/format/numbers';
 import type { ImportResult } from '@/types/api';
 
+import { countWrittenAssets, type ImportDraft } from '../data/importRequests';
 import { FailedRows } from './FailedRows';
 import { OutcomeCounts } from './OutcomeCounts';
 import { StepScreen } from './StepScreen';
-import { countWrittenAssets, type ImportDraft } from '../data/importRequests';
 
 interface ResultStepProps {
   draft: ImportDraft;

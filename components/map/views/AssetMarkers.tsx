@@ -8,8 +8,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { type MapFilter, NO_FILTER } from '@/lib/selection/assetFilter';
 import type { MapController } from '@/services/map/mapController';
 
-import { MapNotice } from './MapNotice';
 import { useAssetMarkers } from '../data/useAssetMarkers';
+import { MapNotice } from './MapNotice';
 
 /** A shorter load changes no notice, which would otherwise flicker on every pan. */
 const NOTICE_DELAY_MS = 500;

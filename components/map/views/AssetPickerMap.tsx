@@ -11,14 +11,14 @@ import { NO_FILTER } from '@/lib/selection/assetFilter';
 import { assertSelectionSize } from '@/lib/selection/selectionLimit';
 import type { AssetSummary } from '@/types/api';
 
-import { AssetMarkers } from './AssetMarkers';
-import { MapButtons } from './MapButtons';
-import { MapCanvas } from './MapCanvas';
-import { useAssetTap } from './useAssetTap';
 import { buildHighlightOverlay } from '../data/buildHighlightOverlay';
 import { useMapController } from '../data/useMapController';
 import { useMarkerFactory } from '../data/useMarkerFactory';
 import { useTrackPositions } from '../data/useTrackPositions';
+import { AssetMarkers } from './AssetMarkers';
+import { MapButtons } from './MapButtons';
+import { MapCanvas } from './MapCanvas';
+import { useAssetTap } from './useAssetTap';
 
 interface AssetPickerMapProps {
   selectedAssets: AssetSummary[];

@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 
 import type { MapTap } from '@/map-page/messages';
 
-import { AssetMarkers } from './AssetMarkers';
-import { MapCanvas } from './MapCanvas';
-import { MapFrame } from './MapFrame';
 import { buildHighlightOverlay } from '../data/buildHighlightOverlay';
 import { useMapController } from '../data/useMapController';
 import { type MarkerSource, useMarkerFactory } from '../data/useMarkerFactory';
 import { useTrackPositions } from '../data/useTrackPositions';
+import { AssetMarkers } from './AssetMarkers';
+import { MapCanvas } from './MapCanvas';
+import { MapFrame } from './MapFrame';
 
 interface EmbeddedMapProps {
   assets: readonly MarkerSource[];

@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 
 import type { Position } from '@/types/api';
 
-import { MapCanvas } from './MapCanvas';
-import { MapFrame } from './MapFrame';
 import { useMapController } from '../data/useMapController';
 import { useMarkerFactory } from '../data/useMarkerFactory';
 import { useTrackPositions } from '../data/useTrackPositions';
+import { MapCanvas } from './MapCanvas';
+import { MapFrame } from './MapFrame';
 
 interface PointsMapProps {
   points: readonly (Position & { reference?: string; type_id?: string })[];

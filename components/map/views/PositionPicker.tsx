@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { MapTap } from '@/map-page/messages';
 import type { Position } from '@/types/api';
 
-import { AssetMarkers } from './AssetMarkers';
-import { MapCanvas } from './MapCanvas';
 import { useMapController } from '../data/useMapController';
 import { useTrackPositions } from '../data/useTrackPositions';
+import { AssetMarkers } from './AssetMarkers';
+import { MapCanvas } from './MapCanvas';
 
 /** Close enough to tell the sides of a street apart and to read the neighbours' references. */
 const PICKER_ZOOM = 17.6;

@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 
+import { usePeriod } from '../data/usePeriod';
 import { EnergyPeriodControl } from './PeriodControls';
 import { predefinedReports } from './predefinedReports';
 import { ReportScreen } from './ReportScreen';
-import { usePeriod } from '../data/usePeriod';
 
 const SELECTION_TITLE = 'Energy report';
 

@@ -5,12 +5,12 @@ import { Chip } from '@/components/ui/Chip';
 import { FilterChip } from '@/components/ui/FilterChip';
 import type { ReportFilter } from '@/types/api';
 
-import { ReportChips } from './PeriodControls';
-import { predefinedReports } from './predefinedReports';
-import { ReportScreen } from './ReportScreen';
 import type { DocumentOptions } from '../data/loadReportDocument';
 import { useClaimSuppliers } from '../data/useClaimSuppliers';
 import { usePeriod } from '../data/usePeriod';
+import { ReportChips } from './PeriodControls';
+import { predefinedReports } from './predefinedReports';
+import { ReportScreen } from './ReportScreen';
 
 export function GuaranteeReportScreen() {
   const period = usePeriod();

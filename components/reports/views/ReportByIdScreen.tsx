@@ -1,3 +1,4 @@
+import { usePeriod } from '../data/usePeriod';
 import { EnergyReportScreen } from './EnergyReportScreen';
 import { GuaranteeReportScreen } from './GuaranteeReportScreen';
 import { ReportChips } from './PeriodControls';
@@ -5,7 +6,6 @@ import { predefinedReports } from './predefinedReports';
 import { ReportScreen } from './ReportScreen';
 import { SavedReportLoader } from './SavedReportLoader';
 import { SavedReportScreen } from './SavedReportScreen';
-import { usePeriod } from '../data/usePeriod';
 
 /** id is the key of a predefined report or the id of a saved one. */
 export function ReportByIdScreen({ id }: { id: string }) {

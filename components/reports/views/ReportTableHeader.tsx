@@ -10,8 +10,8 @@ import { joinDetails } from '@/lib/format/text';
 import { hasGroups, subjectLabels } from '@/lib/reports/definition';
 import type { ReportResult } from '@/types/api';
 
-import { listDataColumns } from './ReportTable';
 import type { ReportView } from '../data/useReportView';
+import { listDataColumns } from './ReportTable';
 
 /** Switches a grouped report between its summary and its records, and sorts the cards on a phone. */
 export function ReportTableHeader({ result, view }: { result: ReportResult; view: ReportView }) {

@@ -16,10 +16,10 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { describeUnavailableFields, hasPeriod, subjectLabels } from '@/lib/reports/definition';
 import type { SavedReport } from '@/types/api';
 
-import { ReportChips } from './PeriodControls';
-import { ReportScreen } from './ReportScreen';
 import { usePeriod } from '../data/usePeriod';
 import { useDeleteReport } from '../data/useSavedReports';
+import { ReportChips } from './PeriodControls';
+import { ReportScreen } from './ReportScreen';
 
 export function SavedReportScreen({ report }: { report: SavedReport }) {
   const router = useRouter();

@@ -12,8 +12,8 @@ import { radii, spacing } from '@/constants/design/tokens';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
-import { StrokeCanvas } from './StrokeCanvas';
 import type { Lasso } from '../data/useLasso';
+import { StrokeCanvas } from './StrokeCanvas';
 
 interface LassoOverlayProps {
   lasso: Lasso;

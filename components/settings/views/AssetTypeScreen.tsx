@@ -14,10 +14,10 @@ import { Row } from '@/components/ui/Row';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLookups } from '@/hooks/useLookups';
 
+import { settingsErrorMessages, useSettingsMutation } from '../data/useSettingsMutation';
 import { AssetTypeDialog } from './AssetTypeDialog';
 import { FieldList } from './FieldList';
 import { SectionScreen } from './SectionScreen';
-import { settingsErrorMessages, useSettingsMutation } from '../data/useSettingsMutation';
 
 export function AssetTypeScreen({ id }: { id: string }) {
   const goBack = useGoBack();

@@ -16,8 +16,8 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import { joinDetails } from '@/lib/format/text';
 import type { AssetType, FieldDefinition } from '@/types/api';
 
-import { FieldDialog, fieldKindIcons } from './FieldDialog';
 import { useSettingsMutation } from '../data/useSettingsMutation';
+import { FieldDialog, fieldKindIcons } from './FieldDialog';
 
 export function FieldList({ assetType }: { assetType: AssetType }) {
   const styles = useStyles();

@@ -8,8 +8,8 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { newUserSchema } from '@/lib/forms/settingsSchemas';
 import type { CreateUserRequest } from '@/types/api';
 
-import { roleOptions } from './roleOptions';
 import { settingsErrorMessages, useSettingsMutation } from '../data/useSettingsMutation';
+import { roleOptions } from './roleOptions';
 
 export function NewUserDialog({ onClose }: { onClose: () => void }) {
   const form = useForm({

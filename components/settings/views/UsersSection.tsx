@@ -12,11 +12,11 @@ import { formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 import type { User } from '@/types/api';
 
+import { useUsers } from '../data/useUsers';
 import { EditUserDialog } from './EditUserDialog';
 import { NewUserDialog } from './NewUserDialog';
 import { roleOptions } from './roleOptions';
 import { SectionScreen, type SectionScreenProps } from './SectionScreen';
-import { useUsers } from '../data/useUsers';
 
 export function UsersSection(props: SectionScreenProps) {
   const ownId = useSession().user.id;

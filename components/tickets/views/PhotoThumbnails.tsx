@@ -8,9 +8,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/design/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
+import type { PhotoReference } from '../data/usePhotoSource';
 import { PhotoImage } from './PhotoImage';
 import { PhotoViewer } from './PhotoViewer';
-import type { PhotoReference } from '../data/usePhotoSource';
 
 interface PhotoThumbnailsProps {
   photos: PhotoReference[];

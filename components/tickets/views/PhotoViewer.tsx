@@ -14,9 +14,9 @@ import { Text } from '@/components/ui/Text';
 import { colorsByScheme } from '@/constants/design/colors';
 import { spacing } from '@/constants/design/tokens';
 
+import type { PhotoReference } from '../data/usePhotoSource';
 import { PhotoImage } from './PhotoImage';
 import { ZoomableView } from './ZoomableView';
-import type { PhotoReference } from '../data/usePhotoSource';
 
 interface PhotoViewerProps {
   photos: PhotoReference[];

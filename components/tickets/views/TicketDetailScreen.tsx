@@ -23,12 +23,12 @@ import { isTicketOpen } from '@/lib/tickets/ticketRules';
 import { formatPriority, formatTicketTitle, lowercaseDayName } from '@/lib/tickets/ticketText';
 import type { Ticket } from '@/types/api';
 
+import { ticketErrorMessages } from '../data/ticketMessages';
 import { EditTicketButton, TicketActions } from './TicketActions';
 import { TicketAssets } from './TicketAssets';
 import { TicketNotices } from './TicketNotices';
 import { TicketStatusPill } from './TicketStatusPill';
 import { TicketWork } from './TicketWork';
-import { ticketErrorMessages } from '../data/ticketMessages';
 
 interface TicketDetailScreenProps {
   ticketId: string;

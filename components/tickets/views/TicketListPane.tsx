@@ -20,10 +20,10 @@ import { formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 import type { TicketListRow, TicketSection } from '@/lib/tickets/ticketSections';
 
-import { TicketCard } from './TicketCard';
-import { TicketFilterBar } from './TicketFilterBar';
 import type { TicketFilter, TicketView } from '../data/useTicketFilter';
 import type { TicketList } from '../data/useTicketList';
+import { TicketCard } from './TicketCard';
+import { TicketFilterBar } from './TicketFilterBar';
 
 const sectionTitles: Record<TicketSection, string> = {
   overdue: 'Overdue',

@@ -6,10 +6,10 @@ import { SplitView } from '@/components/ui/SplitView';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenItem } from '@/hooks/useOpenItem';
 
-import { TicketDetailScreen } from './TicketDetailScreen';
-import { TicketListPane } from './TicketListPane';
 import { useTicketFilter } from '../data/useTicketFilter';
 import { useTicketList } from '../data/useTicketList';
+import { TicketDetailScreen } from './TicketDetailScreen';
+import { TicketListPane } from './TicketListPane';
 
 export function TicketsScreen() {
   const router = useRouter();

@@ -1,6 +1,6 @@
+import { parseISO, sub } from 'date-fns';
 import { toCalendarDate, toIsoDate } from '@/lib/format/dates';
 import type { AppliedReportFilter, ReportOperator, ReportValueKind } from '@/types/api';
-import { parseISO, sub } from 'date-fns';
 
 import type { ReportRecord } from './subject';
 

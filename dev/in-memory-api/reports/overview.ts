@@ -1,8 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { toCalendarDate } from '@/lib/format/dates';
 import { getCalendarPeriod, listMonths } from '@/lib/reports/period';
 import { calculateDueAt } from '@/lib/tickets/ticketRules';
 import type { ReportOverview } from '@/types/api';
-import { millisecondsInDay } from 'date-fns/constants';
 
 import { sumAmounts } from '../claims';
 import { listActiveAssets, listFaults } from '../queries';

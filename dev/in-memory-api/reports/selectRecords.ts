@@ -1,3 +1,4 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import type {
   AppliedReportFilter,
   EnergyBasis,
@@ -9,7 +10,6 @@ import type {
   ReportSubject,
   RunReportRequest,
 } from '@/types/api';
-import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import { createInvalidFieldError } from '../refusals';
 import type { ApiState } from '../state';

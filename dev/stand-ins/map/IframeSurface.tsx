@@ -1,7 +1,6 @@
-
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef } from 'react';
 import type { PageMessage } from '@/map-page/messages';
 import type { MapSurfaceProps } from '@/services/map/mapDependencies';
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef } from 'react';
 
 const BRIDGE_SCRIPT =
   '<script>window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message) };</script>';

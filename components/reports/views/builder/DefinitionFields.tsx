@@ -8,11 +8,11 @@ import { useLookups } from '@/hooks/useLookups';
 import { subjectLabels } from '@/lib/reports/definition';
 import type { ReportField, ReportLayout } from '@/types/api';
 
+import type { ReportBuilder } from '../../data/useReportBuilder';
 import { ChipField } from './ChipField';
 import { ColumnsField } from './ColumnsField';
 import { listFieldOptions } from './fieldOptions';
 import { FiltersField } from './FiltersField';
-import type { ReportBuilder } from '../../data/useReportBuilder';
 
 export function DefinitionFields({ builder }: { builder: ReportBuilder }) {
   const { asset_types } = useLookups();

@@ -7,9 +7,9 @@ import { findField } from '@/lib/reports/definition';
 import { getOperandKind, getOperatorLabel } from '@/lib/reports/filters';
 import type { ReportColumn, ReportField, ReportFilter, ReportOperator } from '@/types/api';
 
+import { createFilterSchema, toFilterFormValues } from '../../data/filterForm';
 import { listFieldOptions } from './fieldOptions';
 import { OperandInput } from './OperandInput';
-import { createFilterSchema, toFilterFormValues } from '../../data/filterForm';
 
 interface FilterDialogProps {
   fields: ReportField[];

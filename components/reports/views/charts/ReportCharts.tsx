@@ -7,11 +7,11 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { Chart } from '@/lib/reports/charts';
 import type { RunReportRequest } from '@/types/api';
 
+import { useReportCharts } from '../../data/useReportCharts';
 import { BarList } from './BarList';
 import { ChartCard } from './ChartCard';
 import { ColumnChart } from './ColumnChart';
 import { ShareChart } from './ShareChart';
-import { useReportCharts } from '../../data/useReportCharts';
 
 export function ReportCharts({ request }: { request: RunReportRequest }) {
   const charts = useReportCharts(request);

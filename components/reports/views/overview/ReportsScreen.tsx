@@ -8,10 +8,10 @@ import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/design/tokens';
 import { useInvalidateTopics } from '@/hooks/useInvalidateTopics';
 
+import { useReportOverview } from '../../data/useReportOverview';
 import { HeadlineFigures } from './HeadlineFigures';
 import { MonthlyFaultsChart } from './MonthlyFaultsChart';
 import { PredefinedReportList, SavedReportList } from './ReportLists';
-import { useReportOverview } from '../../data/useReportOverview';
 
 export function ReportsScreen() {
   const router = useRouter();
