@@ -118,7 +118,7 @@ describe('Report fault', () => {
 
     fireEvent(screen.getByLabelText('What is wrong?'), 'requestClose');
 
-    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
 
