@@ -20,10 +20,18 @@ async function returnToList(page: Page) {
   }
 }
 
+/** A phone shows no map beside the ticket list or the Raise tickets form. */
+async function waitForTabletMap(page: Page) {
+  if (page.viewportSize()!.width >= WIDE_MIN_WIDTH) {
+    await waitForMap(page);
+  }
+}
+
 test('ticket list and detail', async ({ page, capture }) => {
   await signInToDemo(page, 'supervisor');
   await openTab(page, 'Tickets');
   await expect(page.getByText(/^Overdue · /)).toBeVisible();
+  await waitForTabletMap(page);
   await capture('tickets');
 
   await openTicketCard(page, /^Lamp out P2/);
@@ -84,9 +92,7 @@ test('raising and completing a ticket', async ({ page, capture, organisation }) 
   await page.goto(`/ticket/new?assetIds=${assets.map((asset) => asset.id)}`);
   await page.getByRole('radio', { name: 'One grouped ticket' }).click();
   await expect(page.getByRole('button', { name: 'Raise 1 ticket' })).toBeEnabled();
-  if (page.viewportSize()!.width >= WIDE_MIN_WIDTH) {
-    await waitForMap(page);
-  }
+  await waitForTabletMap(page);
   await capture('raise-tickets');
   await pressButton(page, 'Raise 1 ticket');
 
