@@ -32,7 +32,7 @@ export function DetailsSection({ control, assetType, storedAsset, position }: De
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <StreetField control={control} position={position} />
+      <StreetField control={control} name="street" position={position} />
       <FormTextField
         control={control}
         name="location_description"

@@ -1,43 +1,33 @@
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useController } from 'react-hook-form';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useAssetStore } from '@/hooks/useAssetStore';
-import { measureDistanceMetres } from '@/lib/geometry/mercator';
-import type { AssetStore } from '@/services/asset-store/assetStore';
 import type { Position } from '@/types/api';
 
-import type { AssetFormControl } from '../data/useAssetForm';
+import { useStreetSuggestions } from '../data/useStreetSuggestions';
 
-/** About 100 m north to south. */
-const SEARCH_RADIUS_DEGREES = 0.001;
-const MAX_SUGGESTION_COUNT = 3;
+interface StreetFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  placeholder?: string;
+  /** While the field is empty, it offers the streets near this position. */
+  position?: Position;
+}
 
-/** While it is empty, it offers the streets of the assets nearest to position. */
-export function StreetField({
-  control,
+export function StreetField<Values extends FieldValues, Output>({
   position,
-}: {
-  control: AssetFormControl;
-  position: Position | undefined;
-}) {
-  const assetStore = useAssetStore();
-  const { value, onChange } = useController({ control, name: 'street' }).field;
-  const streets = position && value === '' ? listNearbyStreets(assetStore, position) : [];
+  ...fieldProps
+}: StreetFieldProps<Values, Output>) {
+  const { value, onChange } = useController(fieldProps).field;
+  const streets = useStreetSuggestions(value, position);
 
   return (
     <View>
-      <FormTextField
-        control={control}
-        name="street"
-        label="Street"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <FormTextField label="Street" autoCapitalize="words" autoCorrect={false} {...fieldProps} />
       {streets.length > 0 && (
-        <ChipRow>
+        <ChipRow inset={0}>
           {streets.map((street) => (
             <Chip key={street} label={street} icon={Signpost} onPress={() => onChange(street)} />
           ))}
@@ -45,17 +35,4 @@ export function StreetField({
       )}
     </View>
   );
-}
-
-function listNearbyStreets(assetStore: AssetStore, position: Position): string[] {
-  const streets = assetStore
-    .listSummaries({
-      west: position.lng - SEARCH_RADIUS_DEGREES,
-      south: position.lat - SEARCH_RADIUS_DEGREES,
-      east: position.lng + SEARCH_RADIUS_DEGREES,
-      north: position.lat + SEARCH_RADIUS_DEGREES,
-    })
-    .sort((first, second) => measureDistanceMetres(position, first) - measureDistanceMetres(position, second))
-    .flatMap(({ street }) => street || []);
-  return [...new Set(streets)].slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -2,6 +2,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import { useController } from 'react-hook-form';
 
 import { toAssetTypeOptions } from '@/components/asset-form/views/assetTypeOptions';
+import { StreetField } from '@/components/asset-form/views/StreetField';
 import { Field } from '@/components/ui/Field';
 import { FieldRow } from '@/components/ui/FieldRow';
 import type { Option } from '@/components/ui/OptionDialog';
@@ -14,7 +15,6 @@ import { type BulkFormValues, emptyFieldInput } from '@/lib/bulk/bulkForm';
 
 import type { BulkForm } from '../data/useBulkForm';
 import { BulkValueInput, toFieldOptions } from './BulkValueInput';
-import { StreetFilterField } from './StreetFilterField';
 
 const statusOptions: Option<BulkFormValues['status']>[] = [
   { value: '', label: 'Any' },
@@ -36,7 +36,7 @@ export function BulkFilterSection({ form: { control, setValue }, fields }: BulkF
         value={typeId.value}
         onChange={typeId.onChange}
       />
-      <StreetFilterField control={control} />
+      <StreetField control={control} name="street" placeholder="Any street" />
       <Field label="Status">
         <SegmentedControl
           label="Status"
