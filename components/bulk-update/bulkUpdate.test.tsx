@@ -105,6 +105,14 @@ test('the preview names the assets that have no lantern', async () => {
   expect(await screen.findByText('This change does not apply to C-1, C-3.')).toBeOnTheScreen();
 });
 
+test('a wattage is previewed with its unit', async () => {
+  await openBulkUpdate();
+
+  await previewUpdate('Lantern wattage', '40');
+
+  expect(await screen.findByLabelText('1 asset. Before: 70 W. After: 40 W.')).toBeOnTheScreen();
+});
+
 test('a circuit is chosen and previewed by the reference of its pillar', async () => {
   const device = await createDeviceWithColumns();
   await device.addAsset({

@@ -3,7 +3,7 @@ import { differenceInMilliseconds } from 'date-fns';
 import { standardFieldLabels, ticketStatusLabels } from '@/constants/labels';
 import { formatDuration, type Instant } from '@/lib/format/dates';
 import { formatWattage } from '@/lib/format/numbers';
-import { formatFieldValue, formatTicketNumber, joinDetails, UNASSIGNED_NUMBER } from '@/lib/format/text';
+import { formatTicketNumber, formatValueByKey, joinDetails, UNASSIGNED_NUMBER } from '@/lib/format/text';
 import { isTicketOpen } from '@/lib/tickets/ticketRules';
 import { lowercaseDayName } from '@/lib/tickets/ticketText';
 import type {
@@ -92,9 +92,8 @@ export function describeChangeEntry(
 ): HistoryText {
   const field = fields.find(({ key }) => key === change.field_key);
   const label = field?.label ?? standardFieldLabels[change.field_key as StandardFieldKey] ?? 'Deleted field';
-  const kind = change.field_key === 'lantern_installed_on' ? 'date' : field?.kind;
-  const before = formatFieldValue(change.before, kind);
-  const after = formatFieldValue(change.after, kind);
+  const before = formatValueByKey(change.field_key, change.before, field?.kind);
+  const after = formatValueByKey(change.field_key, change.after, field?.kind);
   const origin = joinDetails(changeSourceLabels[change.source], userName);
 
   if (change.review_reason === 'value_not_applied') {

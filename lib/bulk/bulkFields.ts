@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { standardFieldLabels } from '@/constants/labels';
 import { groupBy } from '@/lib/collections';
 import { formatNumber } from '@/lib/format/numbers';
-import { formatFieldValue } from '@/lib/format/text';
+import { formatValueByKey } from '@/lib/format/text';
 import { guaranteeMonthsSchema, wattageSchema } from '@/lib/forms/componentSchema';
 import { createFieldValueSchema, type FieldRule, listVisibleFields } from '@/lib/forms/customValues';
 import { createTextSchema, MAX_DESCRIPTION_LENGTH } from '@/lib/forms/textSchemas';
@@ -66,7 +66,7 @@ export function describeBatch({ field_key, new_value }: BulkBatch, assetTypes: A
     ({ key }) => key === field_key,
   );
   const label = field?.label ?? 'A deleted field';
-  const valueText = formatFieldValue(new_value, field?.kind);
+  const valueText = formatValueByKey(field_key, new_value, field?.kind);
   return valueText === undefined ? `${label} cleared` : `${label} set to ${valueText}`;
 }
 

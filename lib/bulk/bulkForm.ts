@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatFieldValue } from '@/lib/format/text';
+import { formatValueByKey } from '@/lib/format/text';
 import { createTextSchema, MAX_DESCRIPTION_LENGTH } from '@/lib/forms/textSchemas';
 import type { BulkFilter, BulkUpdateRequest, FieldValue } from '@/types/api';
 
@@ -82,7 +82,7 @@ export function createBulkFormSchema(
       field,
       newValueText: values.isClearing
         ? undefined
-        : values.newValue.reference || formatFieldValue(newValue, field.kind),
+        : values.newValue.reference || formatValueByKey(field.key, newValue, field.kind),
     };
   });
 }

@@ -1,7 +1,7 @@
 import type { FieldKind, FieldValue, Position } from '@/types/api';
 
 import { formatDate } from './dates';
-import { formatNumber } from './numbers';
+import { formatNumber, formatWattage } from './numbers';
 
 /** Joins the parts that are present: "T-1098 · Arlington Road". */
 export function joinDetails(...parts: (string | false | undefined)[]): string {
@@ -40,6 +40,18 @@ export function formatFieldValue(value: FieldValue | undefined, kind?: FieldKind
     return Math.abs(value) < 10_000 ? String(value) : formatNumber(value);
   }
   return kind === 'date' && /^\d{4}-\d{2}-\d{2}$/.test(value) ? formatDate(value) : value;
+}
+
+/** Like formatFieldValue, for a key that may be a standard field's. A wattage gets its unit. */
+export function formatValueByKey(
+  key: string,
+  value: FieldValue | undefined,
+  kind?: FieldKind,
+): string | undefined {
+  if (key === 'lantern_wattage_w' && typeof value === 'number') {
+    return formatWattage(value);
+  }
+  return formatFieldValue(value, key === 'lantern_installed_on' ? 'date' : kind);
 }
 
 /** A file name from users' text, without the characters that file systems and URIs reserve. */

@@ -19,7 +19,7 @@ import { formatReferences } from '@/lib/bulk/bulkFields';
 import type { BulkUpdate } from '@/lib/bulk/bulkForm';
 import { sumValues } from '@/lib/collections';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
-import { formatFieldValue } from '@/lib/format/text';
+import { formatValueByKey } from '@/lib/format/text';
 import type { BulkPreview } from '@/types/api';
 
 const EMPTY_VALUE_TEXT = 'Not set';
@@ -103,7 +103,7 @@ function ValueTable({ update: { field, newValueText }, preview }: BulkPreviewDet
         {preview.before_values.map(({ value, asset_count }, index) => (
           <ValueRow
             key={index}
-            before={formatFieldValue(value, field.kind)}
+            before={formatValueByKey(field.key, value, field.kind)}
             after={newValueText}
             assetCount={asset_count}
           />

@@ -1,8 +1,10 @@
 import { DetailGrid } from '@/components/ui/DetailGrid';
-import { formatFieldValue } from '@/lib/format/text';
-import type { ImportChange } from '@/types/api';
+import { formatValueByKey } from '@/lib/format/text';
+import type { FieldValue, ImportChange } from '@/types/api';
 
 import { DividedList } from './DividedList';
+
+const formatValue = (key: string, value: FieldValue) => formatValueByKey(key, value, 'date') ?? 'Empty';
 
 export function ChangeList({ changes }: { changes: ImportChange[] }) {
   return (
@@ -13,8 +15,8 @@ export function ChangeList({ changes }: { changes: ImportChange[] }) {
           columnCount={3}
           details={[
             { label: change.reference, value: change.column },
-            { label: 'Current', value: formatFieldValue(change.stored_value, 'date') ?? 'Empty' },
-            { label: 'In the file', value: formatFieldValue(change.file_value, 'date') ?? 'Empty' },
+            { label: 'Current', value: formatValue(change.field_key, change.stored_value) },
+            { label: 'In the file', value: formatValue(change.field_key, change.file_value) },
           ]}
         />
       )}
