@@ -6,13 +6,12 @@ import { formatCount } from './numbers';
 /** A point in time: a Date or an ISO 8601 timestamp. A calendar date is a YYYY-MM-DD string. */
 export type Instant = Date | string;
 
-const wallClockFormats = new Map<string, Intl.DateTimeFormat>();
+/** Holds undefined for a time zone that this device does not know. */
+const wallClockFormats = new Map<string, Intl.DateTimeFormat | undefined>();
 
-// Hermes does not support the "longOffset" zone names that time zone libraries read, so this parses digits.
-function getWallClock(instant: Instant, timeZone: string): { date: string; time: string } {
-  let wallClockFormat = wallClockFormats.get(timeZone);
-  if (!wallClockFormat) {
-    wallClockFormat = new Intl.DateTimeFormat('en-GB', {
+function createWallClockFormat(timeZone: string): Intl.DateTimeFormat | undefined {
+  try {
+    return new Intl.DateTimeFormat('en-GB', {
       timeZone,
       day: '2-digit',
       month: '2-digit',
@@ -21,9 +20,28 @@ function getWallClock(instant: Instant, timeZone: string): { date: string; time:
       minute: '2-digit',
       hourCycle: 'h23',
     });
-    wallClockFormats.set(timeZone, wallClockFormat);
+  } catch {
+    return undefined;
   }
-  const [day, month, year, hour, minute] = wallClockFormat.format(new Date(instant)).split(/\D+/);
+}
+
+/** Returns the name as the time zone database spells it, or undefined if this device does not know it. */
+export function resolveTimeZone(name: string): string | undefined {
+  return createWallClockFormat(name.replaceAll(' ', '_'))?.resolvedOptions().timeZone;
+}
+
+/** A device whose system is too old to know timeZone uses its own, and names the offset: "16:30 GMT+2". */
+function getWallClock(instant: Instant, timeZone: string): { date: string; time: string } {
+  if (!wallClockFormats.has(timeZone)) {
+    wallClockFormats.set(timeZone, createWallClockFormat(timeZone));
+  }
+  const wallClockFormat = wallClockFormats.get(timeZone);
+  const localDate = new Date(instant);
+  if (!wallClockFormat) {
+    return { date: toIsoDate(localDate), time: format(localDate, 'HH:mm O') };
+  }
+  // Hermes does not support the "longOffset" zone names that time zone libraries read, so this parses digits.
+  const [day, month, year, hour, minute] = wallClockFormat.format(localDate).split(/\D+/);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 

@@ -10,6 +10,12 @@ test('midnight is hour 00 of the new day', () => {
   expect(formatDateTime('2027-06-30T23:00:00Z', 'Europe/London')).toBe('1 Jul 2027, 00:00');
 });
 
+test("a time zone that the device lacks gives the device's time with its offset", () => {
+  const deviceTime = new Date(2027, 0, 5, 16, 30);
+
+  expect(formatDateTime(deviceTime, 'Europe/Unknown_To_Device')).toMatch(/^5 Jan 2027, 16:30 GMT[+-]\d/);
+});
+
 test('a calendar date does not shift', () => {
   expect(formatDate('2024-05-03')).toBe('3 May 2024');
 });

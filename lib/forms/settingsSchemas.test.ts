@@ -1,5 +1,6 @@
-import { fieldSchema, organisationSchema, passwordChangeSchema } from './settingsSchemas';
+import { createOrganisationSchema, fieldSchema, passwordChangeSchema } from './settingsSchemas';
 
+const organisationSchema = createOrganisationSchema('Europe/Unknown_To_Device');
 const organisationForm = {
   name: 'Camden',
   default_centre: { lat: 51.54, lng: -0.14 },
@@ -12,6 +13,7 @@ const organisationForm = {
 test.each([
   ['currency', ' eur', 'EUR'],
   ['time_zone', 'america/new york ', 'America/New_York'],
+  ['time_zone', 'Europe/Unknown_To_Device', 'Europe/Unknown_To_Device'],
   ['energy_price_per_kwh', '0,2845', '0.2845'],
   ['energy_price_per_kwh', '', null],
 ])('the organisation form reads %s "%s" as %p', (name, text, expectedValue) => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { resolveTimeZone } from '@/lib/format/dates';
 import type { FieldKind, Priority, Role } from '@/types/api';
 
 import {
@@ -14,37 +15,29 @@ const MAX_OPTION_COUNT = 200;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 
-/** Returns the name as the time zone database spells it, or undefined if this device does not know it. */
-function resolveTimeZone(name: string): string | undefined {
-  try {
-    return new Intl.DateTimeFormat('en-GB', { timeZone: name.replaceAll(' ', '_') }).resolvedOptions()
-      .timeZone;
-  } catch {
-    return undefined;
-  }
-}
-
-export const organisationSchema = z.object({
-  name: createNameSchema('Enter a name.'),
-  default_centre: z.object({ lat: z.number(), lng: z.number() }),
-  annual_burning_hours: createRequiredNumberSchema(
-    'Enter whole hours from 1 to 8,760.',
-    (hours) => Number.isInteger(hours) && hours >= 1 && hours <= HOURS_PER_YEAR,
-  ),
-  currency: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z]{3}$/, 'Use a three-letter code, such as GBP.'),
-  time_zone: z
-    .string()
-    .trim()
-    .transform(resolveTimeZone)
-    .pipe(z.string('Use a region and city, such as Europe/London.')),
-  energy_price_per_kwh: createNumberSchema('Enter a price such as 0.28, with up to 4 decimals.', (price) =>
-    /^\d{1,6}(\.\d{1,4})?$/.test(String(price)),
-  ).transform((price) => price?.toString() ?? null),
-});
+/** storedTimeZone is accepted as it is, because this device may not know it or may spell it differently. */
+export const createOrganisationSchema = (storedTimeZone: string) =>
+  z.object({
+    name: createNameSchema('Enter a name.'),
+    default_centre: z.object({ lat: z.number(), lng: z.number() }),
+    annual_burning_hours: createRequiredNumberSchema(
+      'Enter whole hours from 1 to 8,760.',
+      (hours) => Number.isInteger(hours) && hours >= 1 && hours <= HOURS_PER_YEAR,
+    ),
+    currency: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .regex(/^[A-Z]{3}$/, 'Use a three-letter code, such as GBP.'),
+    time_zone: z
+      .string()
+      .trim()
+      .transform((name) => (name === storedTimeZone ? name : resolveTimeZone(name)))
+      .pipe(z.string('Use a region and city, such as Europe/London.')),
+    energy_price_per_kwh: createNumberSchema('Enter a price such as 0.28, with up to 4 decimals.', (price) =>
+      /^\d{1,6}(\.\d{1,4})?$/.test(String(price)),
+    ).transform((price) => price?.toString() ?? null),
+  });
 
 export const assetTypeSchema = z.object({
   name: createNameSchema('Enter a name, such as Column.'),

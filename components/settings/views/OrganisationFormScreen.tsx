@@ -15,7 +15,7 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useLookups } from '@/hooks/useLookups';
 import { formatPosition } from '@/lib/format/text';
 import { toFieldText } from '@/lib/forms/customValues';
-import { organisationSchema } from '@/lib/forms/settingsSchemas';
+import { createOrganisationSchema } from '@/lib/forms/settingsSchemas';
 import type { OrganisationPatch } from '@/types/api';
 
 import { useSettingsMutation } from '../data/useSettingsMutation';
@@ -25,7 +25,7 @@ export function OrganisationFormScreen() {
   const { organisation } = useLookups();
   const [isPickingCentre, setIsPickingCentre] = useState(false);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(organisationSchema),
+    resolver: zodResolver(createOrganisationSchema(organisation.time_zone)),
     defaultValues: {
       ...organisation,
       annual_burning_hours: toFieldText(organisation.annual_burning_hours),
