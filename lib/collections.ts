@@ -36,11 +36,13 @@ export function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-/** The properties of after whose values differ from those of before. */
+/** The properties of after whose values differ from those of before. Arrays and objects are compared as JSON. */
 export function pickDifferences<Values extends object>(
   before: NoInfer<Values>,
   after: Values,
 ): Partial<Values> {
-  const entries = Object.entries(after).filter(([key, value]) => value !== before[key as keyof Values]);
+  const entries = Object.entries(after).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(before[key as keyof Values]),
+  );
   return Object.fromEntries(entries) as Partial<Values>;
 }

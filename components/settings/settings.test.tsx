@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addField } from '@/dev/in-memory-api/fields';
 import { addAssetType } from '@/dev/in-memory-api/state';
@@ -7,8 +7,7 @@ import { tapMap } from '@/test/map/mapActions';
 import { createTestDevice, renderApp } from '@/test/renderApp';
 
 /** Opens a type whose field Owner holds a value and whose field Height holds none. */
-async function openColumnType() {
-  const device = createTestDevice();
+async function openColumnType(device = createTestDevice()) {
   const columnType = addAssetType(device.state, { name: 'Column' });
   addField(device.state, columnType.id, { label: 'Owner', kind: 'text' });
   addField(device.state, columnType.id, { label: 'Height', kind: 'number' });
@@ -36,6 +35,59 @@ test('the organisation takes new burning hours and a centre picked on the map', 
   expect(state.organisation).toMatchObject({
     annual_burning_hours: 3900,
     default_centre: { lat: 51.55, lng: -0.15 },
+  });
+});
+
+describe("a save keeps another admin's change to", () => {
+  const patchElsewhere = (device, path, options) => act(() => device.getApi('admin').patch(path, options));
+
+  test('the organisation', async () => {
+    const device = await renderApp({ path: '/settings/edit-organisation' });
+    await enterText('Burning hours', '3900');
+    const body = { default_centre: { lat: 51.5, lng: -0.1 }, energy_price_per_kwh: '0.28' };
+    await patchElsewhere(device, '/organisation', { body });
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(device.state.organisation).toMatchObject({ ...body, annual_burning_hours: 3900 }));
+  });
+
+  test('an asset type', async () => {
+    const device = createTestDevice();
+    const columnType = await openColumnType(device);
+    await pressButton(/^Edit/);
+    await enterText('Name', 'Mast');
+    await patchElsewhere(device, '/asset-types/{id}', { path: { id: columnType.id }, body: { icon: 'sign' } });
+
+    await pressButton('Save type');
+
+    await waitFor(() => expect(columnType).toMatchObject({ name: 'Mast', icon: 'sign' }));
+  });
+
+  test('a field', async () => {
+    const device = createTestDevice();
+    const [, field] = (await openColumnType(device)).fields;
+    await pressButton(/^Height/);
+    await setSwitch('Required', true);
+    const body = { kind: 'choice', options: ['6 m', '8 m'] };
+    await patchElsewhere(device, '/fields/{id}', { path: { id: field.id }, body });
+
+    await pressButton('Save field');
+
+    await waitFor(() => expect(field).toMatchObject({ ...body, required: true }));
+  });
+
+  test('a fault code', async () => {
+    const device = await renderApp({ path: '/settings/fault-codes' });
+    const [faultCode] = device.state.fault_codes;
+    await pressButton(/^Lamp out/);
+    await enterText('Fault', 'Light out');
+    const body = { default_priority: 'p1' };
+    await patchElsewhere(device, '/fault-codes/{id}', { path: { id: faultCode.id }, body });
+
+    await pressButton('Save code');
+
+    await waitFor(() => expect(faultCode).toMatchObject({ ...body, label: 'Light out' }));
   });
 });
 

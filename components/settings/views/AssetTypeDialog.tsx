@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getAssetTypeIcon } from '@/components/assets/views/assetTypeIcon';
@@ -8,6 +9,7 @@ import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { assetTypeIcons } from '@/constants/assetTypeIcons';
 import { useLookups } from '@/hooks/useLookups';
+import { pickDifferences } from '@/lib/collections';
 import { isFaultCodeReportable } from '@/lib/faults/faultCodes';
 import { assetTypeSchema } from '@/lib/forms/settingsSchemas';
 import type { AssetType, CreateAssetTypeRequest } from '@/types/api';
@@ -23,9 +25,11 @@ const iconOptions = Object.entries(assetTypeIcons).map(([name, { label }]) => ({
 /** Edits assetType or, without one, adds a type. */
 export function AssetTypeDialog({ assetType, onClose }: { assetType?: AssetType; onClose: () => void }) {
   const faultCodes = useLookups().fault_codes.filter(isFaultCodeReportable);
+  // assetType follows other admins' changes, which must not count as edits.
+  const [initialType] = useState(assetType);
   const form = useForm({
     resolver: zodResolver(assetTypeSchema),
-    defaultValues: assetType ?? {
+    defaultValues: initialType ?? {
       name: '',
       icon: 'column',
       default_fault_code_id: faultCodes.at(0)?.id ?? '',
@@ -36,8 +40,11 @@ export function AssetTypeDialog({ assetType, onClose }: { assetType?: AssetType;
   const { control } = form;
   const saveMutation = useSettingsMutation({
     sendRequest: (api, body: CreateAssetTypeRequest) =>
-      assetType
-        ? api.patch('/asset-types/{id}', { path: { id: assetType.id }, body })
+      initialType
+        ? api.patch('/asset-types/{id}', {
+            path: { id: initialType.id },
+            body: pickDifferences(initialType, body),
+          })
         : api.post('/asset-types', { body }),
     successMessage: assetType ? 'Asset type saved' : 'Asset type added',
     onSuccess: onClose,

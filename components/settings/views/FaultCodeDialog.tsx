@@ -7,6 +7,7 @@ import { FormDialog } from '@/components/ui/FormDialog';
 import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { pickDifferences } from '@/lib/collections';
 import { faultCodeSchema } from '@/lib/forms/settingsSchemas';
 import type { CreateFaultCodeRequest, FaultCode } from '@/types/api';
 
@@ -32,7 +33,10 @@ export function FaultCodeDialog({ faultCode, onClose }: { faultCode?: FaultCode;
   const saveMutation = useSettingsMutation({
     sendRequest: (api, body: CreateFaultCodeRequest) =>
       faultCode
-        ? api.patch('/fault-codes/{id}', { path: { id: faultCode.id }, body })
+        ? api.patch('/fault-codes/{id}', {
+            path: { id: faultCode.id },
+            body: pickDifferences(faultCode, body),
+          })
         : api.post('/fault-codes', { body }),
     successMessage: faultCode ? 'Fault code saved' : 'Fault code added',
     onSuccess: onClose,

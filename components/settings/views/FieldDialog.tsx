@@ -14,6 +14,7 @@ import { FormSwitchRow } from '@/components/ui/FormSwitchRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { toOptions } from '@/components/ui/OptionDialog';
 import { fieldKindLabels } from '@/constants/labels';
+import { pickDifferences } from '@/lib/collections';
 import { fieldSchema } from '@/lib/forms/settingsSchemas';
 import type { AssetType, CreateFieldRequest, FieldDefinition, FieldKind } from '@/types/api';
 
@@ -56,7 +57,7 @@ export function FieldDialog({ assetType, field, onClose }: FieldDialogProps) {
   const saveMutation = useSettingsMutation({
     sendRequest: (api, body: CreateFieldRequest) =>
       field
-        ? api.patch('/fields/{id}', { path: { id: field.id }, body })
+        ? api.patch('/fields/{id}', { path: { id: field.id }, body: pickDifferences(field, body) })
         : api.post('/asset-types/{id}/fields', { path: { id: assetType.id }, body }),
     onSuccess: onClose,
   });

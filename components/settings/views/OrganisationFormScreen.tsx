@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLookups } from '@/hooks/useLookups';
+import { pickDifferences } from '@/lib/collections';
 import { formatPosition } from '@/lib/format/text';
 import { toFieldText } from '@/lib/forms/customValues';
 import { createOrganisationSchema } from '@/lib/forms/settingsSchemas';
@@ -22,7 +23,8 @@ import { useSettingsMutation } from '../data/useSettingsMutation';
 
 export function OrganisationFormScreen() {
   const goBack = useGoBack();
-  const { organisation } = useLookups();
+  // The lookups follow other admins' changes, which must not count as edits.
+  const [organisation] = useState({ energy_price_per_kwh: null, ...useLookups().organisation });
   const [isPickingCentre, setIsPickingCentre] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createOrganisationSchema(organisation.time_zone)),
@@ -35,7 +37,8 @@ export function OrganisationFormScreen() {
   const { value: centre, onChange: setCentre } = useController({ control, name: 'default_centre' }).field;
   const { discardPrompt, allowLeaving } = useDiscardPrompt(formState.isDirty);
   const saveMutation = useSettingsMutation({
-    sendRequest: (api, body: OrganisationPatch) => api.patch('/organisation', { body }),
+    sendRequest: (api, values: OrganisationPatch) =>
+      api.patch('/organisation', { body: pickDifferences(organisation, values) }),
     successMessage: 'Organisation saved',
     onSuccess: () => {
       allowLeaving();
