@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { addField } from '@/dev/in-memory-api/fields';
 import { addAssetType } from '@/dev/in-memory-api/state';
@@ -164,6 +165,36 @@ test('a dialog asks before closing and keeps its input on "Keep editing"', async
   await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tree');
+});
+
+describe('a rotation from two panes to one', () => {
+  const initialWindow = Dimensions.get('window');
+  const setWindowWidth = (width) => act(async () => Dimensions.set({ window: { ...initialWindow, width } }));
+  afterEach(() => setWindowWidth(initialWindow.width));
+
+  async function rotateWithOpenDialog() {
+    await renderApp({ path: '/settings' });
+    await setWindowWidth(1133);
+    await pressButton(/^Asset types/);
+    await pressButton('Add type');
+    await enterText('Name', 'Tree');
+    await setWindowWidth(744);
+  }
+
+  test('keeps the input of an open dialog', async () => {
+    await rotateWithOpenDialog();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tree');
+  });
+
+  test('leaves only the list once the dialog closes', async () => {
+    await rotateWithOpenDialog();
+
+    await pressButton('Save type');
+
+    await screen.findByText('1 type · 0 custom fields');
+    await waitFor(() => expect(screen.queryByText('Add type')).toBeNull());
+  });
 });
 
 test('a new user appears under their role', async () => {

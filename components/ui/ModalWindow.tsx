@@ -1,6 +1,8 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { Keyboard, Modal, type ModalProps } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { RetainDetailPaneContext } from './RetainDetailPaneContext';
 
 interface ModalWindowProps extends Pick<ModalProps, 'animationType' | 'children'> {
   label: string;
@@ -9,6 +11,9 @@ interface ModalWindowProps extends Pick<ModalProps, 'animationType' | 'children'
 
 /** A transparent, edge-to-edge Modal that is open while it is mounted. */
 export function ModalWindow({ label, animationType, onClose, children }: ModalWindowProps) {
+  const retainDetailPane = use(RetainDetailPaneContext);
+  useEffect(() => retainDetailPane?.(), [retainDetailPane]);
+
   // A KeyboardAvoidingView ignores a keyboard that opened before it mounted.
   useEffect(() => {
     if (Keyboard.isVisible()) {

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
+
+import { RetainDetailPaneContext } from './RetainDetailPaneContext';
 
 interface SplitViewProps {
   list: ReactNode;
@@ -10,13 +12,24 @@ interface SplitViewProps {
   detail: ReactNode;
 }
 
+/** If a rotation leaves no room for both panes while detail has a modal open, detail covers list until it closes. */
 export function SplitView({ list, detail }: SplitViewProps) {
   const styles = useStyles();
   const { isTablet } = useLayout();
+  const [openModalCount, setOpenModalCount] = useState(0);
+  const retainDetailPane = useCallback(() => {
+    setOpenModalCount((count) => count + 1);
+    return () => setOpenModalCount((count) => count - 1);
+  }, []);
+
   return (
     <View style={styles.container}>
       <View style={isTablet ? styles.listPane : styles.onlyPane}>{list}</View>
-      {isTablet && <View style={styles.detailPane}>{detail}</View>}
+      {(isTablet || openModalCount > 0) && (
+        <View style={[styles.detailPane, !isTablet && StyleSheet.absoluteFill]}>
+          <RetainDetailPaneContext value={retainDetailPane}>{detail}</RetainDetailPaneContext>
+        </View>
+      )}
     </View>
   );
 }
