@@ -86,6 +86,24 @@ describe('the list', () => {
     expect(await screen.findByText('Allow location access to sort by distance.')).toBeOnTheScreen();
   });
 
+  test("shows and counts a supervisor's offline Fix now ticket", async () => {
+    const { device } = await createDeviceWithTickets();
+    const assetId = await addFaultyColumn(device, 'C1');
+    await renderApp({ device, role: 'supervisor', path: '/tickets' });
+    await screen.findByText('Later · 2');
+    await openPath(`/asset/${assetId}`);
+    await screen.findByText('Fix now');
+    await device.setOnline(false);
+
+    await pressText('Fix now');
+    await screen.findByText('Submit work');
+    await pressLabel('Back');
+    await pressLabel('Back');
+
+    expect(await screen.findByText('New ticket · C1 · High Street')).toBeOnTheScreen();
+    expect(screen.getByText('Later · 3')).toBeOnTheScreen();
+  });
+
   test('marks a ticket that was completed offline as queued', async () => {
     const { device, ticketId } = await createDeviceWithTickets();
     await renderApp({ device, role: 'operative', path: '/tickets' });

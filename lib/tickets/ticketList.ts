@@ -1,5 +1,6 @@
 import { compareAsc, differenceInHours, isBefore } from 'date-fns';
 
+import { appendMissing } from '@/lib/collections';
 import { toCalendarDate } from '@/lib/format/dates';
 import { measureDistanceMetres } from '@/lib/geometry/mercator';
 import type { operations, Ticket, TicketCounts, TicketReference, TicketSummary } from '@/types/api';
@@ -28,12 +29,16 @@ export function getDueGroup(ticket: TicketReference, now: Date, timeZone: string
   return isDueToday ? 'today' : 'later';
 }
 
+export function matchesAssignee(ticket: TicketSummary, query: TicketQuery): boolean {
+  return !query.assignee_id || ticket.assignee_id === query.assignee_id;
+}
+
 /** Whether ticket meets every condition of query except search. */
 function matchesTicketFilter(ticket: TicketSummary, query: TicketQuery): boolean {
   const statuses = query.statuses ?? (query.needs_review ? undefined : OPEN_TICKET_STATUSES);
   return (
     (!statuses || statuses.includes(ticket.status)) &&
-    (!query.assignee_id || ticket.assignee_id === query.assignee_id) &&
+    matchesAssignee(ticket, query) &&
     (query.needs_review === undefined || ticket.needs_review === query.needs_review)
   );
 }
@@ -64,6 +69,26 @@ export function queryTickets(tickets: Ticket[], query: TicketQuery): Ticket[] {
     ),
     query,
   );
+}
+
+/** The sorted tickets of a server list for query, with those of unsentTickets that it lacks. */
+export function insertUnsentTickets(
+  tickets: TicketSummary[],
+  unsentTickets: TicketSummary[],
+  query: TicketQuery,
+): TicketSummary[] {
+  return unsentTickets.length === 0 ? tickets : sortTickets(appendMissing(tickets, unsentTickets), query);
+}
+
+export function addTicketCounts(first: TicketCounts, second: TicketCounts): TicketCounts {
+  return {
+    new_count: first.new_count + second.new_count,
+    assigned_count: first.assigned_count + second.assigned_count,
+    in_progress_count: first.in_progress_count + second.in_progress_count,
+    overdue_count: first.overdue_count + second.overdue_count,
+    due_today_count: first.due_today_count + second.due_today_count,
+    needs_review_count: first.needs_review_count + second.needs_review_count,
+  };
 }
 
 export function countTickets(tickets: TicketSummary[], now: Date, timeZone: string): TicketCounts {

@@ -9,10 +9,18 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOwnTickets } from '@/hooks/useOwnTickets';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { useQueuedIds } from '@/hooks/useWriteQueue';
-import { countTickets, queryTickets, type TicketQuery } from '@/lib/tickets/ticketList';
+import { UNASSIGNED_NUMBER } from '@/lib/format/text';
+import {
+  addTicketCounts,
+  countTickets,
+  insertUnsentTickets,
+  matchesAssignee,
+  queryTickets,
+  type TicketQuery,
+} from '@/lib/tickets/ticketList';
 import { OPEN_TICKET_STATUSES, isTicketOpen } from '@/lib/tickets/ticketRules';
 import { buildTicketRows, type TicketListRow } from '@/lib/tickets/ticketSections';
-import type { Ticket, TicketCounts } from '@/types/api';
+import type { Ticket, TicketCounts, TicketSummary } from '@/types/api';
 
 import type { TicketFilter } from './useTicketFilter';
 
@@ -21,6 +29,12 @@ export interface TicketList {
   counts: TicketCounts | undefined;
   /** True when a user who may see every ticket is shown only the ones that the device holds. */
   isLimitedToOwn: boolean;
+}
+
+interface TicketSource {
+  data: TicketSummary[] | undefined;
+  error: unknown;
+  counts: TicketCounts | undefined;
 }
 
 /** An operative's open tickets always come from the device, so their list is the same with or without signal. */
@@ -44,11 +58,12 @@ export function useTicketList({ view, query }: TicketFilter): TicketList {
     // Tickets become overdue without any event.
     refetchInterval: isOnline && millisecondsInMinute,
   });
+  const fullList = useWithUnsentTickets({ ...serverList, counts: serverCounts.data }, query);
   const deviceList = useDeviceTickets(query);
 
   const usesDevice = isOpenView && (!canManage || (!isOnline && !serverList.data));
-  const { data: tickets, error } = usesDevice ? deviceList : serverList;
-  const counts = canManage && !usesDevice ? serverCounts.data : deviceList.counts;
+  const { data: tickets, error } = usesDevice ? deviceList : fullList;
+  const { counts } = canManage && !usesDevice ? fullList : deviceList;
 
   const sectionCounts = view === 'open' && !query.search ? counts : undefined;
   const sort = query.sort ?? 'due_at';
@@ -65,18 +80,40 @@ export function useTicketList({ view, query }: TicketFilter): TicketList {
 }
 
 /** The user's open tickets, and those whose completion has not reached the server. */
-function useDeviceTickets(query: TicketQuery): { data?: Ticket[]; error: unknown; counts?: TicketCounts } {
+function useDeviceTickets(query: TicketQuery): TicketSource {
   const { data: ownTickets, error } = useOwnTickets();
   const queuedIds = useQueuedIds();
   const { now, timeZone } = useDateFormat();
 
   return useMemo(() => {
     const tickets = ownTickets?.filter((ticket) => isTicketOpen(ticket) || queuedIds.has(ticket.id));
-    const statuses = query.statuses ?? [...OPEN_TICKET_STATUSES, 'completed'];
     return {
-      data: tickets && queryTickets(tickets, { ...query, statuses }),
+      data: tickets && queryDeviceTickets(tickets, query),
       error,
       counts: tickets && countTickets(tickets, now, timeZone),
     };
   }, [ownTickets, error, queuedIds, query, now, timeZone]);
+}
+
+/** Adds the "Fix now" tickets that exist only in the write queue to the server's list and counts. */
+function useWithUnsentTickets({ data, error, counts }: TicketSource, query: TicketQuery): TicketSource {
+  const ownTickets = useOwnTickets().data;
+  const { now, timeZone } = useDateFormat();
+
+  return useMemo(() => {
+    const unsentTickets = (ownTickets ?? []).filter(
+      (ticket) => ticket.number === UNASSIGNED_NUMBER && matchesAssignee(ticket, query),
+    );
+    return {
+      data: data && insertUnsentTickets(data, queryDeviceTickets(unsentTickets, query), query),
+      error,
+      counts: counts && addTicketCounts(counts, countTickets(unsentTickets, now, timeZone)),
+    };
+  }, [data, error, counts, ownTickets, query, now, timeZone]);
+}
+
+/** A ticket whose completion is queued stays in the open view. */
+function queryDeviceTickets(tickets: Ticket[], query: TicketQuery): Ticket[] {
+  const statuses = query.statuses ?? [...OPEN_TICKET_STATUSES, 'completed'];
+  return queryTickets(tickets, { ...query, statuses });
 }
