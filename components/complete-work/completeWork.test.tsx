@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { addField } from '@/dev/in-memory-api/fields';
 import { enterText, pressLabel } from '@/test/formActions';
@@ -220,15 +222,33 @@ describe('photos', () => {
 
     await expectTicket({ status: 'completed' });
   });
+});
 
-  test('the viewer steps through the photos', async () => {
+describe('the photo viewer', () => {
+  async function openSecondOfThreePhotos() {
     const { device } = await openCompleteWork();
-    device.dependencies.photoPicker.pickPhotos.mockResolvedValue(['file:///first.jpg', 'file:///second.jpg']);
+    device.dependencies.photoPicker.pickPhotos.mockResolvedValue(Array(3).fill('file:///cache/photo.jpg'));
     await pressText('Choose photos');
+    await pressLabel('View photo 2');
+  }
 
-    await pressLabel('View photo 1');
-    await pressLabel('Next photo');
+  test.each([
+    ['Next photo', 'Photo 3 of 3'],
+    ['Previous photo', 'Photo 1 of 3'],
+  ])('"%s" leads to "%s" and stops there', async (label, expectedTitle) => {
+    await openSecondOfThreePhotos();
 
-    expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
+    await pressLabel(label);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByLabelText(label)).toBeDisabled();
+  });
+
+  test('shows the next photo after a swipe to the left', async () => {
+    await openSecondOfThreePhotos();
+
+    fireGestureHandler(getByGestureTestId('zoomable-pan'), [{ state: State.END, translationX: -120 }]);
+
+    expect(await screen.findByText('Photo 3 of 3')).toBeOnTheScreen();
   });
 });

@@ -50,7 +50,9 @@ describe("a save keeps another admin's change to", () => {
 
     await pressButton('Save');
 
-    await waitFor(() => expect(device.state.organisation).toMatchObject({ ...body, annual_burning_hours: 3900 }));
+    await waitFor(() =>
+      expect(device.state.organisation).toMatchObject({ ...body, annual_burning_hours: 3900 }),
+    );
   });
 
   test('an asset type', async () => {
@@ -58,7 +60,10 @@ describe("a save keeps another admin's change to", () => {
     const columnType = await openColumnType(device);
     await pressButton(/^Edit/);
     await enterText('Name', 'Mast');
-    await patchElsewhere(device, '/asset-types/{id}', { path: { id: columnType.id }, body: { icon: 'sign' } });
+    await patchElsewhere(device, '/asset-types/{id}', {
+      path: { id: columnType.id },
+      body: { icon: 'sign' },
+    });
 
     await pressButton('Save type');
 
@@ -227,6 +232,39 @@ test('the last administrator cannot take another role', async () => {
   await pressButton('Save user');
 
   expect(await screen.findByText(/There must always be an active administrator/)).toBeOnTheScreen();
+});
+
+describe('Remove map', () => {
+  async function openRemoveMap() {
+    const device = createTestDevice();
+    const bounds = { west: -0.2, south: 51.5, east: -0.1, north: 51.6 };
+    device.state.tileArchive = {
+      id: 'camden',
+      size_bytes: 4096,
+      bounds,
+      uploaded_at: '2027-01-05T10:00:00Z',
+    };
+    await renderApp({ device, path: '/settings/offline-map' });
+    await pressButton('Remove map');
+    return device;
+  }
+
+  test('returns to the built-in map after confirming', async () => {
+    await openRemoveMap();
+
+    await pressButton('Remove');
+
+    expect(await screen.findByText('Built-in map')).toBeOnTheScreen();
+  });
+
+  test('says that it needs a connection', async () => {
+    const device = await openRemoveMap();
+    await device.setOnline(false);
+
+    await pressButton('Remove');
+
+    expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+  });
 });
 
 test('a clerk changes their password and stays signed in', async () => {

@@ -21,6 +21,7 @@ export const lookupRoutes = [
         .sort((first, second) => first.display_name.localeCompare(second.display_name)),
       component_suggestions: listComponentSuggestions(assets),
       has_assets: assets.length > 0,
+      tile_archive: state.tileArchive,
     };
   }),
 ];

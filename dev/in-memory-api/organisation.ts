@@ -6,4 +6,8 @@ export const organisationRoutes = [
     state.organisation = { ...patched, energy_price_per_kwh: patched.energy_price_per_kwh ?? undefined };
     return state.organisation;
   }),
+
+  defineSettingsRoute('delete', '/tile-archive', ({ state }) => {
+    state.tileArchive = undefined;
+  }),
 ];

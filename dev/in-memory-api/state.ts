@@ -15,6 +15,7 @@ import type {
   Priority,
   Role,
   SavedReport,
+  TileArchive,
   User,
 } from '@/types/api';
 
@@ -48,6 +49,7 @@ export interface ApiState extends RecordSet {
   users: StoredUser[];
   asset_types: AssetType[];
   fault_codes: FaultCode[];
+  tileArchive?: TileArchive;
   cableFaults: StoredCableFault[];
   claims: StoredClaim[];
   savedReports: SavedReport[];

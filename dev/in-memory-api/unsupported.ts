@@ -17,5 +17,4 @@ export const unsupportedRoutes = [
   defineRoute('get', '/imports/progress', 'import_assets', refuseOperation),
   defineRoute('get', '/tile-archive', 'read_assets', refuseOperation),
   defineRoute('post', '/tile-archive', 'manage_settings', refuseOperation),
-  defineRoute('delete', '/tile-archive', 'manage_settings', refuseOperation),
 ];

@@ -32,6 +32,7 @@ export function ZoomableView({ onSwipe, children }: ZoomableViewProps) {
       scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE));
     });
   const pan = Gesture.Pan()
+    .withTestId('zoomable-pan')
     .maxPointers(1)
     .onChange((event) => {
       const overflow = scale.get() - 1;
