@@ -1,6 +1,7 @@
 import { formatDate, formatDateTime, formatDuration, formatRelativeDay } from './dates';
 import { formatCount, parseNumber } from './numbers';
 import { buildFileName, formatFieldValue } from './text';
+import { formatTypeCount } from './typeCount';
 
 test("an instant is shown in the organisation's time zone after the clocks change", () => {
   expect(formatDateTime('2027-03-28T02:30:00Z', 'Europe/London')).toBe('28 Mar 2027, 03:30');
@@ -42,6 +43,18 @@ test.each([
   [2000, '2,000 assets'],
 ])('a count of %d is %p', (count, expectedText) => {
   expect(formatCount(count, 'asset')).toBe(expectedText);
+});
+
+test.each([
+  [1, 'Column', '1 column'],
+  [3, 'Feeder pillar', '3 feeder pillars'],
+  [3, 'Columns', '3 × Columns'],
+  [3, 'Gully', '3 × Gully'],
+  [3, 'LED sign', '3 × LED sign'],
+  [3, 'Column with sign', '3 × Column with sign'],
+  [3, undefined, '3 assets'],
+])('%d of the type %p is %p', (count, typeName, expectedText) => {
+  expect(formatTypeCount(count, typeName)).toBe(expectedText);
 });
 
 test.each([

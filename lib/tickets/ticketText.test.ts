@@ -13,11 +13,14 @@ test.each([
 
 test.each([
   [{ fault_code_ids: ['Lamp out'], asset_ids: ['A1', 'A2'] }, 'Lamp out · 2 assets'],
+  [{ fault_code_ids: ['Lamp out'], asset_ids: ['A1', 'A2'], asset_type_id: 'Sign' }, 'Lamp out · 2 signs'],
   [{ fault_code_ids: ['Door missing', 'Lamp out'], asset_ids: ['A1'] }, 'Door missing and 1 more'],
   [{ fault_code_ids: [], asset_ids: ['A1'], cable_fault_id: 'cable' }, 'Cable fault'],
   [{ fault_code_ids: [], asset_ids: ['A1'] }, 'Planned work'],
 ])('the title of %j is "%s"', (ticket, expectedTitle) => {
-  expect(formatTicketTitle(ticket, (label) => ({ label }))).toBe(expectedTitle);
+  const lookups = { getFaultLabel: (label) => label, getAssetType: (name) => ({ name }) };
+
+  expect(formatTicketTitle(ticket, lookups)).toBe(expectedTitle);
 });
 
 test.each([

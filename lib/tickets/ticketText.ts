@@ -3,12 +3,13 @@ import { differenceInMilliseconds } from 'date-fns';
 import { priorityLabels, responseTimeLabels } from '@/constants/labels';
 import { formatComponentRating } from '@/lib/assets/components';
 import { formatDuration, formatRelativeDay, formatTime } from '@/lib/format/dates';
-import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
+import { formatTypeCount } from '@/lib/format/typeCount';
 import type {
   AppliedComponentChange,
+  AssetType,
   Component,
-  FaultCode,
   Priority,
   TicketReference,
   TicketSummary,
@@ -16,17 +17,23 @@ import type {
 
 import { getDueGroup } from './ticketList';
 
-/** "Lamp out", "Door missing and 1 more · 3 assets", "Cable fault" or "Planned work". */
+interface TitleLookups {
+  getFaultLabel: (faultCodeId: string) => string;
+  getAssetType: (id: string) => AssetType | undefined;
+}
+
+/** "Lamp out", "Door missing and 1 more · 3 columns", "Cable fault" or "Planned work". */
 export function formatTicketTitle(
   ticket: TicketSummary,
-  getFaultCode: (id: string) => FaultCode | undefined,
+  { getFaultLabel, getAssetType }: TitleLookups,
 ): string {
-  const [firstLabel, ...otherLabels] = ticket.fault_code_ids.map((id) => getFaultCode(id)?.label ?? 'Fault');
+  const [firstLabel, ...otherLabels] = ticket.fault_code_ids.map(getFaultLabel);
   const subject = firstLabel ?? (ticket.cable_fault_id ? 'Cable fault' : 'Planned work');
   const assetCount = ticket.asset_ids.length;
+  const typeName = ticket.asset_type_id && getAssetType(ticket.asset_type_id)?.name;
   return joinDetails(
     otherLabels.length > 0 ? `${subject} and ${otherLabels.length} more` : subject,
-    assetCount > 1 && formatCount(assetCount, 'asset'),
+    assetCount > 1 && formatTypeCount(assetCount, typeName),
   );
 }
 

@@ -44,6 +44,9 @@ export function buildTicket(input: NewTicket, timeZone: string): Ticket {
     instructions: instructions.trim(),
     asset_ids: assets.map((asset) => asset.id),
     first_asset: toAssetSummary(assets[0]),
+    asset_type_id: assets.every(({ type_id }) => type_id === assets[0].type_id)
+      ? assets[0].type_id
+      : undefined,
     assets: assets.map((asset) => ({
       ...toAssetSummary(asset),
       is_under_guarantee: asset.components.some((component) => isUnderGuarantee(component, calendarDate)),

@@ -1938,6 +1938,7 @@ components:
                 description: 'Distinct, highest priority first',
               }
             first_asset: { $ref: '#/components/schemas/AssetSummary' }
+            asset_type_id: { type: string, format: uuid, description: Absent when the assets differ in type }
             done_count: { type: integer }
             needs_review: { type: boolean }
             version: { type: integer }

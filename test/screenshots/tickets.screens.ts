@@ -56,7 +56,7 @@ test('ticket list and detail', async ({ page, capture }) => {
 
   await returnToList(page);
   await selectChip(page, /^In progress/);
-  await openTicketCard(page, /^Lamp out · 6 assets/);
+  await openTicketCard(page, /^Lamp out · 6 columns/);
   await page.getByRole('heading', { name: 'Work done' }).waitFor();
   await waitForMap(page);
   await capture('ticket-grouped');
@@ -97,7 +97,7 @@ test('raising and completing a ticket', async ({ page, capture, organisation }) 
   await pressButton(page, 'Raise 1 ticket');
 
   await openTab(page, 'Tickets');
-  await openTicketCard(page, /^Lamp out · 2 assets/);
+  await openTicketCard(page, /^Lamp out · 2 columns/);
   await pressButton(page, 'Complete work');
   await pressButton(page, 'Submit work for 2 assets');
   await expect(page.getByText('Say what work was done.')).toBeVisible();

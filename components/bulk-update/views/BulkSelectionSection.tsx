@@ -6,15 +6,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/design/tokens';
 import { useLookups } from '@/hooks/useLookups';
-import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { formatCount } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
+import { formatTypeCount } from '@/lib/format/typeCount';
 import { summariseSelection } from '@/lib/selection/summariseSelection';
 import type { AssetSummary } from '@/types/api';
 
 export function BulkSelectionSection({ assets }: { assets: AssetSummary[] }) {
   const { getAssetType } = useLookups();
-  const typeCounts = summariseSelection(assets).typeCounts.map(
-    ({ typeId, count }) => `${formatNumber(count)} × ${getAssetType(typeId)?.name ?? 'Other'}`,
+  const typeCounts = summariseSelection(assets).typeCounts.map(({ typeId, count }) =>
+    formatTypeCount(count, getAssetType(typeId)?.name),
   );
 
   return (

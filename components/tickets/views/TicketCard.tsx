@@ -42,14 +42,14 @@ function CardLayout({
   onPress,
   isQueued,
 }: TicketCardProps & { isQueued?: boolean }) {
-  const { getFaultCode, getUserName } = useLookups();
+  const lookups = useLookups();
   const { formatDay } = useDateFormat();
   const canManage = usePermission('manage_tickets');
   const { first_asset: asset, assignee_id, closed_at, status } = ticket;
 
   return (
     <RecordCard
-      title={formatTicketTitle(ticket, getFaultCode)}
+      title={formatTicketTitle(ticket, lookups)}
       subtitle={joinDetails(
         formatTicketNumber(ticket.number),
         ticket.asset_ids.length === 1 && asset.reference,
@@ -67,7 +67,7 @@ function CardLayout({
       footnote={joinDetails(
         origin && formatDistance(measureDistanceMetres(origin, asset)),
         closed_at && formatDay(closed_at),
-        canManage && (assignee_id ? getUserName(assignee_id) : 'Unassigned'),
+        canManage && (assignee_id ? lookups.getUserName(assignee_id) : 'Unassigned'),
       )}
       isSelected={isSelected}
       onPress={onPress}

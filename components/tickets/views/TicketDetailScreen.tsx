@@ -38,7 +38,7 @@ interface TicketDetailScreenProps {
 export function TicketDetailScreen({ ticketId, hasBackButton }: TicketDetailScreenProps) {
   const query = useTicket(ticketId);
   const { isWide } = useLayout();
-  const { getFaultCode } = useLookups();
+  const lookups = useLookups();
   const { formatDateTime } = useDateFormat();
   const isQueued = useQueuedIds().has(ticketId);
   const ticket = query.data;
@@ -78,7 +78,7 @@ export function TicketDetailScreen({ ticketId, hasBackButton }: TicketDetailScre
       };
   return (
     <Screen
-      title={formatTicketTitle(ticket, getFaultCode)}
+      title={formatTicketTitle(ticket, lookups)}
       {...headerProps}
       background="surface"
       hasBackButton={hasBackButton}

@@ -111,6 +111,7 @@ func buildTickets(scope access.Scope, tickets []model.Ticket) ([]api.Ticket, err
 			DueAt:        summary.DueAt,
 			ClosedAt:     summary.ClosedAt,
 			AssetIDs:     summary.AssetIDs,
+			AssetTypeID:  summary.AssetTypeID,
 			FirstAsset:   summary.FirstAsset,
 			DoneCount:    summary.DoneCount,
 			FaultIDs:     summary.FaultIDs,

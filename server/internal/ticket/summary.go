@@ -53,6 +53,7 @@ func toSummary(ticket model.Ticket, assets []api.TicketAsset, faults []faultLink
 		CreatedAt:    ticket.CreatedAt,
 		DueAt:        ticket.DueAt,
 		ClosedAt:     ticket.ClosedAt,
+		AssetTypeID:  &assets[0].TypeID,
 		FaultIDs:     []uuid.UUID{},
 		FaultCodeIDs: []uuid.UUID{},
 		FirstAsset: api.AssetSummary{
@@ -69,6 +70,9 @@ func toSummary(ticket model.Ticket, assets []api.TicketAsset, faults []faultLink
 	}
 	for _, asset := range assets {
 		summary.AssetIDs = append(summary.AssetIDs, asset.ID)
+		if asset.TypeID != assets[0].TypeID {
+			summary.AssetTypeID = nil
+		}
 		if asset.DoneAt != nil {
 			summary.DoneCount++
 		}

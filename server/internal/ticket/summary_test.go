@@ -21,3 +21,19 @@ func TestFaultCodesOfATicketOmitACancelledFault(t *testing.T) {
 
 	assert.Equal(t, []uuid.UUID{remainingFault.FaultCodeID}, organisation.Operative.FetchTicket(ticketID).FaultCodeIDs)
 }
+
+func TestTicketNamesTheTypeThatItsAssetsShare(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+
+	ticketID := organisation.CreateAssignedTicket(organisation.InsertAssets(2, model.Asset{})...).ID
+
+	assert.Equal(t, new(organisation.GetColumnTypeID()), organisation.Operative.FetchTicket(ticketID).AssetTypeID)
+}
+
+func TestTicketWithMixedAssetTypesNamesNoType(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	column := organisation.InsertAsset(model.Asset{})
+	sign := organisation.InsertAsset(model.Asset{TypeID: organisation.InsertAssetType(model.AssetType{Name: "Sign"}).ID})
+
+	assert.Nil(t, organisation.CreateAssignedTicket(column.ID, sign.ID).AssetTypeID)
+}
