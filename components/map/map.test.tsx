@@ -174,7 +174,7 @@ describe('selection', () => {
   test('shows the count by type and status', async () => {
     await selectAround((await openStreet()).assets);
     await screen.findByText('3 assets selected');
-    expect(screen.getByText('2 × Column, 1 × Tree · 1 street')).toBeOnTheScreen();
+    expect(screen.getByText('2 columns, 1 tree · 1 street')).toBeOnTheScreen();
     expect(screen.getAllByText(/^(2 OK|1 faulty)$/)).toHaveLength(2);
   });
 

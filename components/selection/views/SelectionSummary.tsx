@@ -14,6 +14,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useLookups } from '@/hooks/useLookups';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
+import { formatTypeCount } from '@/lib/format/typeCount';
 import { summariseSelection } from '@/lib/selection/summariseSelection';
 import type { AssetStatus, AssetSummary } from '@/types/api';
 
@@ -33,9 +34,8 @@ export function SelectionSummary({ assets, onAddArea, onClear }: SelectionSummar
   const { colors } = useTheme();
   const { getAssetType } = useLookups();
   const { typeCounts, statusCounts, streetCount } = useMemo(() => summariseSelection(assets), [assets]);
-  // Type names are users' text, which cannot be made plural reliably.
   const typeSummary = typeCounts
-    .map(({ typeId, count }) => `${formatNumber(count)}\u00a0×\u00a0${getAssetType(typeId)?.name ?? 'Other'}`)
+    .map(({ typeId, count }) => formatTypeCount(count, getAssetType(typeId)?.name).replaceAll(' ', '\u00a0'))
     .join(', ');
   const description = joinDetails(typeSummary, streetCount > 0 && formatCount(streetCount, 'street'));
 
