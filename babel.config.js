@@ -1,4 +1,11 @@
+const componentTestOptions = {
+  // Metro's profile for Hermes. jest-expo names no engine, which would compile classes and async functions too.
+  unstable_transformProfile: 'hermes-stable',
+  // Jest reloads every module for each test file, so an import is evaluated on its first use.
+  lazyImports: () => true,
+};
+
 module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  const isComponentTest = api.caller((caller) => caller?.bundler === 'jest');
+  return { presets: [['babel-preset-expo', isComponentTest ? componentTestOptions : {}]] };
 };

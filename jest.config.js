@@ -19,14 +19,17 @@ function createComponentProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/setup-component-tests.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupComponentTests.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!(${transformedPackages.join('|')}))`,
+      // These are published as plain CommonJS.
+      '/node_modules/react-native-(screens|svg)/lib/commonjs/',
+      // These are part of the transformer.
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: {
-      '\\.(html|pmtiles)$': '<rootDir>/test/asset-module.ts',
+      '\\.(html|pmtiles)$': '<rootDir>/test/assetModule.ts',
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       ...aliases,
@@ -51,7 +54,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'server',
       testMatch: ['**/*.server.test.ts'],
-      globalSetup: '<rootDir>/test/server/build-server.ts',
+      globalSetup: '<rootDir>/test/server/buildServer.ts',
     },
     createComponentProject('ios'),
     createComponentProject('android'),

@@ -1,7 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 
-configure({ asyncUtilTimeout: 10_000 });
+// With a cold cache, a wait for a screen includes compiling its modules.
+configure({ asyncUtilTimeout: 30_000 });
+
+// React's development build captures a stack for each element. This is Node's default, and Jest's is 100.
+Error.stackTraceLimit = 10;
 
 // The whole app runs on real timers, so sync and debounced work render between a test's own steps.
 beforeEach(() => {
