@@ -8,6 +8,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lampwright/server/api"
+	"lampwright/server/internal/access"
+	"lampwright/server/internal/asset"
 	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
 )
@@ -125,5 +127,7 @@ func (organisation *Organisation) InsertComponent(component model.Component) mod
 	component.Kind = cmp.Or(component.Kind, "Lantern")
 	component.CreatedAt = organisation.Now()
 	organisation.Insert(&component)
+	scope := access.Scope{Actor: access.Actor{OrgID: organisation.ID}, DB: sharedDatabase.DB}
+	require.NoError(organisation.t, asset.StoreTotalWattage(scope, component.AssetID))
 	return component
 }

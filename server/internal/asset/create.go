@@ -97,7 +97,10 @@ func insertComponents(scope access.Scope, assetID uuid.UUID, inputs []api.Compon
 			return err
 		}
 	}
-	return editor.save()
+	if err := editor.save(); err != nil {
+		return err
+	}
+	return StoreTotalWattage(scope, assetID)
 }
 
 // normaliseReference also refuses the Unicode spaces that the schema's pattern accepts.

@@ -36,14 +36,15 @@ const derivedStatusSQL = `
 // nextVersionSQL has the time of the change as its parameter.
 const nextVersionSQL = "version = version + 1, updated_at = greatest(updated_at, ?)"
 
-// MarkChanged derives the status of the locked assets with ids, increments their versions and publishes
-// one event with the assets topic and otherTopics. A command calls it once, after its other writes,
+// MarkChanged derives the status and total wattage of the locked assets with ids, increments their versions and
+// publishes one event with the assets topic and otherTopics. A command calls it once, after its other writes,
 // for every asset whose fields, components, faults or tickets it changed.
 func MarkChanged(scope access.Scope, ids []uuid.UUID, otherTopics ...api.EventTopic) error {
 	if len(ids) == 0 {
 		return nil
 	}
-	update := gorm.Expr("UPDATE assets SET status = "+derivedStatusSQL+", "+nextVersionSQL+" WHERE org_id = ? AND id = ?",
+	update := gorm.Expr(
+		"UPDATE assets SET status = "+derivedStatusSQL+", "+AssignTotalWattageSQL+", "+nextVersionSQL+" WHERE org_id = ? AND id = ?",
 		scope.Now, scope.OrgID, database.AnyUUID(ids))
 	return updateAndPublish(scope, update, ids, otherTopics)
 }

@@ -24,6 +24,8 @@ type assetRecord struct {
 	LocationDescription any             `json:"location_description"`
 	CircuitID           *uuid.UUID      `json:"circuit_id"`
 	Custom              api.FieldValues `json:"custom"`
+	// TotalWattageW applies to a new asset, whose only component is the row's lantern.
+	TotalWattageW any `json:"total_wattage_w"`
 }
 
 type lanternRecord struct {
@@ -37,8 +39,10 @@ type lanternRecord struct {
 
 const (
 	insertAssetsSQL = `
-		INSERT INTO assets (id, org_id, type_id, reference, lat, lng, street, location_description, circuit_id, custom, created_at, updated_at)
-		SELECT id, @org_id, type_id, reference, lat, lng, coalesce(street, ''), coalesce(location_description, ''), circuit_id, custom, @now, @now
+		INSERT INTO assets (id, org_id, type_id, reference, lat, lng, street, location_description,
+			circuit_id, custom, total_wattage_w, created_at, updated_at)
+		SELECT id, @org_id, type_id, reference, lat, lng, coalesce(street, ''), coalesce(location_description, ''),
+			circuit_id, custom, total_wattage_w, @now, @now
 		FROM json_populate_recordset(NULL::assets, @records)`
 
 	// An import cannot change a status, so this statement does the rest of what asset.MarkChanged would
@@ -48,7 +52,7 @@ const (
 			street = coalesce(file.street, assets.street),
 			location_description = coalesce(file.location_description, assets.location_description),
 			circuit_id = coalesce(file.circuit_id, assets.circuit_id),
-			custom = assets.custom || file.custom,
+			custom = assets.custom || file.custom, ` + asset.AssignTotalWattageSQL + `,
 			version = assets.version + 1, updated_at = greatest(assets.updated_at, @now)
 		FROM json_populate_recordset(NULL::assets, @records) AS file
 		WHERE assets.id = file.id AND assets.org_id = @org_id`
@@ -98,13 +102,13 @@ func writePlans(scope access.Scope, plans []rowPlan) error {
 	if err != nil {
 		return err
 	}
-	if err := writeRecords(scope, updateAssetsSQL, updatedAssets); err != nil {
-		return err
-	}
 	if err := writeRecords(scope, insertLanternsSQL, newLanterns); err != nil {
 		return err
 	}
 	if err := writeRecords(scope, updateLanternsSQL, updatedLanterns); err != nil {
+		return err
+	}
+	if err := writeRecords(scope, updateAssetsSQL, updatedAssets); err != nil {
 		return err
 	}
 	return asset.RecordChanges(scope, api.ChangeSourceImport, changes)
@@ -138,6 +142,7 @@ func (plan rowPlan) toAssetRecord() assetRecord {
 		LocationDescription: plan.values[string(api.StandardFieldKeyLocationDescription)],
 		CircuitID:           plan.circuitID,
 		Custom:              custom,
+		TotalWattageW:       plan.values[wattageKey],
 	}
 }
 

@@ -19,8 +19,8 @@ func buildEnergySubject(context subjectContext) subject {
 		return fmt.Sprintf("CAST(%s AS numeric) * %d * %d / %d",
 			watts, context.AnnualBurningHours, context.dayCount, wattsPerKilowatt*daysPerYear)
 	}
-	assetKWh, totalKWh := buildKWh("loads.wattage_w"), buildKWh("%s")
-	const totalWatts = "sum(loads.wattage_w)"
+	assetKWh, totalKWh := buildKWh("assets.total_wattage_w"), buildKWh("%s")
+	const totalWatts = "sum(assets.total_wattage_w)"
 
 	energy := buildAssetSubject(context)
 	energy.condition += " AND assets.type_id IN (SELECT id FROM asset_types WHERE org_id = @org_id AND is_lighting)"
@@ -38,7 +38,7 @@ func buildEnergySubject(context subjectContext) subject {
 	}
 	energy.measures = append(energy.measures,
 		countRecords("Lights"),
-		countMatches("unknown_count", "Unknown wattage", "loads.wattage_w IS NULL"))
+		countMatches("unknown_count", "Unknown wattage", "assets.total_wattage_w IS NULL"))
 	return energy
 }
 

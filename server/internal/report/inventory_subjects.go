@@ -2,20 +2,6 @@ package report
 
 import "slices"
 
-const (
-	// Rounding keeps 0.1 W + 0.2 W in the same group as 0.3 W.
-	wattageSum = "round(sum(wattage_w) * 1000) / 1000"
-	// The whole inventory is fastest with one aggregation, a selection with one index lookup per asset.
-	inventoryLoadsJoin = ` LEFT JOIN (
-		SELECT asset_id, ` + wattageSum + ` AS wattage_w FROM components
-		WHERE org_id = @org_id AND removed_on IS NULL AND wattage_w IS NOT NULL GROUP BY asset_id
-	) AS loads ON loads.asset_id = assets.id`
-	selectionLoadsJoin = ` LEFT JOIN LATERAL (
-		SELECT ` + wattageSum + ` AS wattage_w FROM components
-		WHERE org_id = @org_id AND asset_id = assets.id AND removed_on IS NULL
-	) AS loads ON true`
-)
-
 func listStandardAssetFields(catalogue catalogue) []field {
 	return []field{
 		// A new asset can reuse the reference of a deleted one, whose history must stay a separate group.
@@ -35,18 +21,14 @@ var componentFields = []field{
 }
 
 func buildAssetSubject(context subjectContext) subject {
-	loadsJoin := inventoryLoadsJoin
-	if context.isSelection {
-		loadsJoin = selectionLoadsJoin
-	}
 	return subject{
-		from:         "assets LEFT JOIN assets AS pillars ON pillars.id = assets.circuit_id AND pillars.org_id = @org_id " + loadsJoin,
+		from:         "assets LEFT JOIN assets AS pillars ON pillars.id = assets.circuit_id AND pillars.org_id = @org_id",
 		condition:    "assets.org_id = @org_id AND assets.removed_at IS NULL",
 		recordID:     "assets.id",
 		defaultOrder: "lower(assets.reference)",
 		fields: slices.Concat(context.assetFields, []field{
 			newEnumField("status", "Status", "assets.status", assetStatusOptions),
-			newNumberField("wattage_w", "Wattage (W)", "loads.wattage_w").asOptional(),
+			newNumberField("wattage_w", "Wattage (W)", "assets.total_wattage_w").asOptional(),
 			newTextField("circuit", "Feeder pillar", "pillars.reference").asOptional(),
 			newDatetimeField("created_at", "Added", "assets.created_at"),
 		}),

@@ -55,7 +55,6 @@ func newQuery(scope access.Scope, catalogue catalogue, request api.RunReportRequ
 	if err != nil {
 		return nil, err
 	}
-	context.isSelection = request.AssetIDs != nil
 	if source.isEnergy {
 		if context.dayCount, err = countEnergyDays(request); err != nil {
 			return nil, err

@@ -38,7 +38,6 @@ type subjectContext struct {
 	catalogue
 	// assetFields are the standard and custom fields of the table assets.
 	assetFields []field
-	isSelection bool
 	// dayCount is the length of the energy period.
 	dayCount int
 }
