@@ -24,6 +24,8 @@ const (
 	maxInMemoryPartBytes = 4 << 20
 	// maxInMemoryBytes bounds the other parts, which excelize holds in memory.
 	maxInMemoryBytes = 64 << 20
+	// englishLocale prefixes a date format. Without a locale, excelize searches all its languages for each date cell.
+	englishLocale = "[$-809]"
 )
 
 var (
@@ -46,7 +48,7 @@ func openWorkbook(file *io.SectionReader, options Options) (*Table, error) {
 	workbook, err := excelize.OpenReader(io.NewSectionReader(file, 0, file.Size()), excelize.Options{
 		UnzipSizeLimit:    maxUnpackedBytes,
 		UnzipXMLSizeLimit: maxInMemoryPartBytes,
-		ShortDatePattern:  "yyyy-mm-dd",
+		ShortDatePattern:  englishLocale + "yyyy-mm-dd",
 	})
 	if workbook != nil {
 		defer workbook.Close()
@@ -54,6 +56,7 @@ func openWorkbook(file *io.SectionReader, options Options) (*Table, error) {
 	if err != nil {
 		return nil, newUnsupportedFormatError()
 	}
+	addLocaleToDateFormats(workbook)
 
 	sheetNames := slices.DeleteFunc(workbook.GetSheetList(), func(name string) bool {
 		isVisible, err := workbook.GetSheetVisible(name)
@@ -95,6 +98,17 @@ func validateUnpackedSize(archive *zip.Reader) error {
 		return apperror.TooLarge("workbook content other than cells", maxInMemoryBytes)
 	}
 	return nil
+}
+
+func addLocaleToDateFormats(workbook *excelize.File) {
+	if workbook.Styles == nil || workbook.Styles.NumFmts == nil {
+		return
+	}
+	for _, format := range workbook.Styles.NumFmts.NumFmt {
+		if strings.Contains(strings.ToLower(format.FormatCode), "yy") && !strings.HasPrefix(format.FormatCode, "[") {
+			format.FormatCode = englishLocale + format.FormatCode
+		}
+	}
 }
 
 // chooseSheet returns the first sheet with known column names, or else the first with several rows.
