@@ -1,7 +1,7 @@
 import { searchAssets } from './searchAssets';
 
 const assets = [
-  ['70661', 'Camden High Street'],
+  ['70661', 'Camden High Street', 'corner of Parkway'],
   ['7066', 'Parkway'],
   ['LC-10', 'Yrjönkatu'],
   ['LC-9', 'Yrjönkatu', 'outside 41'],
@@ -16,6 +16,7 @@ const assets = [
 
 test.each([
   ['parts in any order', '7066 hi CAMDEN', ['70661']],
+  ["a street's own assets before a location that names it", 'parkway', ['7066', '70661']],
   ['an exact reference first', '7066', ['7066', '70661']],
   ['a street without its accents, with 9 before 10', 'yrjonkatu', ['LC-9', 'LC-10']],
   ['a reference without its punctuation', 'lc10', ['LC-10']],

@@ -43,7 +43,7 @@ export function searchAssets(assets: readonly AssetSummary[], search: string): A
   const terms = splitTerms(search);
   const matches = assets.filter(createAssetMatcher(search));
   const items = matches
-    .map((asset) => ({ asset, sortKey: buildSortKey(asset, terms.join('')) }))
+    .map((asset) => ({ asset, sortKey: buildSortKey(asset, terms) }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .slice(0, MAX_ITEM_COUNT)
     .map(({ asset }) => asset);
@@ -78,10 +78,13 @@ function containsTerms(text: string, terms: string[]): boolean {
 }
 
 /** Orders by relevance, then by street. Within a street, the length of the reference puts 9 before 10. */
-function buildSortKey({ reference, street }: AssetSummary, joinedTerms: string): string {
+function buildSortKey({ reference, street }: AssetSummary, terms: string[]): string {
   const compactReference = splitTerms(reference).join('');
-  const rank = [compactReference === joinedTerms, compactReference.startsWith(joinedTerms), true].indexOf(
+  const rank = [
+    compactReference === terms.join(''),
+    compactReference.startsWith(terms.join('')),
+    containsTerms(`${reference} ${street}`, terms),
     true,
-  );
+  ].indexOf(true);
   return [rank, street, String(reference.length).padStart(3, '0'), reference].join('\n');
 }

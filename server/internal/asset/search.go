@@ -11,71 +11,105 @@ import (
 	"lampwright/server/internal/readmodel"
 )
 
-const maxStreetCount = 8
+const (
+	maxStreetCount = 8
+	// candidateLimitSQL is the number of matches from which a search is too broad to rank them all.
+	candidateLimitSQL = "3000"
+	// streetTextSQL is the expression of assets_street_index.
+	streetTextSQL = "normalise_search_text(' ' || street || ' ')"
+)
 
 func searchAssets(scope access.Scope, query *gorm.DB, search string, limit int) (api.AssetSummaryList, error) {
-	matches := query.Where(BuildSearchCondition(search)).Session(&gorm.Session{})
-	summaries, err := readmodel.ScanAssetSummaries(matches.Order(buildRelevanceOrder(search)).Limit(limit))
-	if err != nil || len(summaries) == 0 {
-		return api.AssetSummaryList{Items: summaries}, err
+	var result struct {
+		Items   []api.AssetSummary `gorm:"serializer:json"`
+		Streets []api.StreetMatch  `gorm:"serializer:json"`
 	}
-	streets, err := findStreets(scope, matches, splitTerms(search))
-	return api.AssetSummaryList{Items: summaries, Streets: streets}, err
+	err := scope.DB.Raw(`
+		WITH searched_assets AS NOT MATERIALIZED (?), candidates AS (?)
+		SELECT
+			(
+				SELECT coalesce(json_agg(items), '[]')
+				FROM (SELECT `+readmodel.AssetSummaryColumns+` FROM candidates ORDER BY ? LIMIT ?) AS items
+			) AS items,
+			(SELECT json_agg(streets) FROM (?) AS streets) AS streets`,
+		query.Select(readmodel.AssetSummaryColumns+", search_text"), selectCandidates(search),
+		buildRelevanceOrder(search), limit,
+		selectStreets(splitTerms(search)),
+	).Scan(&result).Error
+	return api.AssetSummaryList{Items: result.Items, Streets: result.Streets}, err
+}
+
+// selectCandidates selects every match among searched_assets. For a broad search, such as "road", it selects
+// a fixed number that includes the most relevant kinds of match, so that ranking does not grow with the inventory.
+func selectCandidates(search string) clause.Expr {
+	const column = "search_text"
+	terms := splitTerms(search)
+	return gorm.Expr(`
+		WITH first_matches AS (SELECT * FROM searched_assets WHERE ? LIMIT `+candidateLimitSQL+`),
+		relevant_matches AS (
+			SELECT * FROM searched_assets WHERE lower(reference) = lower(?)
+			UNION ALL SELECT * FROM searched_assets WHERE ?
+			UNION ALL SELECT * FROM searched_assets WHERE ?
+			LIMIT `+candidateLimitSQL+`
+		)
+		SELECT * FROM first_matches
+		UNION SELECT * FROM relevant_matches WHERE (SELECT count(*) FROM first_matches) = `+candidateLimitSQL,
+		matchAllTerms(column, terms, matchSubstring),
+		search,
+		matchAllTerms(column, terms, matchWord),
+		matchAllTerms(column, terms, matchWordPrefix),
+	)
 }
 
 // buildRelevanceOrder ranks the exact reference first, then the reference with other punctuation, whole words,
-// the start of a reference, the starts of words, and last any other part. Within a street, 9 precedes 10.
-func buildRelevanceOrder(search string) clause.OrderBy {
+// the start of a reference, the starts of words, and last any other part. Within a rank, a match that needs
+// the location description comes last. Within a street, 9 precedes 10.
+func buildRelevanceOrder(search string) clause.Expr {
 	const column = "search_text"
 	terms := splitTerms(search)
 	joinedTerms := strings.Join(terms, "")
-	return clause.OrderBy{Expression: gorm.Expr(`
+	return gorm.Expr(`
 		CASE
 			WHEN ? THEN CASE WHEN lower(reference) = lower(?) THEN 0 ELSE 1 END
 			WHEN ? THEN 2
 			WHEN ? THEN 3
 			WHEN ? THEN 4
 			ELSE 5
-		END, street COLLATE "C", length(reference), reference`,
+		END, ? DESC, street COLLATE "C", length(reference), reference`,
 		matchTerm(column, joinedTerms, matchFirstWord), search,
 		matchAllTerms(column, terms, matchWord),
 		matchTerm(column, joinedTerms, matchFirstWordPrefix),
 		matchAllTerms(column, terms, matchWordPrefix),
-	)}
+		matchAllTerms(`split_part(search_text, E'\t', 1)`, terms, matchSubstring),
+	)
 }
 
-// findStreets returns the streets whose name alone contains every term. All their assets are among matches.
+// selectStreets selects the streets of candidates whose name alone contains every term, each with all its assets.
 // Spellings that normalise to the same text are one street, named by the most common of them.
-func findStreets(scope access.Scope, matches *gorm.DB, terms []string) ([]api.StreetMatch, error) {
+func selectStreets(terms []string) clause.Expr {
 	const column = "street_text"
-	spellings := matches.Group("street").Select(`
-		street, normalise_search_text(' ' || street || ' ') AS street_text, count(*) AS asset_count,
-		min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north`)
-	var rows []struct {
-		api.Bounds
-		Name       string
-		AssetCount int
-	}
 	// MATERIALIZED normalises each street once. Without it the planner does so for each asset.
-	err := scope.DB.Raw(`
-		WITH spellings AS MATERIALIZED (?)
-		SELECT (array_agg(street ORDER BY asset_count DESC, street))[1] AS name, sum(asset_count)::integer AS asset_count,
-			min(west) AS west, min(south) AS south, max(east) AS east, max(north) AS north
-		FROM spellings
-		WHERE street <> '' AND ?
-		GROUP BY street_text
-		ORDER BY ? DESC, ? DESC, asset_count DESC, street_text
-		LIMIT ?`,
-		spellings,
-		matchAllTerms(column, terms, matchSubstring),
+	return gorm.Expr(`
+		WITH spellings AS MATERIALIZED (
+			SELECT street, `+streetTextSQL+` AS street_text, count(*) AS match_count FROM candidates GROUP BY street
+		), best_streets AS (
+			SELECT street_text, (array_agg(street ORDER BY match_count DESC, street))[1] AS name,
+				row_number() OVER (ORDER BY ? DESC, ? DESC, sum(match_count) DESC, street_text) AS rank
+			FROM spellings
+			WHERE street <> '' AND ?
+			GROUP BY street_text
+		)
+		SELECT name, asset_count, bounds
+		FROM best_streets, LATERAL (
+			SELECT count(*) AS asset_count,
+				json_build_object('west', min(lng), 'south', min(lat), 'east', max(lng), 'north', max(lat)) AS bounds
+			FROM searched_assets WHERE `+streetTextSQL+` = street_text
+		) AS totals
+		WHERE rank <= ?
+		ORDER BY rank`,
 		matchTerm(column, strings.Join(terms, " "), matchFirstWordPrefix),
 		matchAllTerms(column, terms, matchWordPrefix),
+		matchAllTerms(column, terms, matchSubstring),
 		maxStreetCount,
-	).Scan(&rows).Error
-
-	streets := make([]api.StreetMatch, len(rows))
-	for index, row := range rows {
-		streets[index] = api.StreetMatch{Name: row.Name, AssetCount: row.AssetCount, Bounds: row.Bounds}
-	}
-	return streets, err
+	)
 }

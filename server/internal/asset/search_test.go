@@ -108,6 +108,31 @@ func TestSearchRanksAStreetThatStartsWithTheTextFirst(t *testing.T) {
 	assert.Equal(t, "Mill Lane", streets[0].Name)
 }
 
+func TestSearchRanksAStreetsOwnAssetsAboveALocationThatNamesIt(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	organisation.InsertAsset(model.Asset{Reference: "corner", Street: "Abbey Road", LocationDescription: "junction with York Way"})
+	insertReferences(organisation, "York Way", "own")
+
+	assert.Equal(t, []string{"own", "corner"}, listReferences(searchAssets(organisation, "york way")))
+}
+
+func TestBroadSearchRanksItsFewRelevantMatchesFirst(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	organisation.InsertAssets(3100, model.Asset{Street: "Windmill Street"})
+	insertReferences(organisation, "Millfield Close", "prefix")
+	insertReferences(organisation, "Mill Lane", "word")
+	insertReferences(organisation, "York Way", "MILL")
+
+	assert.Equal(t, []string{"MILL", "word", "prefix"}, listReferences(listAssets(organisation, "search=mill&limit=3")))
+}
+
+func TestBroadSearchCountsEveryAssetOfAStreet(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	organisation.InsertAssets(3100, model.Asset{Street: "Ring Road"})
+
+	assert.Equal(t, 3100, searchAssets(organisation, "road").Streets[0].AssetCount)
+}
+
 func TestSearchRefusesANULCharacter(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 

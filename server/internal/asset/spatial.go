@@ -19,7 +19,6 @@ import (
 
 const (
 	maxSelectionCount = 2000
-	maxCellCount      = 25000
 	// polygonScale shrinks the 1e-6 tolerance of PostgreSQL's polygon test, which in degrees admits points metres outside.
 	polygonScale = 1e7
 )
@@ -71,30 +70,4 @@ func requireAssetTypes(scope access.Scope, ids []uuid.UUID) error {
 		return err
 	}
 	return readmodel.RequireAllFound("asset type", ids, assetTypes, func(assetType model.AssetType) uuid.UUID { return assetType.ID })
-}
-
-// CountByCell returns status counts for each Web Mercator tile that has assets in a bounding box.
-func CountByCell(scope access.Scope, params api.CountAssetsByCellParams) (api.CellCountList, error) {
-	bounds, err := parseBounds(params.Bbox)
-	if err != nil {
-		return api.CellCountList{}, err
-	}
-	tilesPerAxis := math.Exp2(float64(params.Zoom))
-	cells := []api.CellCount{}
-	err = queryActive(scope, params.TypeIDs).
-		Where(buildBoundsCondition(bounds)).
-		Select(`
-			least(floor((lng + 180) / 360 * ?), ?)::integer AS x,
-			floor((1 - asinh(tan(radians(lat))) / pi()) / 2 * ?)::integer AS y,
-			avg(lat) AS lat, avg(lng) AS lng,
-			count(*) FILTER (WHERE status = 'ok') AS ok_count,
-			count(*) FILTER (WHERE status = 'faulty') AS faulty_count,
-			count(*) FILTER (WHERE status = 'in_work') AS in_work_count`, tilesPerAxis, tilesPerAxis-1, tilesPerAxis).
-		Group("x, y").
-		Limit(maxCellCount + 1).
-		Find(&cells).Error
-	if len(cells) > maxCellCount {
-		return api.CellCountList{}, apperror.InvalidField("zoom", "%d gives more than the maximum of %d cells in bbox", params.Zoom, maxCellCount)
-	}
-	return api.CellCountList{Items: cells}, err
 }

@@ -116,6 +116,20 @@ func TestCellsCountStatusesByMercatorTile(t *testing.T) {
 	}, countByCell(organisation, "zoom=10&bbox=-180,-85,180,85"))
 }
 
+func TestCellsExcludeAnAssetJustOutsideTheBox(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	organisation.InsertAsset(model.Asset{Lat: 51.500001, Lng: -0.125})
+
+	assert.Empty(t, countByCell(organisation, "zoom=10&bbox=-1,51,0,51.5"))
+}
+
+func TestCellsAcceptABoxLargerThanTheWorld(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	organisation.InsertAsset(model.Asset{})
+
+	assert.Len(t, countByCell(organisation, "zoom=0&bbox=-99999999,-100,99999999,100"), 1)
+}
+
 func TestSelectionExcludesTheNotchOfAConcaveLoop(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	insertAt(organisation, "arm", 1, 5)

@@ -10,6 +10,9 @@ import (
 	"lampwright/server/internal/database"
 )
 
+// AssetSummaryColumns are the columns of assets that make up an api.AssetSummary.
+const AssetSummaryColumns = "id, type_id, reference, lat, lng, street, location_description, status, version"
+
 // LoadAssetSummaries returns the summaries of assets, removed or not.
 func LoadAssetSummaries(scope access.Scope, ids []uuid.UUID) ([]api.AssetSummary, error) {
 	summariesByID, err := LoadAssetSummariesByID(scope, ids)
@@ -27,7 +30,7 @@ func LoadAssetSummariesByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]
 
 // ScanAssetSummaries runs query on the assets table. It can return 25,000 rows, so it avoids reflection for each.
 func ScanAssetSummaries(query *gorm.DB) ([]api.AssetSummary, error) {
-	query = query.Table("assets").Select("id, type_id, reference, lat, lng, street, location_description, status, version")
+	query = query.Table("assets").Select(AssetSummaryColumns)
 	var summary api.AssetSummary
 	destinations := []any{
 		&summary.ID, &summary.TypeID, &summary.Reference, &summary.Lat, &summary.Lng,
