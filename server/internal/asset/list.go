@@ -15,29 +15,43 @@ import (
 
 const maxBoundingBoxCount = 25000
 
-// List returns the best matches of a search, every asset in a bounding box, or a page ordered by reference.
+// IsBoundsRequest reports whether params ask for ListInBounds instead of List.
+func IsBoundsRequest(params api.ListAssetsParams) bool {
+	return params.Bbox != nil && optional.GetTrimmed(params.Search) == ""
+}
+
+// ListInBounds returns every asset in a bounding box.
+func ListInBounds(scope access.Scope, params api.ListAssetsParams) (*readmodel.EncodedList, error) {
+	query, err := queryFiltered(scope, params)
+	if err != nil {
+		return nil, err
+	}
+	return listAll(query, "bbox", maxBoundingBoxCount)
+}
+
+// List returns the best matches of a search, or a page ordered by reference.
 func List(scope access.Scope, params api.ListAssetsParams) (api.AssetSummaryList, error) {
+	query, err := queryFiltered(scope, params)
+	if err != nil {
+		return api.AssetSummaryList{}, err
+	}
+	pageSize := pagination.GetPageSize(params.Limit)
+	if search := optional.GetTrimmed(params.Search); search != "" {
+		return searchAssets(scope, query, search, pageSize)
+	}
+	return listPage(query, params.Cursor, pageSize)
+}
+
+func queryFiltered(scope access.Scope, params api.ListAssetsParams) (*gorm.DB, error) {
 	query := queryActive(scope, params.TypeIDs)
 	if params.CircuitID != nil {
 		query = query.Where("circuit_id = ?", params.CircuitID)
 	}
-	if params.Bbox != nil {
-		bounds, err := parseBounds(*params.Bbox)
-		if err != nil {
-			return api.AssetSummaryList{}, err
-		}
-		query = query.Where(buildBoundsCondition(bounds))
+	if params.Bbox == nil {
+		return query, nil
 	}
-
-	pageSize := pagination.GetPageSize(params.Limit)
-	switch search := optional.GetTrimmed(params.Search); {
-	case search != "":
-		return searchAssets(scope, query, search, pageSize)
-	case params.Bbox != nil:
-		return listAll(query, "bbox", maxBoundingBoxCount)
-	default:
-		return listPage(query, params.Cursor, pageSize)
-	}
+	bounds, err := parseBounds(*params.Bbox)
+	return query.Where(buildBoundsCondition(bounds)), err
 }
 
 // queryActive starts a query on the assets that are not removed. Empty typeIDs match every type.
@@ -50,13 +64,13 @@ func queryActive(scope access.Scope, typeIDs []uuid.UUID) *gorm.DB {
 }
 
 // listAll returns every row of query, or a refusal that names subject when there are more than limit.
-func listAll(query *gorm.DB, subject string, limit int) (api.AssetSummaryList, error) {
+func listAll(query *gorm.DB, subject string, limit int) (*readmodel.EncodedList, error) {
 	query = query.Session(&gorm.Session{})
-	summaries, err := readmodel.ScanAssetSummaries(query.Limit(limit + 1))
-	if len(summaries) > limit {
-		return api.AssetSummaryList{}, refuseTooMany(query, subject, limit)
+	list, err := readmodel.EncodeAssetSummaries(query.Limit(limit + 1))
+	if list.ItemCount > limit {
+		return nil, refuseTooMany(query, subject, limit)
 	}
-	return api.AssetSummaryList{Items: summaries}, err
+	return list, err
 }
 
 // refuseTooMany returns a 422 too_many_assets with the full row count of query.

@@ -44,9 +44,9 @@ func buildBoundsCondition(bounds api.Bounds) clause.Expr {
 }
 
 // SelectInPolygon returns the assets that a loop encloses by the nonzero winding rule, which PostgreSQL's <@ applies.
-func SelectInPolygon(scope access.Scope, request api.SelectAssetsRequest) (api.AssetSummaryList, error) {
+func SelectInPolygon(scope access.Scope, request api.SelectAssetsRequest) (*readmodel.EncodedList, error) {
 	if err := requireAssetTypes(scope, request.TypeIDs); err != nil {
-		return api.AssetSummaryList{}, err
+		return nil, err
 	}
 	bounds := api.Bounds{West: math.Inf(1), South: math.Inf(1), East: math.Inf(-1), North: math.Inf(-1)}
 	vertices := make([]string, len(request.Polygon))

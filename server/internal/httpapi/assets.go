@@ -7,6 +7,10 @@ import (
 )
 
 func (server *Server) ListAssets(ctx context.Context, request ListAssetsRequestObject) (ListAssetsResponseObject, error) {
+	if asset.IsBoundsRequest(request.Params) {
+		list, err := asset.ListInBounds(server.newScope(ctx), request.Params)
+		return encodedListResponse{list}, err
+	}
 	list, err := asset.List(server.newScope(ctx), request.Params)
 	return ListAssets200JSONResponse(list), err
 }
@@ -23,7 +27,7 @@ func (server *Server) ListAssetDetails(ctx context.Context, request ListAssetDet
 
 func (server *Server) SelectAssets(ctx context.Context, request SelectAssetsRequestObject) (SelectAssetsResponseObject, error) {
 	list, err := asset.SelectInPolygon(server.newScope(ctx), *request.Body)
-	return SelectAssets200JSONResponse(list), err
+	return encodedListResponse{list}, err
 }
 
 func (server *Server) GetAsset(ctx context.Context, request GetAssetRequestObject) (GetAssetResponseObject, error) {

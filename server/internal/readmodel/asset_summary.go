@@ -28,16 +28,29 @@ func LoadAssetSummariesByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]
 	return IndexByID(summaries, func(summary api.AssetSummary) uuid.UUID { return summary.ID }), err
 }
 
-// ScanAssetSummaries runs query on the assets table. It can return 25,000 rows, so it avoids reflection for each.
+// ScanAssetSummaries runs query on the assets table.
 func ScanAssetSummaries(query *gorm.DB) ([]api.AssetSummary, error) {
-	query = query.Table("assets").Select(AssetSummaryColumns)
 	var summary api.AssetSummary
-	destinations := []any{
-		&summary.ID, &summary.TypeID, &summary.Reference, &summary.Lat, &summary.Lng,
-		&summary.Street, &summary.LocationDescription, (*string)(&summary.Status), &summary.Version,
-	}
-	return database.CollectRows(query, func(row pgx.CollectableRow) (api.AssetSummary, error) {
+	destinations := listSummaryDestinations(&summary)
+	return database.CollectRows(query.Table("assets").Select(AssetSummaryColumns), func(row pgx.CollectableRow) (api.AssetSummary, error) {
 		err := row.Scan(destinations...)
 		return summary, err
 	})
+}
+
+// EncodeAssetSummaries is ScanAssetSummaries for a response of thousands of rows. It encodes each as it arrives.
+func EncodeAssetSummaries(query *gorm.DB) (*EncodedList, error) {
+	var summary api.AssetSummary
+	list := &EncodedList{}
+	return list, database.VisitRows(query.Table("assets").Select(AssetSummaryColumns), listSummaryDestinations(&summary), func() error {
+		return list.AppendItem(&summary)
+	})
+}
+
+// listSummaryDestinations follows the order of AssetSummaryColumns, which avoids reflection for each row.
+func listSummaryDestinations(summary *api.AssetSummary) []any {
+	return []any{
+		&summary.ID, &summary.TypeID, &summary.Reference, &summary.Lat, &summary.Lng,
+		&summary.Street, &summary.LocationDescription, (*string)(&summary.Status), &summary.Version,
+	}
 }
