@@ -2,6 +2,7 @@ package claim
 
 import (
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -25,8 +26,9 @@ func Get(scope access.Scope, id uuid.UUID) (api.Claim, error) {
 
 func loadDetails(scope access.Scope, claims []model.Claim) ([]api.Claim, error) {
 	componentIDs := readmodel.CollectIDs(claims, func(claim model.Claim) uuid.UUID { return claim.ComponentID })
-	var components []model.Component
-	if err := scope.InOrganisation().Find(&components, "id = ANY(?)", database.UUIDArray(componentIDs)).Error; err != nil {
+	query := scope.InOrganisation().Table("components").Where("id = ?", database.AnyUUID(componentIDs))
+	components, err := database.CollectRows(query, pgx.RowToStructByNameLax[model.Component])
+	if err != nil {
 		return nil, err
 	}
 	componentsByID := readmodel.IndexByID(components, func(component model.Component) uuid.UUID { return component.ID })

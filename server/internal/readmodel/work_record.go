@@ -3,6 +3,8 @@ package readmodel
 import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -16,16 +18,20 @@ type workRecordRow struct {
 	Photos       []api.Photo `gorm:"serializer:json"`
 }
 
-// LoadWorkRecords returns work records with their photos.
-func LoadWorkRecords(scope access.Scope, ids []uuid.UUID) ([]api.WorkRecord, error) {
-	recordsByID, err := loadWorkRecordsByID(scope, ids)
-	return orderByIDs(recordsByID, ids), err
+// LoadWorkRecordsOfTickets returns the work records of tickets with their photos, newest first.
+func LoadWorkRecordsOfTickets(scope access.Scope, ticketIDs []uuid.UUID) ([]api.WorkRecord, error) {
+	return loadWorkRecords(scope, gorm.Expr("work_records.ticket_id = ?", database.AnyUUID(ticketIDs)))
 }
 
 func loadWorkRecordsByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]api.WorkRecord, error) {
 	if len(ids) == 0 {
 		return nil, nil
 	}
+	records, err := loadWorkRecords(scope, gorm.Expr("work_records.id = ?", database.AnyUUID(ids)))
+	return IndexByID(records, func(record api.WorkRecord) uuid.UUID { return record.ID }), err
+}
+
+func loadWorkRecords(scope access.Scope, condition clause.Expr) ([]api.WorkRecord, error) {
 	query := scope.DB.Raw(`
 		SELECT work_records.*, tickets.number AS ticket_number,
 			(
@@ -34,12 +40,13 @@ func loadWorkRecordsByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]api
 			) AS photos
 		FROM work_records
 		JOIN tickets ON tickets.id = work_records.ticket_id AND tickets.org_id = work_records.org_id
-		WHERE work_records.org_id = ? AND work_records.id = ?`, scope.OrgID, database.AnyUUID(ids))
+		WHERE work_records.org_id = ? AND ?
+		ORDER BY done_at DESC, work_records.id`, scope.OrgID, condition)
 	rows, err := database.CollectRows(query, pgx.RowToStructByNameLax[workRecordRow])
 
-	recordsByID := make(map[uuid.UUID]api.WorkRecord, len(rows))
-	for _, row := range rows {
-		recordsByID[row.ID] = api.WorkRecord{
+	records := make([]api.WorkRecord, len(rows))
+	for index, row := range rows {
+		records[index] = api.WorkRecord{
 			ID:               row.ID,
 			TicketID:         row.TicketID,
 			TicketNumber:     row.TicketNumber,
@@ -55,5 +62,5 @@ func loadWorkRecordsByID(scope access.Scope, ids []uuid.UUID) (map[uuid.UUID]api
 			ReviewReason:     row.ReviewReason,
 		}
 	}
-	return recordsByID, err
+	return records, err
 }

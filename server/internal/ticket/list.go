@@ -7,12 +7,14 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/asset"
+	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
 	"lampwright/server/internal/optional"
 	"lampwright/server/internal/pagination"
@@ -141,14 +143,13 @@ func isOpenStatus(status api.TicketStatus) bool {
 	return !isClosedStatus(status)
 }
 
-func findOpenRows(query *gorm.DB, params api.ListTicketsParams, after *sortKey) (rows []listRow, err error) {
+func findOpenRows(query *gorm.DB, params api.ListTicketsParams, after *sortKey) ([]listRow, error) {
 	query = query.Where("closed_at IS NULL")
 	if optional.GetOr(params.Sort, api.TicketSortDueAt) == api.TicketSortDueAt {
 		if after != nil {
 			query = query.Where("(due_at, number) > (?, ?::bigint)", after.DueAt, after.Number)
 		}
-		err = query.Order("due_at, number").Find(&rows).Error
-		return rows, err
+		return collectListRows(query.Order("due_at, number"))
 	}
 
 	if params.Lat == nil || params.Lng == nil {
@@ -162,14 +163,16 @@ func findOpenRows(query *gorm.DB, params api.ListTicketsParams, after *sortKey) 
 	if after != nil {
 		query = query.Where("(squared_distance, number) > (?, ?::bigint)", after.SquaredDistance, after.Number)
 	}
-	err = query.Order("squared_distance, number").Find(&rows).Error
-	return rows, err
+	return collectListRows(query.Order("squared_distance, number"))
 }
 
-func findClosedRows(query *gorm.DB, after *sortKey) (rows []listRow, err error) {
+func findClosedRows(query *gorm.DB, after *sortKey) ([]listRow, error) {
 	if after != nil && after.ClosedAt != nil {
 		query = query.Where("(closed_at, number) < (?, ?::bigint)", *after.ClosedAt, after.Number)
 	}
-	err = query.Where("closed_at IS NOT NULL").Order("closed_at DESC, number DESC").Find(&rows).Error
-	return rows, err
+	return collectListRows(query.Where("closed_at IS NOT NULL").Order("closed_at DESC, number DESC"))
+}
+
+func collectListRows(query *gorm.DB) ([]listRow, error) {
+	return database.CollectRows(query, pgx.RowToStructByNameLax[listRow])
 }

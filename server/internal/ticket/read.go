@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -65,8 +66,8 @@ func findVisible(scope access.Scope, ids []uuid.UUID) ([]model.Ticket, error) {
 	if len(ids) == 0 {
 		return nil, nil
 	}
-	var tickets []model.Ticket
-	err := scope.InOrganisation().Order("number").Find(&tickets, "id = ?", database.AnyUUID(ids)).Error
+	query := scope.InOrganisation().Table("tickets").Where("id = ?", database.AnyUUID(ids)).Order("number")
+	tickets, err := database.CollectRows(query, pgx.RowToStructByNameLax[model.Ticket])
 	return slices.DeleteFunc(tickets, func(ticket model.Ticket) bool { return !canAccess(scope.Actor, ticket) }), err
 }
 
@@ -128,13 +129,7 @@ func buildTickets(scope access.Scope, tickets []model.Ticket) ([]api.Ticket, err
 
 // loadWorkByTicketID returns the work records of each ticket, newest first.
 func loadWorkByTicketID(scope access.Scope, ticketIDs []uuid.UUID) (map[uuid.UUID][]api.WorkRecord, error) {
-	var recordIDs []uuid.UUID
-	err := scope.InOrganisation().Model(&model.WorkRecord{}).Where("ticket_id = ?", database.AnyUUID(ticketIDs)).
-		Order("done_at DESC, id").Pluck("id", &recordIDs).Error
-	if err != nil {
-		return nil, err
-	}
-	records, err := readmodel.LoadWorkRecords(scope, recordIDs)
+	records, err := readmodel.LoadWorkRecordsOfTickets(scope, ticketIDs)
 	workByTicketID := map[uuid.UUID][]api.WorkRecord{}
 	for _, record := range records {
 		workByTicketID[record.TicketID] = append(workByTicketID[record.TicketID], record)

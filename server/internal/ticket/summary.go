@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
@@ -88,11 +89,11 @@ func toSummary(ticket model.Ticket, assets []api.TicketAsset, faults []faultLink
 
 // loadAssetsByTicketID returns the assets of each ticket by reference.
 func loadAssetsByTicketID(scope access.Scope, ticketIDs []uuid.UUID) (map[uuid.UUID][]api.TicketAsset, error) {
-	var rows []struct {
+	type assetLink struct {
 		TicketID uuid.UUID
 		api.TicketAsset
 	}
-	err := scope.DB.Raw(`
+	query := scope.DB.Raw(`
 		SELECT links.ticket_id, links.done_at, assets.id, assets.type_id, assets.reference, assets.lat, assets.lng,
 			assets.street, assets.location_description, assets.status, assets.version,
 			EXISTS (
@@ -103,7 +104,8 @@ func loadAssetsByTicketID(scope access.Scope, ticketIDs []uuid.UUID) (map[uuid.U
 		FROM ticket_assets AS links
 		JOIN assets ON assets.id = links.asset_id AND assets.org_id = links.org_id
 		WHERE links.org_id = ? AND links.ticket_id = ?
-		ORDER BY assets.reference`, scope.Today(), scope.OrgID, database.AnyUUID(ticketIDs)).Scan(&rows).Error
+		ORDER BY assets.reference`, scope.Today(), scope.OrgID, database.AnyUUID(ticketIDs))
+	rows, err := database.CollectRows(query, pgx.RowToStructByNameLax[assetLink])
 
 	assetsByTicketID := make(map[uuid.UUID][]api.TicketAsset, len(ticketIDs))
 	for _, row := range rows {
@@ -114,13 +116,13 @@ func loadAssetsByTicketID(scope access.Scope, ticketIDs []uuid.UUID) (map[uuid.U
 
 // loadFaultLinksByTicketID returns the faults that each ticket holds or held, highest priority first.
 func loadFaultLinksByTicketID(scope access.Scope, ticketIDs []uuid.UUID) (map[uuid.UUID][]faultLink, error) {
-	var links []faultLink
-	err := scope.DB.Raw(`
+	query := scope.DB.Raw(`
 		SELECT links.ticket_id, links.fault_id, faults.fault_code_id, faults.status
 		FROM ticket_faults AS links
 		JOIN faults ON faults.id = links.fault_id AND faults.org_id = links.org_id
 		WHERE links.org_id = ? AND links.ticket_id = ?
-		ORDER BY faults.priority, faults.number`, scope.OrgID, database.AnyUUID(ticketIDs)).Scan(&links).Error
+		ORDER BY faults.priority, faults.number`, scope.OrgID, database.AnyUUID(ticketIDs))
+	links, err := database.CollectRows(query, pgx.RowToStructByNameLax[faultLink])
 
 	linksByTicketID := make(map[uuid.UUID][]faultLink, len(ticketIDs))
 	for _, link := range links {
