@@ -8,7 +8,6 @@ import type { CameraTarget, PageOptions } from './messages';
 import { buildStyle } from './style/buildStyle';
 import { MAX_ZOOM } from './style/constants';
 import { provideMarkerImages } from './style/markerImages';
-import { handleTap } from './taps';
 
 /** Slightly inside the positions that the API accepts. */
 const WORLD_BOUNDS: [number, number, number, number] = [-179.999, -84.999, 179.999, 84.999];
@@ -31,10 +30,6 @@ function reportViewport(map: MapLibreMap): void {
 /** Sets aria-busy until the map has drawn everything and stopped moving. */
 export function markBusy(map: MapLibreMap): void {
   map.getContainer().setAttribute('aria-busy', 'true');
-  // A change that needs no repaint would otherwise never be followed by "idle".
-  if (map.loaded()) {
-    map.triggerRepaint();
-  }
 }
 
 /** Resolves once the map accepts data. Rejects when WebGL is unavailable. */
@@ -73,7 +68,6 @@ export async function createMap(
   map.on('movestart', () => markBusy(map));
   map.on('moveend', () => reportViewport(map));
   map.on('idle', () => map.getContainer().setAttribute('aria-busy', 'false'));
-  map.on('click', (event) => handleTap(map, event, isMovable));
 
   await map.once('style.load');
   return map;

@@ -2,13 +2,17 @@ import './page.css';
 
 import { type MapLibreMap, prewarm, setWorkerUrl } from 'maplibre-gl';
 
+import { colorsByScheme } from '@/constants/design/colors';
+
 import { addHostListener, sendToHost } from './bridge';
 import { moveCamera } from './camera';
 import { createMap, markBusy } from './createMap';
+import { createForeground } from './foreground';
 import { createLoopRenderer } from './loopRenderer';
 import { createMarkerRenderer } from './markerRenderer';
-import type { HostMessage } from './messages';
+import type { HostMessage, PageOptions } from './messages';
 import { drawCells, drawPosition } from './sources';
+import { handleTap } from './taps';
 import { registerArchiveProtocol } from './tileArchive';
 
 /** Defined by build/build-page.ts. */
@@ -17,9 +21,11 @@ declare const MAPLIBRE_WORKER_SOURCE: string;
 type DrawingMessage = Exclude<HostMessage, { type: 'initialise' | 'archiveRange' }>;
 type MessageHandler = (message: DrawingMessage) => void;
 
-function createMessageHandler(map: MapLibreMap): MessageHandler {
-  const markerRenderer = createMarkerRenderer(map);
+function createMessageHandler(map: MapLibreMap, { scheme, isMovable }: PageOptions): MessageHandler {
   const drawLoops = createLoopRenderer(map);
+  const foreground = createForeground(map, colorsByScheme[scheme]);
+  const markerRenderer = createMarkerRenderer(map, foreground);
+  map.on('click', (event) => handleTap(map, event, foreground.listMarkers(), isMovable));
 
   return (message) => {
     switch (message.type) {
@@ -41,7 +47,10 @@ function createMessageHandler(map: MapLibreMap): MessageHandler {
         drawPosition(map, 'user', message.position);
         break;
     }
-    markBusy(map);
+    // A message that changes nothing on the canvas causes no frame, so no "idle" follows it.
+    if (!map.loaded()) {
+      markBusy(map);
+    }
   };
 }
 
@@ -64,7 +73,10 @@ addHostListener((message) => {
   if (message.type === 'initialise') {
     messageHandler = waitForLayout()
       .then(() => createMap(message.options, message.target))
-      .then(createMessageHandler, (error) => sendToHost({ type: 'failed', reason: String(error) }));
+      .then(
+        (map) => createMessageHandler(map, message.options),
+        (error) => sendToHost({ type: 'failed', reason: String(error) }),
+      );
   } else if (message.type !== 'archiveRange') {
     void messageHandler?.then((handleMessage) => handleMessage?.(message));
   }

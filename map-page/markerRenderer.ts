@@ -1,12 +1,13 @@
 import type { Feature } from 'geojson';
 import type { MapLibreMap } from 'maplibre-gl';
 
+import type { Foreground } from './foreground';
 import type { MapOverlay, Marker } from './messages';
 import { createPointFeature, getGeoJsonSource, setFeatures } from './sources';
 import { sourceIds } from './style/constants';
 import { IS_DIMMED_STATE } from './style/markerLayers';
 
-/** Leaves MapLibre's worker free to draw a changed marker before it rebuilds the cluster index. */
+/** Changes in quick succession rebuild the cluster index once. */
 const RECLUSTER_DELAY_MS = 400;
 /** A larger change is a batch, which is not worth drawing twice. */
 const MAX_FOREGROUND_CHANGE_COUNT = 50;
@@ -20,37 +21,36 @@ function createMarkerFeature([assetId, lng, lat, status, icon, reference]: Marke
   return createPointFeature(lng, lat, { assetId, status, icon, reference });
 }
 
-function createFocusedFeature(marker: Marker): Feature {
-  const feature = createMarkerFeature(marker);
-  return { ...feature, properties: { ...feature.properties, isFocused: true } };
+/** Every marker but an OK one is a disc of the largest size. */
+function coversMarker([, lng, lat, status]: Marker, previousMarker: Marker | undefined): boolean {
+  return status !== 'ok' && lng === previousMarker?.[1] && lat === previousMarker[2];
 }
 
 /**
- * Draws markers from the clustered source. A changed marker is hidden there and drawn from the foreground
- * source until the clustered one has caught up, so it recolours at once however many markers there are.
+ * Draws markers from the clustered source. A changed marker is drawn in the foreground until that source has
+ * caught up, so it recolours at once however many markers there are.
  */
-export function createMarkerRenderer(map: MapLibreMap): MarkerRenderer {
+export function createMarkerRenderer(map: MapLibreMap, foreground: Foreground): MarkerRenderer {
   const assetSource = getGeoJsonSource(map, sourceIds.assets);
-  const knownIds = new Set<string>();
+  const markersById = new Map<string, Marker>();
   const changedMarkers = new Map<string, Marker>();
   let overlay: MapOverlay = {};
   let reclusterTimer: number | undefined;
 
   function drawForeground(): void {
-    const featuresById = new Map<string, Feature>();
-    for (const marker of [...changedMarkers.values(), ...(overlay.selectedMarkers ?? [])]) {
-      featuresById.set(marker[0], createMarkerFeature(marker));
-    }
-    for (const marker of overlay.focusedMarkers ?? []) {
-      featuresById.set(marker[0], createFocusedFeature(changedMarkers.get(marker[0]) ?? marker));
-    }
-    setFeatures(map, sourceIds.foreground, [...featuresById.values()]);
+    const focusedMarkers = new Map(overlay.focusedMarkers?.map((marker) => [marker[0], marker]));
+    const markers = new Map([...focusedMarkers, ...changedMarkers]);
+    foreground.setMarkers([...markers.values()], [...focusedMarkers.keys()]);
   }
 
   function moveToForeground(markers: Marker[]): void {
     for (const marker of markers) {
-      changedMarkers.set(marker[0], marker);
-      map.setFeatureState({ source: sourceIds.assets, id: marker[0] }, { isOutdated: true });
+      const [id] = marker;
+      if (!coversMarker(marker, markersById.get(id))) {
+        map.setFeatureState({ source: sourceIds.assets, id }, { isOutdated: true });
+      }
+      markersById.set(id, marker);
+      changedMarkers.set(id, marker);
     }
     drawForeground();
   }
@@ -82,15 +82,15 @@ export function createMarkerRenderer(map: MapLibreMap): MarkerRenderer {
       const isSmallChange =
         removedIds.length === 0 &&
         upserted.length <= MAX_FOREGROUND_CHANGE_COUNT &&
-        upsertedIds.every((assetId) => knownIds.has(assetId));
+        upsertedIds.every((assetId) => markersById.has(assetId));
       if (isSmallChange) {
         moveToForeground(upserted);
         window.clearTimeout(reclusterTimer);
         reclusterTimer = window.setTimeout(reclusterChangedMarkers, RECLUSTER_DELAY_MS);
         return;
       }
-      removedIds.forEach((assetId) => knownIds.delete(assetId));
-      upsertedIds.forEach((assetId) => knownIds.add(assetId));
+      removedIds.forEach((assetId) => markersById.delete(assetId));
+      upserted.forEach((marker) => markersById.set(marker[0], marker));
       removeFromForeground([...removedIds, ...upsertedIds]);
       void assetSource.updateData({ remove: removedIds, add: upserted.map(createMarkerFeature) });
     },
@@ -103,6 +103,7 @@ export function createMarkerRenderer(map: MapLibreMap): MarkerRenderer {
         map.setGlobalStateProperty(IS_DIMMED_STATE, isDimmed);
       }
       overlay = nextOverlay;
+      setFeatures(map, sourceIds.selection, overlay.selectedMarkers?.map(createMarkerFeature) ?? []);
       drawForeground();
     },
   };

@@ -26,6 +26,15 @@ body,
   outline: none;
 }
 
+.foreground-marker {
+  pointer-events: none;
+}
+
+.foreground-marker svg {
+  display: block;
+  overflow: visible;
+}
+
 .loops {
   position: absolute;
   width: 100%;

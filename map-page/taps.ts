@@ -1,8 +1,11 @@
 import type { Point } from 'geojson';
-import type { MapGeoJSONFeature, MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+import type { MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+
+import type { Position } from '@/types/api';
 
 import { sendToHost } from './bridge';
 import { moveCamera } from './camera';
+import type { Marker } from './messages';
 import { clusterLayerIds, markerLayerIds } from './style/markerLayers';
 
 /** Half of a touch target, in points. */
@@ -11,39 +14,46 @@ const TAP_RADIUS = 24;
 const AMBIGUITY_DISTANCE = 7;
 const CLUSTER_ZOOM_STEP = 2;
 
-interface Hit {
-  feature: MapGeoJSONFeature;
-  distance: number;
+interface Target extends Position {
+  /** Undefined for a cluster. */
+  assetId?: string;
 }
 
-function findHits(map: MapLibreMap, { point }: MapMouseEvent, layers: string[]): Hit[] {
+function queryTargets(map: MapLibreMap, { point }: MapMouseEvent): Target[] {
   const features = map.queryRenderedFeatures(
     [
       [point.x - TAP_RADIUS, point.y - TAP_RADIUS],
       [point.x + TAP_RADIUS, point.y + TAP_RADIUS],
     ],
-    { layers },
+    { layers: [...markerLayerIds, ...clusterLayerIds] },
   );
-  return features
-    .map((feature) => {
-      const [lng, lat] = (feature.geometry as Point).coordinates;
-      return { feature, distance: map.project({ lat, lng }).dist(point) };
-    })
-    .filter(({ distance }) => distance <= TAP_RADIUS)
-    .sort((first, second) => first.distance - second.distance);
+  return features.map(({ geometry, properties }) => {
+    const [lng, lat] = (geometry as Point).coordinates;
+    return { lat, lng, assetId: properties.assetId };
+  });
 }
 
 /** Zooms into a tapped cluster, and reports any other tap with the assets that it could mean. */
-export function handleTap(map: MapLibreMap, event: MapMouseEvent, isMovable: boolean): void {
+export function handleTap(
+  map: MapLibreMap,
+  event: MapMouseEvent,
+  foregroundMarkers: Marker[],
+  isMovable: boolean,
+): void {
   const position = { lat: event.lngLat.lat, lng: event.lngLat.lng };
-  const markerHits = findHits(map, event, markerLayerIds);
+  const hits = queryTargets(map, event)
+    .concat(foregroundMarkers.map(([assetId, lng, lat]) => ({ lat, lng, assetId })))
+    .map((target) => ({ assetId: target.assetId, distance: map.project(target).dist(event.point) }))
+    .filter(({ distance }) => distance <= TAP_RADIUS)
+    .sort((first, second) => first.distance - second.distance);
+  const markerHits = hits.filter(({ assetId }) => assetId !== undefined);
 
-  if (isMovable && markerHits.length === 0 && findHits(map, event, clusterLayerIds).length > 0) {
+  if (isMovable && markerHits.length === 0 && hits.length > 0) {
     moveCamera(map, { kind: 'centre', centre: position, zoom: map.getZoom() + CLUSTER_ZOOM_STEP }, true);
     return;
   }
   const assetIds = markerHits
     .filter(({ distance }) => distance < markerHits[0].distance + AMBIGUITY_DISTANCE)
-    .map(({ feature }): string => feature.properties.assetId);
+    .flatMap(({ assetId }) => assetId ?? []);
   sendToHost({ type: 'tapped', tap: { position, assetIds: [...new Set(assetIds)] } });
 }

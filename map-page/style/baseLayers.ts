@@ -43,11 +43,13 @@ function buildRoadLayers(colors: MapColors, part: 'casing' | 'surface'): LayerSp
   });
 }
 
-/** The muted street map, from the layers that tile-profile/process.lua writes. */
+/**
+ * The muted street map, from the layers that tile-profile/process.lua writes. The land is the page's
+ * background colour, because a background layer would shade every pixel in every frame.
+ */
 export function buildBaseLayers(colors: MapColors): LayerSpecification[] {
   const labelPaint = { 'text-color': colors.label, 'text-halo-color': colors.land, 'text-halo-width': 1.2 };
   return [
-    { id: 'land', type: 'background', paint: { 'background-color': colors.land } },
     buildFillLayer('square', colors.road, 0.45),
     buildFillLayer('park', colors.park),
     buildFillLayer('water', colors.water),

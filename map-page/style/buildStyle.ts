@@ -58,7 +58,7 @@ export function buildStyle(colors: Colors): StyleSpecification {
           inWorkCount: ['+', ['get', 'inWorkCount']],
         },
       },
-      [sourceIds.foreground]: emptySource,
+      [sourceIds.selection]: emptySource,
       [sourceIds.user]: emptySource,
       [sourceIds.pin]: emptySource,
     },

@@ -2,8 +2,8 @@ export const sourceIds = {
   streets: 'streets',
   /** Every marker, clustered. An update rebuilds the cluster index, so it is slow. */
   assets: 'assets',
-  /** Focused, selected and just-changed markers, unclustered. An update is fast. */
-  foreground: 'foreground',
+  /** The selected markers, unclustered. */
+  selection: 'selection',
   cells: 'cells',
   user: 'user',
   pin: 'pin',
@@ -18,6 +18,10 @@ export const fonts = { regular: ['Inter Regular'], semibold: ['Inter SemiBold'] 
 export const DETAIL_ZOOM = 17.5;
 
 export const MAX_ZOOM = 20;
+
+/** The marker of an OK asset just below DETAIL_ZOOM, in points. */
+export const DOT_RADIUS = 5;
+export const DOT_STROKE_WIDTH = 1.25;
 
 /** A cluster's ring shows each status's share in this many steps, which bounds the number of images. */
 export const RING_SEGMENT_COUNT = 12;

@@ -21,11 +21,13 @@ import { assetTypeIcons, toAssetTypeIconName } from '@/constants/assetTypeIcons'
 import { brandColors, type Colors } from '@/constants/design/colors';
 import type { AssetStatus } from '@/types/api';
 
-import { RING_SEGMENT_COUNT } from './constants';
+import type { Marker } from '../messages';
+import { DOT_RADIUS, DOT_STROKE_WIDTH, RING_SEGMENT_COUNT } from './constants';
 
 /** Every image is a square of this size in points, with the origin at its centre. */
 const IMAGE_SIZE = 48;
 const LUCIDE_SIZE = 24;
+const FOCUSED_DOT_RADIUS = 8;
 
 const iconsByLucideName = {
   box: Box,
@@ -121,19 +123,53 @@ function drawImage(imageId: string, colors: Colors): string {
   }
 }
 
+function wrapInSvg(content: string, size = IMAGE_SIZE): string {
+  const viewBox = [-IMAGE_SIZE / 2, -IMAGE_SIZE / 2, IMAGE_SIZE, IMAGE_SIZE].join(' ');
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${viewBox}">${content}</svg>`;
+}
+
+/** SVG that is at least as large as what markerLayers.ts draws for the same marker. */
+export function drawMarker(
+  [, , , status, icon]: Marker,
+  { isDetailed, isFocused }: { isDetailed: boolean; isFocused: boolean },
+  colors: Colors,
+): string {
+  if (isDetailed) {
+    return wrapInSvg(drawImage(`type/${status}/${icon}`, colors));
+  }
+  if (status !== 'ok') {
+    return wrapInSvg(drawImage(`status/${status}`, colors));
+  }
+  const radius = isFocused ? FOCUSED_DOT_RADIUS : DOT_RADIUS;
+  return wrapInSvg(
+    `<circle r="${radius + DOT_STROKE_WIDTH}" fill="${colors.surface}"/><circle r="${radius}" fill="${colors.success.fill}"/>`,
+  );
+}
+
+export function drawFocusRing(isDetailed: boolean, { primary }: Colors): string {
+  return wrapInSvg(
+    `<circle r="${isDetailed ? 25 : 21}" fill="${primary.fill}" fill-opacity="0.2" stroke="${primary.text}" stroke-width="2"/>`,
+  );
+}
+
 /** Draws each image that the layers name when it is first needed. */
 export function provideMarkerImages(map: MapLibreMap, colors: Colors): void {
   const pixelRatio = Math.max(2, Math.ceil(window.devicePixelRatio));
   const pixelSize = IMAGE_SIZE * pixelRatio;
-  const viewBox = [-IMAGE_SIZE / 2, -IMAGE_SIZE / 2, IMAGE_SIZE, IMAGE_SIZE].join(' ');
+  // Every tile that needs an image asks for it, also while it is being decoded.
+  const additionsByImageId = new Map<string, Promise<void>>();
 
-  map.setMissingStyleImageResolver(async (imageId) => {
-    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelSize}" height="${pixelSize}" viewBox="${viewBox}">${drawImage(imageId, colors)}</svg>`;
+  async function addImage(imageId: string): Promise<void> {
     const image = new Image(pixelSize, pixelSize);
-    image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
+    image.src = `data:image/svg+xml,${encodeURIComponent(wrapInSvg(drawImage(imageId, colors), pixelSize))}`;
     await image.decode();
-    if (!map.hasImage(imageId)) {
-      map.addImage(imageId, image, { pixelRatio });
-    }
+    map.addImage(imageId, image, { pixelRatio });
+  }
+
+  map.setMissingStyleImageResolver((imageId) => {
+    const addition =
+      additionsByImageId.get(imageId) ?? addImage(imageId).finally(() => additionsByImageId.delete(imageId));
+    additionsByImageId.set(imageId, addition);
+    return addition;
   });
 }

@@ -2,7 +2,15 @@ import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
 
 import type { Colors } from '@/constants/design/colors';
 
-import { DETAIL_ZOOM, fonts, RING_SEGMENT_COUNT, type SourceId, sourceIds } from './constants';
+import {
+  DETAIL_ZOOM,
+  DOT_RADIUS,
+  DOT_STROKE_WIDTH,
+  fonts,
+  RING_SEGMENT_COUNT,
+  type SourceId,
+  sourceIds,
+} from './constants';
 
 /** The global state property that is true while a selection dims the other markers. */
 export const IS_DIMMED_STATE = 'isDimmed';
@@ -16,7 +24,6 @@ const backgroundOpacity: ExpressionSpecification = [
 const isMarker: ExpressionSpecification = ['has', 'status'];
 const isCluster: ExpressionSpecification = ['has', 'assetCount'];
 const isOk: ExpressionSpecification = ['==', ['get', 'status'], 'ok'];
-const isFocused: ExpressionSpecification = ['to-boolean', ['get', 'isFocused']];
 const alwaysShowIcon = { 'icon-allow-overlap': true, 'icon-ignore-placement': true };
 
 function buildMarkerLayers(
@@ -24,8 +31,6 @@ function buildMarkerLayers(
   colors: Colors,
   opacity: ExpressionSpecification | number,
 ): LayerSpecification[] {
-  const sortKey: ExpressionSpecification = ['case', isFocused, 2, isOk, 0, 1];
-  const getDotRadius = (radius: number): ExpressionSpecification => ['case', isFocused, 8, radius];
   return [
     {
       id: `${source}-dot`,
@@ -34,12 +39,12 @@ function buildMarkerLayers(
       maxzoom: DETAIL_ZOOM,
       filter: isOk,
       paint: {
-        'circle-radius': ['interpolate', ['linear'], ['zoom'], 15, getDotRadius(3.2), 17, getDotRadius(5)],
+        'circle-radius': ['interpolate', ['linear'], ['zoom'], 15, 3.2, 17, DOT_RADIUS],
         'circle-color': colors.success.fill,
         'circle-opacity': opacity,
         'circle-stroke-color': colors.surface,
         'circle-stroke-opacity': opacity,
-        'circle-stroke-width': 1.25,
+        'circle-stroke-width': DOT_STROKE_WIDTH,
       },
     },
     {
@@ -66,7 +71,7 @@ function buildMarkerLayers(
         'icon-image': ['concat', 'type/', ['get', 'status'], '/', ['get', 'icon']],
         // The image has a transparent margin for the status badge.
         'icon-padding': -8,
-        'symbol-sort-key': sortKey,
+        'symbol-sort-key': ['case', isOk, 0, 1],
       },
       paint: { 'icon-opacity': opacity },
     },
@@ -124,7 +129,7 @@ function buildClusterLayers(source: SourceId, colors: Colors): LayerSpecificatio
   ];
 }
 
-export const markerLayerIds = [sourceIds.assets, sourceIds.foreground].flatMap((source) => [
+export const markerLayerIds = [sourceIds.assets, sourceIds.selection].flatMap((source) => [
   `${source}-dot`,
   `${source}-status`,
   `${source}-type`,
@@ -135,19 +140,6 @@ export const clusterLayerIds = [`${sourceIds.assets}-cluster`, `${sourceIds.cell
 export function buildInventoryLayers(colors: Colors): LayerSpecification[] {
   const isOutdated: ExpressionSpecification = ['to-boolean', ['feature-state', 'isOutdated']];
   return [
-    {
-      id: 'focus-ring',
-      type: 'circle',
-      source: sourceIds.foreground,
-      filter: isFocused,
-      paint: {
-        'circle-radius': ['interpolate', ['linear'], ['zoom'], 15, 16, 17.5, 24],
-        'circle-color': colors.primary.fill,
-        'circle-opacity': 0.2,
-        'circle-stroke-color': colors.primary.text,
-        'circle-stroke-width': 2,
-      },
-    },
     // Layers higher in this list lose collisions, so a reference never covers a marker.
     {
       id: 'reference',
@@ -166,6 +158,6 @@ export function buildInventoryLayers(colors: Colors): LayerSpecification[] {
     ...buildMarkerLayers(sourceIds.assets, colors, ['case', isOutdated, 0, backgroundOpacity]),
     ...buildClusterLayers(sourceIds.assets, colors),
     ...buildClusterLayers(sourceIds.cells, colors),
-    ...buildMarkerLayers(sourceIds.foreground, colors, 1),
+    ...buildMarkerLayers(sourceIds.selection, colors, 1),
   ];
 }
