@@ -11,7 +11,8 @@ import { createForeground } from './foreground';
 import { createLoopRenderer } from './loopRenderer';
 import { createMarkerRenderer } from './markerRenderer';
 import type { HostMessage, PageOptions } from './messages';
-import { drawCells, drawPosition } from './sources';
+import { createCellFeature, createFeatureSetter, createPositionFeature } from './sources';
+import { sourceIds } from './style/constants';
 import { handleTap } from './taps';
 import { registerArchiveProtocol } from './tileArchive';
 
@@ -24,7 +25,8 @@ type MessageHandler = (message: DrawingMessage) => void;
 function createMessageHandler(map: MapLibreMap, { scheme, isMovable }: PageOptions): MessageHandler {
   const drawLoops = createLoopRenderer(map);
   const foreground = createForeground(map, colorsByScheme[scheme]);
-  const markerRenderer = createMarkerRenderer(map, foreground);
+  const setFeatures = createFeatureSetter(map, colorsByScheme[scheme]);
+  const markerRenderer = createMarkerRenderer(map, setFeatures, foreground);
   map.on('click', (event) => handleTap(map, event, foreground.listMarkers(), isMovable));
 
   return (message) => {
@@ -36,15 +38,15 @@ function createMessageHandler(map: MapLibreMap, { scheme, isMovable }: PageOptio
         markerRenderer.updateMarkers(message.upserted, message.removedIds);
         break;
       case 'setCells':
-        drawCells(map, message.cells);
+        setFeatures(sourceIds.cells, message.cells.map(createCellFeature));
         break;
       case 'setOverlay':
         markerRenderer.setOverlay(message.overlay);
         drawLoops(message.overlay.loops ?? []);
-        drawPosition(map, 'pin', message.overlay.pin);
+        setFeatures(sourceIds.pin, message.overlay.pin ? [createPositionFeature(message.overlay.pin)] : []);
         break;
       case 'setUserPosition':
-        drawPosition(map, 'user', message.position);
+        setFeatures(sourceIds.user, message.position ? [createPositionFeature(message.position)] : []);
         break;
     }
     // A message that changes nothing on the canvas causes no frame, so no "idle" follows it.

@@ -1,9 +1,9 @@
 import type { Feature } from 'geojson';
-import type { MapLibreMap } from 'maplibre-gl';
+import type { GeoJSONSource, MapLibreMap } from 'maplibre-gl';
 
 import type { Foreground } from './foreground';
 import type { MapOverlay, Marker } from './messages';
-import { createPointFeature, getGeoJsonSource, setFeatures } from './sources';
+import { createPointFeature, type SetFeatures } from './sources';
 import { sourceIds } from './style/constants';
 import { IS_DIMMED_STATE } from './style/markerLayers';
 
@@ -30,12 +30,25 @@ function coversMarker([, lng, lat, status]: Marker, previousMarker: Marker | und
  * Draws markers from the clustered source. A changed marker is drawn in the foreground until that source has
  * caught up, so it recolours at once however many markers there are.
  */
-export function createMarkerRenderer(map: MapLibreMap, foreground: Foreground): MarkerRenderer {
-  const assetSource = getGeoJsonSource(map, sourceIds.assets);
+export function createMarkerRenderer(
+  map: MapLibreMap,
+  setFeatures: SetFeatures,
+  foreground: Foreground,
+): MarkerRenderer {
   const markersById = new Map<string, Marker>();
   const changedMarkers = new Map<string, Marker>();
   let overlay: MapOverlay = {};
   let reclusterTimer: number | undefined;
+
+  async function updateAssetSource(upserted: Marker[], removedIds: string[]): Promise<void> {
+    const features = upserted.map(createMarkerFeature);
+    const source = map.getSource<GeoJSONSource>(sourceIds.assets);
+    if (source) {
+      await source.updateData({ remove: removedIds, add: features });
+    } else {
+      setFeatures(sourceIds.assets, features);
+    }
+  }
 
   function drawForeground(): void {
     const focusedMarkers = new Map(overlay.focusedMarkers?.map((marker) => [marker[0], marker]));
@@ -67,7 +80,7 @@ export function createMarkerRenderer(map: MapLibreMap, foreground: Foreground): 
 
   async function reclusterChangedMarkers(): Promise<void> {
     const markers = [...changedMarkers.values()];
-    await assetSource.updateData({ add: markers.map(createMarkerFeature) });
+    await updateAssetSource(markers, []);
     await map.once('idle');
     const settledMarkers = markers.filter((marker) => changedMarkers.get(marker[0]) === marker);
     removeFromForeground(settledMarkers.map(([assetId]) => assetId));
@@ -92,7 +105,7 @@ export function createMarkerRenderer(map: MapLibreMap, foreground: Foreground): 
       removedIds.forEach((assetId) => markersById.delete(assetId));
       upserted.forEach((marker) => markersById.set(marker[0], marker));
       removeFromForeground([...removedIds, ...upsertedIds]);
-      void assetSource.updateData({ remove: removedIds, add: upserted.map(createMarkerFeature) });
+      void updateAssetSource(upserted, removedIds);
     },
 
     setOverlay(nextOverlay) {
@@ -103,7 +116,7 @@ export function createMarkerRenderer(map: MapLibreMap, foreground: Foreground): 
         map.setGlobalStateProperty(IS_DIMMED_STATE, isDimmed);
       }
       overlay = nextOverlay;
-      setFeatures(map, sourceIds.selection, overlay.selectedMarkers?.map(createMarkerFeature) ?? []);
+      setFeatures(sourceIds.selection, overlay.selectedMarkers?.map(createMarkerFeature) ?? []);
       drawForeground();
     },
   };

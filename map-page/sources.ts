@@ -1,45 +1,58 @@
-import type { Feature, GeoJsonProperties, Point } from 'geojson';
+import type { Feature, FeatureCollection, GeoJsonProperties, Point } from 'geojson';
 import type { GeoJSONSource, MapLibreMap } from 'maplibre-gl';
 
+import type { Colors } from '@/constants/design/colors';
 import { calculateWorldSize, measureParallelMetres } from '@/lib/geometry/mercator';
 
 import type { CellMarker, MeasuredPosition } from './messages';
-import { MAX_ZOOM, type SourceId, sourceIds } from './style/constants';
+import { buildPointLayers, pointSources } from './style/buildStyle';
+import { MAX_ZOOM, type PointSourceId } from './style/constants';
 
-const featureCounts = new Map<SourceId, number>();
+export type SetFeatures = (sourceId: PointSourceId, features: Feature[]) => void;
+
+/**
+ * Adds each source when it first has a feature. Even an empty source makes MapLibre's worker load every tile
+ * that comes into view, and each reply draws a frame.
+ */
+export function createFeatureSetter(map: MapLibreMap, colors: Colors): SetFeatures {
+  const layers = buildPointLayers(colors);
+  const featureCounts = new Map<PointSourceId, number>();
+
+  function addLayers(sourceId: PointSourceId): void {
+    layers.forEach((layer, index) => {
+      if ('source' in layer && layer.source === sourceId) {
+        const layerAbove = layers.slice(index + 1).find(({ id }) => map.getLayer(id));
+        map.addLayer(layer, layerAbove?.id);
+      }
+    });
+  }
+
+  return (sourceId, features) => {
+    // Emptying a source that is already empty would still reload and redraw its tiles.
+    if (features.length === 0 && !featureCounts.get(sourceId)) {
+      return;
+    }
+    featureCounts.set(sourceId, features.length);
+    const data: FeatureCollection = { type: 'FeatureCollection', features };
+    const source = map.getSource<GeoJSONSource>(sourceId);
+    if (source) {
+      void source.setData(data);
+    } else {
+      map.addSource(sourceId, { type: 'geojson', data, ...pointSources[sourceId] });
+      addLayers(sourceId);
+    }
+  };
+}
 
 export function createPointFeature(lng: number, lat: number, properties: GeoJsonProperties): Feature<Point> {
   return { type: 'Feature', geometry: { type: 'Point', coordinates: [lng, lat] }, properties };
 }
 
-export function getGeoJsonSource(map: MapLibreMap, sourceId: SourceId): GeoJSONSource {
-  return map.getSource(sourceId) as GeoJSONSource;
+export function createCellFeature([lng, lat, assetCount, faultyCount, inWorkCount]: CellMarker): Feature {
+  return createPointFeature(lng, lat, { assetCount, faultyCount, inWorkCount });
 }
 
-export function setFeatures(map: MapLibreMap, sourceId: SourceId, features: Feature[]): void {
-  // Emptying a source that is already empty would still reload and redraw its tiles.
-  if (features.length > 0 || featureCounts.get(sourceId)) {
-    featureCounts.set(sourceId, features.length);
-    void getGeoJsonSource(map, sourceId).setData({ type: 'FeatureCollection', features });
-  }
-}
-
-export function drawCells(map: MapLibreMap, cells: CellMarker[]): void {
-  const features = cells.map(([lng, lat, assetCount, faultyCount, inWorkCount]) =>
-    createPointFeature(lng, lat, { assetCount, faultyCount, inWorkCount }),
-  );
-  setFeatures(map, sourceIds.cells, features);
-}
-
-function createPositionFeature({ lat, lng, accuracyMetres = 0 }: MeasuredPosition): Feature {
+export function createPositionFeature({ lat, lng, accuracyMetres = 0 }: MeasuredPosition): Feature {
   const radiusAtMaxZoom = (accuracyMetres / measureParallelMetres(lat)) * calculateWorldSize(MAX_ZOOM);
   return createPointFeature(lng, lat, { radiusAtMaxZoom });
-}
-
-export function drawPosition(
-  map: MapLibreMap,
-  sourceId: 'user' | 'pin',
-  position: MeasuredPosition | undefined,
-): void {
-  setFeatures(map, sourceId, position ? [createPositionFeature(position)] : []);
 }

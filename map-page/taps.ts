@@ -25,7 +25,7 @@ function queryTargets(map: MapLibreMap, { point }: MapMouseEvent): Target[] {
       [point.x - TAP_RADIUS, point.y - TAP_RADIUS],
       [point.x + TAP_RADIUS, point.y + TAP_RADIUS],
     ],
-    { layers: [...markerLayerIds, ...clusterLayerIds] },
+    { layers: [...markerLayerIds, ...clusterLayerIds].filter((layerId) => map.getLayer(layerId)) },
   );
   return features.map(({ geometry, properties }) => {
     const [lng, lat] = (geometry as Point).coordinates;

@@ -4,17 +4,35 @@ import type { Colors } from '@/constants/design/colors';
 
 import { ARCHIVE_URL } from '../tileArchive';
 import { buildBaseLayers } from './baseLayers';
-import { MAX_ZOOM, type SourceId, sourceIds } from './constants';
+import { MAX_ZOOM, type PointSourceId, sourceIds } from './constants';
 import { buildInventoryLayers } from './markerLayers';
 
-const emptySource: GeoJSONSourceSpecification = {
-  type: 'geojson',
-  data: { type: 'FeatureCollection', features: [] },
+const clusteredSource = { cluster: true, clusterRadius: 72, clusterMaxZoom: 14 };
+
+export const pointSources: Record<PointSourceId, Omit<GeoJSONSourceSpecification, 'type' | 'data'>> = {
+  [sourceIds.assets]: {
+    ...clusteredSource,
+    promoteId: 'assetId',
+    clusterProperties: {
+      assetCount: ['+', 1],
+      faultyCount: ['+', ['case', ['==', ['get', 'status'], 'faulty'], 1, 0]],
+      inWorkCount: ['+', ['case', ['==', ['get', 'status'], 'in_work'], 1, 0]],
+    },
+  },
+  [sourceIds.cells]: {
+    ...clusteredSource,
+    clusterProperties: {
+      assetCount: ['+', ['get', 'assetCount']],
+      faultyCount: ['+', ['get', 'faultyCount']],
+      inWorkCount: ['+', ['get', 'inWorkCount']],
+    },
+  },
+  [sourceIds.selection]: {},
+  [sourceIds.user]: {},
+  [sourceIds.pin]: {},
 };
 
-const clusteredSource = { ...emptySource, cluster: true, clusterRadius: 72, clusterMaxZoom: 14 };
-
-function buildAccuracyLayer(source: SourceId, colors: Colors): LayerSpecification {
+function buildAccuracyLayer(source: PointSourceId, colors: Colors): LayerSpecification {
   return {
     id: `${source}-accuracy`,
     type: 'circle',
@@ -35,60 +53,43 @@ function buildAccuracyLayer(source: SourceId, colors: Colors): LayerSpecificatio
   };
 }
 
+/** The layers of pointSources, from the lowest. */
+export function buildPointLayers(colors: Colors): LayerSpecification[] {
+  return [
+    buildAccuracyLayer(sourceIds.user, colors),
+    buildAccuracyLayer(sourceIds.pin, colors),
+    {
+      id: 'user',
+      type: 'circle',
+      source: sourceIds.user,
+      paint: {
+        'circle-radius': 7,
+        'circle-color': colors.primary.fill,
+        'circle-stroke-color': colors.textOnFill,
+        'circle-stroke-width': 3,
+      },
+    },
+    ...buildInventoryLayers(colors),
+    {
+      id: 'pin',
+      type: 'symbol',
+      source: sourceIds.pin,
+      layout: {
+        'icon-image': 'pin',
+        'icon-anchor': 'bottom',
+        'icon-offset': [0, 4],
+        'icon-allow-overlap': true,
+      },
+    },
+  ];
+}
+
+/** The street map alone. A point source and its layers are added with its first feature. */
 export function buildStyle(colors: Colors): StyleSpecification {
   return {
     version: 8,
     transition: { duration: 0 },
-    sources: {
-      [sourceIds.streets]: { type: 'vector', url: ARCHIVE_URL },
-      [sourceIds.assets]: {
-        ...clusteredSource,
-        promoteId: 'assetId',
-        clusterProperties: {
-          assetCount: ['+', 1],
-          faultyCount: ['+', ['case', ['==', ['get', 'status'], 'faulty'], 1, 0]],
-          inWorkCount: ['+', ['case', ['==', ['get', 'status'], 'in_work'], 1, 0]],
-        },
-      },
-      [sourceIds.cells]: {
-        ...clusteredSource,
-        clusterProperties: {
-          assetCount: ['+', ['get', 'assetCount']],
-          faultyCount: ['+', ['get', 'faultyCount']],
-          inWorkCount: ['+', ['get', 'inWorkCount']],
-        },
-      },
-      [sourceIds.selection]: emptySource,
-      [sourceIds.user]: emptySource,
-      [sourceIds.pin]: emptySource,
-    },
-    layers: [
-      ...buildBaseLayers(colors.map),
-      buildAccuracyLayer(sourceIds.user, colors),
-      buildAccuracyLayer(sourceIds.pin, colors),
-      {
-        id: 'user',
-        type: 'circle',
-        source: sourceIds.user,
-        paint: {
-          'circle-radius': 7,
-          'circle-color': colors.primary.fill,
-          'circle-stroke-color': colors.textOnFill,
-          'circle-stroke-width': 3,
-        },
-      },
-      ...buildInventoryLayers(colors),
-      {
-        id: 'pin',
-        type: 'symbol',
-        source: sourceIds.pin,
-        layout: {
-          'icon-image': 'pin',
-          'icon-anchor': 'bottom',
-          'icon-offset': [0, 4],
-          'icon-allow-overlap': true,
-        },
-      },
-    ],
+    sources: { [sourceIds.streets]: { type: 'vector', url: ARCHIVE_URL } },
+    layers: buildBaseLayers(colors.map),
   };
 }

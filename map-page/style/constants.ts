@@ -9,7 +9,7 @@ export const sourceIds = {
   pin: 'pin',
 } as const;
 
-export type SourceId = keyof typeof sourceIds;
+export type PointSourceId = Exclude<keyof typeof sourceIds, 'streets'>;
 
 /** The families are declared in page.css. Without a glyphs URL, MapLibre draws text with CSS fonts. */
 export const fonts = { regular: ['Inter Regular'], semibold: ['Inter SemiBold'] };

@@ -8,7 +8,7 @@ import {
   DOT_STROKE_WIDTH,
   fonts,
   RING_SEGMENT_COUNT,
-  type SourceId,
+  type PointSourceId,
   sourceIds,
 } from './constants';
 
@@ -27,7 +27,7 @@ const isOk: ExpressionSpecification = ['==', ['get', 'status'], 'ok'];
 const alwaysShowIcon = { 'icon-allow-overlap': true, 'icon-ignore-placement': true };
 
 function buildMarkerLayers(
-  source: SourceId,
+  source: PointSourceId,
   colors: Colors,
   opacity: ExpressionSpecification | number,
 ): LayerSpecification[] {
@@ -78,7 +78,7 @@ function buildMarkerLayers(
   ];
 }
 
-function buildClusterLayers(source: SourceId, colors: Colors): LayerSpecification[] {
+function buildClusterLayers(source: PointSourceId, colors: Colors): LayerSpecification[] {
   const assetCount: ExpressionSpecification = ['get', 'assetCount'];
   const faultyCount: ExpressionSpecification = ['get', 'faultyCount'];
   const formatCount = (count: ExpressionSpecification): ExpressionSpecification => [
