@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import type { PageMessage } from '@/map-page/messages';
 import type { MapSurfaceProps } from '@/services/map/mapDependencies';
 
@@ -8,7 +8,6 @@ const BRIDGE_SCRIPT =
 /** Stands in for react-native-webview. Browser tests read data-viewport to find a position on the screen. */
 export function IframeSurface({ html, onMessage, ref }: MapSurfaceProps) {
   const iframeRef = useRef<HTMLIFrameElement>(null);
-  const srcDoc = useMemo(() => html.replace('<body>', `<body>${BRIDGE_SCRIPT}`), [html]);
   useImperativeHandle(
     ref,
     () => ({ postMessage: (message) => iframeRef.current?.contentWindow?.postMessage(message) }),
@@ -33,11 +32,18 @@ export function IframeSurface({ html, onMessage, ref }: MapSurfaceProps) {
     return () => window.removeEventListener('message', listener);
   }, []);
 
+  // Playwright reads every attribute of an element that it locates, which is slow for a srcdoc of 2.5 MB.
+  useEffect(() => {
+    const page = new Blob([html.replace('<body>', `<body>${BRIDGE_SCRIPT}`)], { type: 'text/html' });
+    const url = URL.createObjectURL(page);
+    iframeRef.current?.contentWindow?.location.replace(url);
+    return () => URL.revokeObjectURL(url);
+  }, [html]);
+
   return (
     <iframe
       ref={iframeRef}
       title="Map"
-      srcDoc={srcDoc}
       style={{ position: 'absolute', width: '100%', height: '100%', border: 0 }}
     />
   );
