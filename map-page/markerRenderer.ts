@@ -2,8 +2,9 @@ import type { Feature } from 'geojson';
 import type { GeoJSONSource, MapLibreMap } from 'maplibre-gl';
 
 import type { Foreground } from './foreground';
+import { chooseCellZoom, groupMarkers } from './groupMarkers';
 import type { MapOverlay, Marker } from './messages';
-import { createPointFeature, type SetFeatures } from './sources';
+import { createCellFeature, createPointFeature, type SetFeatures } from './sources';
 import { sourceIds } from './style/constants';
 import { IS_DIMMED_STATE } from './style/markerLayers';
 
@@ -19,6 +20,14 @@ export interface MarkerRenderer {
 
 function createMarkerFeature([assetId, lng, lat, status, icon, reference]: Marker): Feature {
   return createPointFeature(lng, lat, { assetId, status, icon, reference });
+}
+
+function createAssetFeatures(markers: Marker[], cellZoom: number | undefined): Feature[] {
+  if (cellZoom === undefined) {
+    return markers.map(createMarkerFeature);
+  }
+  const { singleMarkers, cells } = groupMarkers(markers, cellZoom);
+  return [...singleMarkers.map(createMarkerFeature), ...cells.map(createCellFeature)];
 }
 
 /** Every marker but an OK one is a disc of the largest size. */
@@ -39,14 +48,17 @@ export function createMarkerRenderer(
   const changedMarkers = new Map<string, Marker>();
   let overlay: MapOverlay = {};
   let reclusterTimer: number | undefined;
+  /** Defined while the source holds grouped markers. */
+  let cellZoom: number | undefined;
 
   async function updateAssetSource(upserted: Marker[], removedIds: string[]): Promise<void> {
-    const features = upserted.map(createMarkerFeature);
+    const wasGrouped = cellZoom !== undefined;
+    cellZoom = chooseCellZoom(markersById.size, map.getZoom());
     const source = map.getSource<GeoJSONSource>(sourceIds.assets);
-    if (source) {
-      await source.updateData({ remove: removedIds, add: features });
+    if (source && !wasGrouped && cellZoom === undefined) {
+      await source.updateData({ remove: removedIds, add: upserted.map(createMarkerFeature) });
     } else {
-      setFeatures(sourceIds.assets, features);
+      setFeatures(sourceIds.assets, createAssetFeatures([...markersById.values()], cellZoom));
     }
   }
 
@@ -85,6 +97,15 @@ export function createMarkerRenderer(
     const settledMarkers = markers.filter((marker) => changedMarkers.get(marker[0]) === marker);
     removeFromForeground(settledMarkers.map(([assetId]) => assetId));
   }
+
+  function regroupMarkers(): void {
+    if (cellZoom !== undefined && cellZoom !== chooseCellZoom(markersById.size, map.getZoom())) {
+      void updateAssetSource([], []);
+    }
+  }
+
+  // The delay lets the app first remove the markers that have left the view.
+  map.on('zoomend', () => window.setTimeout(regroupMarkers, RECLUSTER_DELAY_MS));
 
   return {
     updateMarkers(upserted, removedIds) {

@@ -3,7 +3,10 @@ import { getCellId, getCellTile } from '@/lib/geometry/cells';
 import type { AssetStatus, AssetSummary, CellCount } from '@/types/api';
 
 /** The status counts and mean position of assets, which must be one or more in the same cell of zoom. */
-export function countCellAssets(assets: AssetSummary[], zoom: number): CellCount {
+export function countCellAssets(
+  assets: Pick<AssetSummary, 'lat' | 'lng' | 'status'>[],
+  zoom: number,
+): CellCount {
   const countStatus = (status: AssetStatus) => assets.filter((asset) => asset.status === status).length;
   return {
     ...getCellTile(getCellId(assets[0], zoom), zoom),

@@ -1,32 +1,37 @@
-import type { GeoJSONSourceSpecification, LayerSpecification, StyleSpecification } from 'maplibre-gl';
+import type {
+  ExpressionSpecification,
+  GeoJSONSourceSpecification,
+  LayerSpecification,
+  StyleSpecification,
+} from 'maplibre-gl';
 
 import type { Colors } from '@/constants/design/colors';
+import type { AssetStatus } from '@/types/api';
 
 import { ARCHIVE_URL } from '../tileArchive';
 import { buildBaseLayers } from './baseLayers';
 import { MAX_ZOOM, type PointSourceId, sourceIds } from './constants';
 import { buildInventoryLayers } from './markerLayers';
 
-const clusteredSource = { cluster: true, clusterRadius: 72, clusterMaxZoom: 14 };
+/** A feature is either a cell, which has countProperty, or a marker, which has a status. */
+function sumStatus(countProperty: string, status: AssetStatus): ['+', ExpressionSpecification] {
+  return ['+', ['coalesce', ['get', countProperty], ['case', ['==', ['get', 'status'], status], 1, 0]]];
+}
+
+const clusteredSource = {
+  cluster: true,
+  clusterRadius: 72,
+  clusterMaxZoom: 14,
+  clusterProperties: {
+    assetCount: ['+', ['coalesce', ['get', 'assetCount'], 1]],
+    faultyCount: sumStatus('faultyCount', 'faulty'),
+    inWorkCount: sumStatus('inWorkCount', 'in_work'),
+  },
+};
 
 export const pointSources: Record<PointSourceId, Omit<GeoJSONSourceSpecification, 'type' | 'data'>> = {
-  [sourceIds.assets]: {
-    ...clusteredSource,
-    promoteId: 'assetId',
-    clusterProperties: {
-      assetCount: ['+', 1],
-      faultyCount: ['+', ['case', ['==', ['get', 'status'], 'faulty'], 1, 0]],
-      inWorkCount: ['+', ['case', ['==', ['get', 'status'], 'in_work'], 1, 0]],
-    },
-  },
-  [sourceIds.cells]: {
-    ...clusteredSource,
-    clusterProperties: {
-      assetCount: ['+', ['get', 'assetCount']],
-      faultyCount: ['+', ['get', 'faultyCount']],
-      inWorkCount: ['+', ['get', 'inWorkCount']],
-    },
-  },
+  [sourceIds.assets]: { ...clusteredSource, promoteId: 'assetId' },
+  [sourceIds.cells]: clusteredSource,
   [sourceIds.selection]: {},
   [sourceIds.user]: {},
   [sourceIds.pin]: {},
