@@ -178,6 +178,11 @@ describe('selection', () => {
     expect(screen.getAllByText(/^(2 OK|1 faulty)$/)).toHaveLength(2);
   });
 
+  test("a faulty asset's row names its fault", async () => {
+    await selectAround((await openStreet()).assets);
+    expect(await screen.findByText('Column · High Street · Lamp out')).toBeOnTheScreen();
+  });
+
   test('respects the type filter', async () => {
     const { assets } = await openStreet();
     fireEvent.press(screen.getByRole('checkbox', { name: 'Column' }));

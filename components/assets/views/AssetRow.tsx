@@ -7,11 +7,18 @@ import type { AssetSummary } from '@/types/api';
 import { assetStatusAppearance } from './assetStatusAppearance';
 import { getAssetTypeIcon } from './assetTypeIcon';
 
+interface AssetRowProps extends Partial<ListRowProps> {
+  asset: AssetSummary;
+  /** The asset's unresolved faults, which are shown in place of "Faulty". */
+  faultLabels?: string[];
+}
+
 /** An asset's reference, type and street. Any ListRow prop overrides the default. */
-export function AssetRow({ asset, ...rowProps }: { asset: AssetSummary } & Partial<ListRowProps>) {
+export function AssetRow({ asset, faultLabels = [], ...rowProps }: AssetRowProps) {
   const assetType = useLookups().getAssetType(asset.type_id);
   const { tone, icon } = assetStatusAppearance[asset.status];
   const isOk = asset.status === 'ok';
+  const showsStatus = asset.status === 'faulty' ? faultLabels.length === 0 : !isOk;
   return (
     <ListRow
       title={asset.reference}
@@ -19,7 +26,8 @@ export function AssetRow({ asset, ...rowProps }: { asset: AssetSummary } & Parti
         assetType?.name,
         asset.street,
         asset.location_description,
-        !isOk && assetStatusLabels[asset.status],
+        faultLabels.join(', '),
+        showsStatus && assetStatusLabels[asset.status],
       )}
       icon={isOk ? getAssetTypeIcon(assetType?.icon) : icon}
       tone={tone}

@@ -9,8 +9,10 @@ import { SectionHeader } from '@/components/ui/Section';
 import { spacing } from '@/constants/design/tokens';
 import { useMapStores } from '@/contexts/MapContext';
 import { useLayout } from '@/hooks/useLayout';
+import type { AssetSummary } from '@/types/api';
 
 import { useAssetToggle } from '../data/useAssetToggle';
+import { useFaultLabels } from '../data/useFaultLabels';
 import { SelectionActions } from './SelectionActions';
 import { SelectionSummary } from './SelectionSummary';
 
@@ -29,8 +31,13 @@ export function SelectionList({ onAddArea }: { onAddArea: () => void }) {
       data={showsRows ? listedAssets : []}
       extraData={selectedIds}
       keyExtractor={(asset) => asset.id}
-      renderItem={({ item }) => (
-        <AssetRow asset={item} isChecked={selectedIds.has(item.id)} onPress={() => toggleAsset(item)} />
+      renderItem={({ item, index }) => (
+        <SelectionRow
+          assets={listedAssets}
+          index={index}
+          isChecked={selectedIds.has(item.id)}
+          onPress={() => toggleAsset(item)}
+        />
       )}
       renderScrollComponent={isTablet ? undefined : SheetScrollView}
       contentContainerStyle={isTablet ? styles.panelContent : styles.sheetContent}
@@ -47,6 +54,17 @@ export function SelectionList({ onAddArea }: { onAddArea: () => void }) {
       }
     />
   );
+}
+
+interface SelectionRowProps {
+  assets: AssetSummary[];
+  index: number;
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+function SelectionRow({ assets, index, ...rowProps }: SelectionRowProps) {
+  return <AssetRow asset={assets[index]} faultLabels={useFaultLabels(assets, index)} {...rowProps} />;
 }
 
 const styles = StyleSheet.create({
