@@ -1,7 +1,14 @@
 import { TEST_CENTRE } from '@/test/server/test-organisation';
 
 import { expect, signIn, test } from './fixtures';
-import { expectMarkerStatus, offsetPosition, tapMarker, waitForMap } from './map-driver';
+import {
+  expectMarkerStatus,
+  getViewport,
+  offsetPosition,
+  tapMarker,
+  waitForMap,
+  zoomMap,
+} from './map-driver';
 
 test('a column and a sign at one position can both be opened', async ({ page, organisation }) => {
   const signType = await organisation.admin.api.post('/asset-types', {
@@ -38,6 +45,20 @@ test('a search result outside the street map opens its asset and leaves its mark
 
   await expect(page.getByRole('heading', { name: 'FAR-7066' })).toBeVisible();
   await expectMarkerStatus(page, asset, 'ok');
+});
+
+test('a tap on the open asset does not expand the cluster beneath it', async ({ page, organisation }) => {
+  const asset = await organisation.addAsset({ reference: 'C-1' });
+  await organisation.addAsset({ reference: 'C-2', ...offsetPosition(asset, 30, 0) });
+  await signIn(page, organisation.admin);
+  await tapMarker(page, asset);
+  await page.getByRole('heading', { name: 'C-1' }).waitFor();
+  await zoomMap(page, -2);
+
+  await tapMarker(page, asset);
+
+  await waitForMap(page);
+  expect((await getViewport(page)).zoom).toBe(14);
 });
 
 test('an uploaded map is downloaded once and kept across a restart', async ({ page, organisation }) => {
