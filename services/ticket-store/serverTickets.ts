@@ -9,6 +9,7 @@ const OWN_IDS_ENTRY_NAME = 'own-ticket-ids';
 
 /** Besides the user's own tickets and those with queued work, this many recently loaded ones are kept. */
 const MAX_OTHER_TICKET_COUNT = 50;
+const MAX_PAGE_SIZE = 200;
 
 /** The device's copy of the server's tickets, without pending writes. The highest version of a ticket wins. */
 export interface ServerTickets {
@@ -91,7 +92,7 @@ export async function openServerTickets(options: ServerTicketsOptions): Promise<
 
   async function refreshOwnTickets(): Promise<void> {
     const ticketsBeforeRequest = listOwnTickets();
-    const { items } = await api.get('/tickets/own');
+    const items = await fetchOwnTickets(api);
     const fetchedIds = new Set(items.map((ticket) => ticket.id));
     // A ticket that was saved during the request may be newer than the response.
     ticketsBeforeRequest
@@ -109,4 +110,15 @@ export async function openServerTickets(options: ServerTicketsOptions): Promise<
     refreshOwnTickets,
     subscribe: changes.subscribe,
   };
+}
+
+async function fetchOwnTickets(api: ApiClient): Promise<Ticket[]> {
+  const tickets: Ticket[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await api.get('/tickets/own', { query: { cursor, limit: MAX_PAGE_SIZE } });
+    tickets.push(...page.items);
+    cursor = page.next_cursor;
+  } while (cursor);
+  return tickets;
 }

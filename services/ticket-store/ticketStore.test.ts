@@ -33,6 +33,17 @@ test("a cold start offline has the user's tickets and the details of their asset
   expect(device.getAssetStore().getAsset(asset.id)?.components).toMatchObject([{ kind: 'Photocell' }]);
 });
 
+test("the list has every page of the user's tickets", async () => {
+  const asset_ids = Array.from({ length: 200 }, () => randomUUID());
+  asset_ids.forEach((id) => device.state.assets.set(id, { ...asset, id, reference: id }));
+  const { assignee_id } = ticket;
+  await device.adminApi.post('/tickets', { body: { asset_ids, grouping: 'per_asset', assignee_id } });
+
+  await getTicketStore().loadOwnTickets();
+
+  expect(getTicketStore().listOwnTickets()).toHaveLength(201);
+});
+
 test('a ticket stays in the list while its completion is queued', async () => {
   device.setConnected(false);
 
