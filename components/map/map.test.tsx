@@ -227,6 +227,20 @@ describe('selection', () => {
     expect(screen.queryByText(/^(Energy report|Raise tickets|Bulk update)$/)).toBeNull();
   });
 
+  test('an area that has changed since it was cached is selected on the server', async () => {
+    const { device, assets } = await openStreet();
+    const { fetch } = device.dependencies.transport;
+    device.dependencies.transport.fetch = (request) =>
+      request.url.includes('/assets?bbox') ? Promise.reject(new Error('timeout')) : fetch(request);
+    await device.setOnline(false);
+    await device.addAsset({ reference: 'C-3' });
+    await device.setOnline(true);
+
+    await selectAround(assets);
+
+    expect(await screen.findByText('4 assets selected')).toBeOnTheScreen();
+  });
+
   test('a cached area is selected while offline', async () => {
     const { device, assets } = await openStreet();
     await device.setOnline(false);

@@ -103,6 +103,12 @@ describe('after a cold start offline', () => {
     expect(device.getAssetStore().getAsset(asset.id)).toMatchObject({ reference: 'LC-1', history: [] });
   });
 
+  test('an asset that is opened by its id has its summary', async () => {
+    await expect(device.getAssetStore().loadAssets([asset.id])).rejects.toThrow('GET /health failed');
+
+    expect(device.getAssetStore().getSummary(asset.id)?.reference).toBe('LC-1');
+  });
+
   test('search finds cached and queued assets', async () => {
     await device.enqueueWrite(buildNewAsset(asset, 'LC-2'));
 

@@ -4,7 +4,7 @@ import { type AssetSearchResult, createAssetMatcher, searchAssets } from '@/lib/
 import { createEmitter } from '@/lib/async/emitter';
 import { upsertById } from '@/lib/collections';
 import { containsPosition } from '@/lib/geometry/bounds';
-import { containsCell, countCells, getCellRange, listCellIds } from '@/lib/geometry/cells';
+import { type CellId, containsCell, countCells, getCellRange, listCellIds } from '@/lib/geometry/cells';
 import { findAssetFault, toAssetSummary } from '@/lib/writes/recordSet';
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError, ConnectionError } from '@/services/api/errors';
@@ -24,6 +24,8 @@ export interface AssetStore {
   getSummary: (id: string) => AssetSummary | undefined;
   /** Whether listSummaries(bounds) is every asset in bounds. */
   isAreaCached: (bounds: Bounds) => boolean;
+  /** Whether the area is cached, and no change on the server has been reported or missed since. */
+  isAreaCurrent: (bounds: Bounds) => boolean;
   /** Adds summaries that another request returned. */
   mergeSummaries: (summaries: readonly AssetSummary[]) => void;
   /** Reports summaries that enter memory or change, and assets that no longer exist. */
@@ -95,6 +97,11 @@ export function createAssetStore(
       .filter((summary) => summary.status !== 'removed' && (!bounds || containsPosition(bounds, summary)));
   }
 
+  function matchesEveryCell(bounds: Bounds, isMatch: (cellId: CellId) => boolean): boolean {
+    const range = getCellRange(bounds, summaries.zoom);
+    return countCells(range) <= MAX_CELL_COUNT && listCellIds(range).every(isMatch);
+  }
+
   async function loadAssets(ids: readonly string[]): Promise<void> {
     await serverAssets.loadAssets(ids.filter((id) => !isUnsent(id)));
     if (ids.length > 0 && !ids.some(getAsset)) {
@@ -126,10 +133,8 @@ export function createAssetStore(
     loadView: createViewLoader(api, serverAssets),
     listSummaries,
     getSummary,
-    isAreaCached(bounds) {
-      const range = getCellRange(bounds, summaries.zoom);
-      return countCells(range) <= MAX_CELL_COUNT && listCellIds(range).every(summaries.isCellComplete);
-    },
+    isAreaCached: (bounds) => matchesEveryCell(bounds, summaries.isCellComplete),
+    isAreaCurrent: (bounds) => matchesEveryCell(bounds, serverAssets.summaryFetcher.isCellCurrent),
     // A summary with a pending write applied must not be stored as the server's.
     mergeSummaries: (items) =>
       summaries.mergeItems(items.filter(({ id }) => !isInOverlay(id)).map(toAssetSummary)),

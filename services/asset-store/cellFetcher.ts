@@ -14,6 +14,8 @@ export interface CellFetcher {
   /** Fetches those of cellIds that are not fresh in one request, and waits for any already in flight. */
   refreshCells: (cellIds: CellId[]) => Promise<void>;
   isCellFresh: (cellId: CellId) => boolean;
+  /** Whether the cell is fresh and its response has arrived. */
+  isCellCurrent: (cellId: CellId) => boolean;
   /** Without bounds, every cell is invalidated. Their data stays until it is fetched again. */
   invalidateCells: (bounds?: Bounds) => void;
 }
@@ -61,6 +63,7 @@ export function createCellFetcher<Item extends AssetSummary>(
       await Promise.all(cellIds.map((cellId) => requests.get(cellId)?.completion));
     },
     isCellFresh,
+    isCellCurrent: (cellId) => isCellFresh(cellId) && !requests.get(cellId)?.isInFlight,
     invalidateCells(bounds) {
       const range = bounds && getCellRange(bounds, table.zoom);
       deleteRequests((cellId) => !range || containsCell(range, cellId));

@@ -110,12 +110,15 @@ export function createServerAssets({ api, cache, listPinnedAssets }: ServerAsset
     return matchesByCell.flat();
   }
 
-  /** Details are cached by position, so an id has to be located first. */
+  async function restoreAssets(positions: Position[]): Promise<void> {
+    await Promise.all(tables.map((table) => table.restoreCells(listCellIdsAt(positions, table.zoom))));
+  }
+
+  /** Assets are cached by position, so an id has to be located first. */
   async function restoreDetails(ids: string[], findAssets: typeof findSummaries): Promise<void> {
     const missingIds = new Set(ids.filter((id) => !details.itemsById.has(id)));
     if (missingIds.size > 0) {
-      const assets = await findAssets((asset) => missingIds.has(asset.id));
-      await details.restoreCells(listCellIdsAt(assets, details.zoom));
+      await restoreAssets(await findAssets((asset) => missingIds.has(asset.id)));
     }
   }
 
@@ -152,9 +155,7 @@ export function createServerAssets({ api, cache, listPinnedAssets }: ServerAsset
     fetchAssets,
     flushTables,
     loadAssets,
-    async restoreAssets(positions) {
-      await Promise.all(tables.map((table) => table.restoreCells(listCellIdsAt(positions, table.zoom))));
-    },
+    restoreAssets,
     findSummaries,
     retainAssets(ids) {
       const retainedIds = [...ids];

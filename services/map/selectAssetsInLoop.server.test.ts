@@ -50,12 +50,17 @@ afterAll(() => server.stop());
 
 async function selectReferences(loop: Position[], source: 'device' | 'server') {
   const assetStore = {
-    isAreaCached: () => source === 'device',
+    isAreaCached: () => true,
+    isAreaCurrent: () => source === 'device',
     listSummaries: () => inventory,
     mergeSummaries: () => {},
     getSummary: () => undefined,
   };
-  const assets = await selectAssetsInLoop({ api: organisation.admin.api, assetStore }, loop, NO_FILTER);
+  const assets = await selectAssetsInLoop(
+    { api: organisation.admin.api, assetStore, isOnline: true },
+    loop,
+    NO_FILTER,
+  );
   return assets.map((asset) => asset.reference).sort();
 }
 

@@ -3,13 +3,17 @@ import { selectInPolygon } from '@/lib/geometry/polygon';
 import { type MapFilter, matchesFilter } from '@/lib/selection/assetFilter';
 import { SelectionLimitError } from '@/lib/selection/selectionLimit';
 import type { ApiClient } from '@/services/api/apiClient';
-import { hasErrorCode } from '@/services/api/errors';
+import { ConnectionError, hasErrorCode } from '@/services/api/errors';
 import type { AssetStore } from '@/services/asset-store/assetStore';
 import type { AssetSummary, Position } from '@/types/api';
 
 interface SelectionSources {
   api: ApiClient;
-  assetStore: Pick<AssetStore, 'isAreaCached' | 'listSummaries' | 'mergeSummaries' | 'getSummary'>;
+  assetStore: Pick<
+    AssetStore,
+    'isAreaCached' | 'isAreaCurrent' | 'listSummaries' | 'mergeSummaries' | 'getSummary'
+  >;
+  isOnline: boolean;
 }
 
 async function selectOnServer(
@@ -28,15 +32,35 @@ async function selectOnServer(
   }
 }
 
-/** The assets inside loop that match filter: from the device if it holds the whole area, else from the server. */
+/** Resolves to undefined if the device's copy of the area is current, or is all that can be had. */
+async function selectOnServerIfNeeded(
+  sources: SelectionSources,
+  loop: Position[],
+  typeIds: string[],
+): Promise<AssetSummary[] | undefined> {
+  const bounds = calculateBounds(loop);
+  const isCached = sources.assetStore.isAreaCached(bounds);
+  if (sources.isOnline ? sources.assetStore.isAreaCurrent(bounds) : isCached) {
+    return undefined;
+  }
+  try {
+    return await selectOnServer(sources, loop, typeIds);
+  } catch (error) {
+    if (isCached && error instanceof ConnectionError) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
+/** The assets inside loop that match filter. */
 export async function selectAssetsInLoop(
   sources: SelectionSources,
   loop: Position[],
   filter: MapFilter,
 ): Promise<AssetSummary[]> {
-  const bounds = calculateBounds(loop);
-  const assets = sources.assetStore.isAreaCached(bounds)
-    ? selectInPolygon(sources.assetStore.listSummaries(bounds), loop)
-    : await selectOnServer(sources, loop, filter.typeIds);
+  const assets =
+    (await selectOnServerIfNeeded(sources, loop, filter.typeIds)) ??
+    selectInPolygon(sources.assetStore.listSummaries(calculateBounds(loop)), loop);
   return assets.filter((asset) => matchesFilter(asset, filter));
 }

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useApi } from '@/contexts/SessionContext';
 import { useAssetStore } from '@/hooks/useAssetStore';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { type Point, unprojectScreenPoint } from '@/lib/geometry/mercator';
 import { convertStrokeToLoop } from '@/lib/geometry/stroke';
 import type { MapFilter } from '@/lib/selection/assetFilter';
@@ -47,6 +48,7 @@ function listCorners({ size: { width, height } }: Viewport): Point[] {
 export function useLasso({ controller, filter, onSelect }: LassoOptions): Lasso {
   const api = useApi();
   const assetStore = useAssetStore();
+  const isOnline = useIsOnline();
   const { haptics } = useDependencies();
   const [state, setState] = useState<LassoState>({ status: 'off' });
   const abortControllerRef = useRef<AbortController>(undefined);
@@ -57,7 +59,7 @@ export function useLasso({ controller, filter, onSelect }: LassoOptions): Lasso 
   }
 
   async function selectLoop(loop: Position[], signal: AbortSignal): Promise<void> {
-    const assets = await selectAssetsInLoop({ api, assetStore }, loop, filter);
+    const assets = await selectAssetsInLoop({ api, assetStore, isOnline }, loop, filter);
     if (signal.aborted) {
       return;
     }

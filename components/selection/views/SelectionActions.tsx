@@ -44,7 +44,7 @@ export function SelectionActions({ selectedIds }: { selectedIds: ReadonlySet<str
       title: 'Raise tickets',
       subtitle: 'One for each asset, or one grouped',
       icon: ClipboardPlus,
-      onPress: () => router.push('/ticket/new?source=selection'),
+      onPress: () => router.push('/ticket/new'),
     },
     {
       permission: 'bulk_update_assets',
