@@ -123,6 +123,21 @@ describe('photos', () => {
     expect([...device.state.photoUrisById.keys()]).toEqual([photos[1].id]);
   });
 
+  test('discarding a rejected photo keeps a later write on the fitted component', async () => {
+    const { write, photos } = await prepareCompletion(1);
+    await device.fileStore.deleteFile(photos[0].fileName);
+    await device.enqueueWrite(write, photos);
+    await waitForRejection();
+    device.setConnected(false);
+    const { id } = write.payload.work_records[0].component_changes[0].new_component;
+    const payload = { asset_id: asset.id, component_corrections: [{ id, wattage_w: 35 }] };
+    await device.enqueueWrite({ kind: 'update_asset', payload });
+
+    await device.getServices().queue.discardItem(device.listQueueItems()[0].id);
+
+    expect(device.listQueueItems()).toMatchObject([{ write: { kind: 'update_asset' } }]);
+  });
+
   test('a photo that has failed twice lets the next one go first', async () => {
     const { write, photos } = await prepareCompletion(2);
     let failureCount = 0;

@@ -26,7 +26,7 @@ export interface WriteQueue {
   recordPhotoResult: (itemId: string, photoId: string, error?: SyncError) => Promise<void>;
   /** Queues a rejected write again, as correctedWrite if given, or else the item's rejected photos. */
   retryItem: (itemId: string, correctedWrite?: FieldWrite) => Promise<void>;
-  /** Deletes a rejected item and the items that depend on it. */
+  /** Deletes a rejected item and the items that it blocks. */
   discardItem: (itemId: string) => Promise<void>;
   /** The existing fault's id if the server answered the report faultId with "already reported", else faultId. */
   resolveFaultId: (faultId: string) => string;
@@ -174,8 +174,10 @@ export async function openWriteQueue(options: WriteQueueOptions): Promise<WriteQ
   }
 
   async function discardItem(item: QueueItem): Promise<void> {
+    // An applied item has only rejected photos. Its records exist, so the items that need them can be sent.
+    const blockedItems = item.status === 'rejected' ? listDependentItems(items, [item]) : [];
     // Newest first, so that an interruption never unblocks an item whose record does not exist.
-    const discardedItems = getRejection(item) ? [item, ...listDependentItems(items, [item])].reverse() : [];
+    const discardedItems = getRejection(item) ? [item, ...blockedItems].reverse() : [];
     for (const discardedItem of discardedItems) {
       await deleteItem(discardedItem);
     }
