@@ -12,6 +12,8 @@ const MAX_BATCH_SIZE = 1_000_000;
 const BASE_TIMEOUT_MS = 15_000;
 const TIMEOUT_PER_ITEM_MS = 200;
 const TIMEOUT_PER_CHARACTER_MS = 0.1;
+/** The reply to a write on a ticket holds the details of all its assets, which can be 2,000. */
+const TICKET_REPLY_TIMEOUT_MS = 75_000;
 
 const INVALID_BODY_STATUSES = [400, 413, 422];
 
@@ -48,6 +50,7 @@ export async function sendBatch(api: ApiClient, batch: PendingWrite[]): Promise<
   }));
   const timeoutMs =
     BASE_TIMEOUT_MS +
+    (items.some(({ payload }) => 'ticket_id' in payload) ? TICKET_REPLY_TIMEOUT_MS : 0) +
     items.length * TIMEOUT_PER_ITEM_MS +
     JSON.stringify(items).length * TIMEOUT_PER_CHARACTER_MS;
   try {
