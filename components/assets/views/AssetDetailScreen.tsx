@@ -19,13 +19,14 @@ import { AssetStatusPill } from './AssetStatusPill';
 import { ComponentDetails } from './ComponentDetails';
 import { DetailMap } from './DetailMap';
 import { HistoryList } from './HistoryList';
+import { OutdatedNotice } from './OutdatedNotice';
 
 export function AssetDetailScreen({ assetId }: { assetId: string }) {
   const { isWide } = useLayout();
   const { getAssetType } = useLookups();
   const assetQuery = useAsset(assetId);
-  const asset = assetQuery.data;
-  if (!asset) {
+  const { data: asset, summary, isOutdated } = assetQuery;
+  if (!asset || !summary) {
     return <PendingScreen title="Asset" hasBackButton query={assetQuery} />;
   }
 
@@ -37,11 +38,12 @@ export function AssetDetailScreen({ assetId }: { assetId: string }) {
     <Screen
       title={asset.reference}
       subtitle={joinDetails(assetType?.name, asset.street, asset.location_description)}
-      titleAccessory={<AssetStatusPill status={asset.status} />}
+      titleAccessory={<AssetStatusPill status={summary.status} />}
       background="surface"
       hasBackButton
       onRefresh={assetQuery.refetch}
     >
+      {isOutdated && <OutdatedNotice />}
       <Columns
         first={
           <>

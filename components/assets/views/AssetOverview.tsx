@@ -22,6 +22,7 @@ import { AssetActions } from './AssetActions';
 import { AssetStatusPill } from './AssetStatusPill';
 import { ComponentRow } from './ComponentRow';
 import { HistoryList } from './HistoryList';
+import { OutdatedNotice } from './OutdatedNotice';
 
 const HISTORY_ENTRY_COUNT = 4;
 /** More components than this would push the latest history out of the tablet's panel. */
@@ -70,6 +71,7 @@ export function AssetOverview({ assetId, onClose }: { assetId: string; onClose: 
           <AssetActions asset={assetQuery.data ?? { ...summary, unresolved_faults: [], open_tickets: [] }} />
         )}
       </View>
+      {assetQuery.isOutdated && <OutdatedNotice />}
       <QueryContent query={assetQuery}>{(asset) => <OverviewSections asset={asset} />}</QueryContent>
     </View>
   );
