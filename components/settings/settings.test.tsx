@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { addField } from '@/dev/in-memory-api/fields';
 import { addAssetType } from '@/dev/in-memory-api/state';
 import { enterText, pressButton, selectOption, setSwitch } from '@/test/formActions';
 import { tapMap } from '@/test/map/mapActions';
 import { createTestDevice, renderApp } from '@/test/renderApp';
+import { resetWindowWidth, setWindowWidth } from '@/test/windowSize';
 
 /** Opens a type whose field Owner holds a value and whose field Height holds none. */
 async function openColumnType(device = createTestDevice()) {
@@ -173,9 +173,7 @@ test('a dialog asks before closing and keeps its input on "Keep editing"', async
 });
 
 describe('a rotation from two panes to one', () => {
-  const initialWindow = Dimensions.get('window');
-  const setWindowWidth = (width) => act(async () => Dimensions.set({ window: { ...initialWindow, width } }));
-  afterEach(() => setWindowWidth(initialWindow.width));
+  afterEach(resetWindowWidth);
 
   async function rotateWithOpenDialog() {
     await renderApp({ path: '/settings' });

@@ -2,7 +2,7 @@ import { use, useEffect } from 'react';
 import { Keyboard, Modal, type ModalProps } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { RetainDetailPaneContext } from './RetainDetailPaneContext';
+import { RegisterModalContext } from './useModalTracker';
 
 interface ModalWindowProps extends Pick<ModalProps, 'animationType' | 'children'> {
   label: string;
@@ -11,8 +11,8 @@ interface ModalWindowProps extends Pick<ModalProps, 'animationType' | 'children'
 
 /** A transparent, edge-to-edge Modal that is open while it is mounted. */
 export function ModalWindow({ label, animationType, onClose, children }: ModalWindowProps) {
-  const retainDetailPane = use(RetainDetailPaneContext);
-  useEffect(() => retainDetailPane?.(), [retainDetailPane]);
+  const registerModal = use(RegisterModalContext);
+  useEffect(() => registerModal?.(), [registerModal]);
 
   // A KeyboardAvoidingView ignores a keyboard that opened before it mounted.
   useEffect(() => {

@@ -1,10 +1,10 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
 
-import { RetainDetailPaneContext } from './RetainDetailPaneContext';
+import { RegisterModalContext, useModalTracker } from './useModalTracker';
 
 interface SplitViewProps {
   list: ReactNode;
@@ -16,18 +16,14 @@ interface SplitViewProps {
 export function SplitView({ list, detail }: SplitViewProps) {
   const styles = useStyles();
   const { isTablet } = useLayout();
-  const [openModalCount, setOpenModalCount] = useState(0);
-  const retainDetailPane = useCallback(() => {
-    setOpenModalCount((count) => count + 1);
-    return () => setOpenModalCount((count) => count - 1);
-  }, []);
+  const { isModalOpen, registerModal } = useModalTracker();
 
   return (
     <View style={styles.container}>
       <View style={isTablet ? styles.listPane : styles.onlyPane}>{list}</View>
-      {(isTablet || openModalCount > 0) && (
+      {(isTablet || isModalOpen) && (
         <View style={[styles.detailPane, !isTablet && StyleSheet.absoluteFill]}>
-          <RetainDetailPaneContext value={retainDetailPane}>{detail}</RetainDetailPaneContext>
+          <RegisterModalContext value={registerModal}>{detail}</RegisterModalContext>
         </View>
       )}
     </View>

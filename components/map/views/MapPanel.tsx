@@ -14,14 +14,15 @@ const MINIMISED_SHEET_HEIGHT = 84;
 interface MapPanelProps {
   /** A "list" fills the panel, and dragging it down minimises it, because closing it would lose the user's work. */
   contentKind: 'details' | 'list';
+  isSidePanel: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A floating side panel on a tablet and a bottom sheet on a phone. It is open while it is mounted. */
-export function MapPanel({ contentKind, onClose, children }: MapPanelProps) {
+export function MapPanel({ contentKind, isSidePanel, onClose, children }: MapPanelProps) {
   const styles = useStyles();
-  const { isTablet, margins, panelTop, panelBottom, sheetHeight } = useMapLayout();
+  const { margins, panelTop, panelBottom, sheetHeight } = useMapLayout();
   const isList = contentKind === 'list';
   const snapPoints = useMemo(
     () => (isList ? [MINIMISED_SHEET_HEIGHT, sheetHeight, '100%'] : [sheetHeight, '100%']),
@@ -29,7 +30,7 @@ export function MapPanel({ contentKind, onClose, children }: MapPanelProps) {
   );
   useHardwareBack(onClose);
 
-  if (isTablet) {
+  if (isSidePanel) {
     return (
       <View style={[styles.panelArea, { top: panelTop, bottom: panelBottom, left: margins.left }]}>
         <View style={[styles.panel, isList && styles.fullPanel]}>{children}</View>

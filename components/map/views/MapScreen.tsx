@@ -107,7 +107,7 @@ function RestoredMap() {
       )}
       {showsPanel && openAssetId && <AssetPanel assetId={openAssetId} onClose={clearHighlight} />}
       {showsPanel && showsSelection && (
-        <MapPanel contentKind="list" onClose={selection.clearSelection}>
+        <MapPanel contentKind="list" isSidePanel={isTablet} onClose={selection.clearSelection}>
           <SelectionList onAddArea={startDrawing} />
         </MapPanel>
       )}
