@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getMarkerStatus, tapMarker } from '@/test/map/mapActions';
 import { createTestDevice, openPath, pressText, renderApp, type TestDevice } from '@/test/renderApp';
+import { resetWindowWidth, setWindowWidth } from '@/test/windowSize';
 
 async function openColumn(role = 'operative') {
   const device = createTestDevice();
@@ -27,6 +28,8 @@ async function addFault(device: TestDevice, asset, code = 'OUT') {
 }
 
 describe('Report fault', () => {
+  afterEach(resetWindowWidth);
+
   test('recolours the marker without a connection', async () => {
     const { device } = await openColumn();
     await device.setOnline(false);
@@ -43,6 +46,26 @@ describe('Report fault', () => {
     await pressText('Undo');
 
     await waitFor(async () => expect(await listFaults(device, { status: 'cancelled' })).toHaveLength(1));
+  });
+
+  test("a clerk can still undo the report from the fault's screen", async () => {
+    const { device } = await openColumn('clerk');
+    await pressText('Report fault');
+    await pressText('Add note');
+
+    await pressText('Undo report');
+
+    await waitFor(async () => expect(await listFaults(device, { status: 'cancelled' })).toHaveLength(1));
+  });
+
+  test('a rotation keeps the code picker and its note', async () => {
+    await openColumn();
+    fireEvent.press(screen.getByLabelText('Choose another fault'));
+    fireEvent.changeText(await screen.findByLabelText(/^Note/), 'Door on the pavement');
+
+    await setWindowWidth(1133);
+
+    expect(screen.getByDisplayValue('Door on the pavement')).toBeOnTheScreen();
   });
 
   test('Add note stores the note on the new fault', async () => {
@@ -86,7 +109,7 @@ describe('Report fault', () => {
 
     await pressText('Report fault');
 
-    expect(await screen.findByText(/That was not saved/)).toBeVisible();
+    expect(await screen.findByText(/could not be saved/)).toBeVisible();
   });
 
   test('a queued report is listed in the Faults tab', async () => {
@@ -256,4 +279,14 @@ test("an affected asset's sheet leads to its cable fault", async () => {
   await pressText('View');
 
   expect(await screen.findByText('DNO-5521')).toBeVisible();
+});
+
+test('a cable fault is listed in a section of its own', async () => {
+  const device = createTestDevice();
+  const assets = [await device.addAsset({ reference: '1' }), await device.addAsset({ reference: '2' })];
+  await device.getApi('admin').post('/cable-faults', { body: { asset_ids: assets.map(({ id }) => id) } });
+
+  await renderApp({ device, role: 'clerk', path: '/faults' });
+
+  expect(await screen.findByRole('heading', { name: 'Cable faults' })).toBeOnTheScreen();
 });

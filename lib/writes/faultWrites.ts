@@ -1,5 +1,5 @@
 import { UNASSIGNED_NUMBER } from '@/lib/format/text';
-import type { Fault } from '@/types/api';
+import type { Asset, Fault } from '@/types/api';
 
 import type { PendingWrite, WriteMetadata } from './fieldWrite';
 import { findDuplicateFault } from './findDuplicateFault';
@@ -25,10 +25,7 @@ export function createFault(
     return payload.note ? { faults: [appendNote(existingFault, payload.note, write)] } : {};
   }
 
-  // A later repeat joins the ticket that holds the same code, so that one repair clears both.
-  const ticket = asset.unresolved_faults.find(
-    (fault) => fault.fault_code_id === faultCode.id && fault.status === 'ticketed',
-  )?.ticket;
+  const ticket = findJoinedTicket(asset, faultCode.id);
   const isClerk = lookups.users.some((user) => user.id === write.user_id && user.role === 'clerk');
   const fault: Fault = {
     id: payload.id,
@@ -44,6 +41,16 @@ export function createFault(
     ticket,
   };
   return { faults: [appendNote(fault, payload.note ?? '', write)] };
+}
+
+/** A later repeat joins the ticket that holds the same code, so that one repair clears both. */
+export function findJoinedTicket(
+  asset: Pick<Asset, 'unresolved_faults'>,
+  faultCodeId: string,
+): Fault['ticket'] {
+  return asset.unresolved_faults.find(
+    (fault) => fault.fault_code_id === faultCodeId && fault.status === 'ticketed',
+  )?.ticket;
 }
 
 /** The Undo of a duplicate report finds no fault with its id, and so does nothing. */

@@ -21,6 +21,10 @@ function getSectionTitle(fault: FaultDetail): string {
   if (fault.status !== 'open') {
     return faultStatusLabels[fault.status];
   }
+  // Its faults stay open until it is closed, whether or not it has a ticket.
+  if (fault.cable_fault_id) {
+    return 'Cable faults';
+  }
   return fault.priority === 'p1' ? URGENT_TITLE : 'Needs a ticket';
 }
 

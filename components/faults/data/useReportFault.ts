@@ -1,10 +1,15 @@
 import { useRouter } from 'expo-router';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
+import { usePermission } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useEnqueueWrite } from '@/hooks/useWriteQueue';
+import { findJoinedTicket } from '@/lib/writes/faultWrites';
 import { findDuplicateFault } from '@/lib/writes/findDuplicateFault';
 import type { Asset, FaultCode, FaultSource, SyncResult } from '@/types/api';
+
+import { useUndoReport } from './useUndoReport';
+import { useWriteFailureToasts } from './useWriteFailureToasts';
 
 export type ReportableAsset = Pick<Asset, 'id' | 'type_id' | 'reference' | 'unresolved_faults'>;
 
@@ -21,37 +26,16 @@ const MAX_REDIRECT_DELAY_MS = 3000;
 export function useReportFault(asset: ReportableAsset): (report: FaultReport) => Promise<void> {
   const router = useRouter();
   const enqueueWrite = useEnqueueWrite();
+  const canManageFaults = usePermission('manage_faults');
   const { createId, haptics } = useDependencies();
   const { showToast, hideToast } = useToast();
+  const { showStorageFailure, showRejection } = useWriteFailureToasts();
+  const undoReport = useUndoReport();
 
   function openExistingFault(faultId: string): void {
     hideToast();
     haptics.signalWarning();
     router.push(`/fault/${faultId}?prompt=duplicate`);
-  }
-
-  function showStorageFailure(): void {
-    showToast({
-      tone: 'danger',
-      message: 'That was not saved. Free some storage on this device and try again.',
-    });
-  }
-
-  function undoReport(faultId: string): void {
-    enqueueWrite({ kind: 'cancel_fault', payload: { fault_id: faultId } }).then(async ({ result }) => {
-      showToast({ message: 'Report undone' });
-      if ((await result).outcome === 'rejected') {
-        showRejection(`The report on ${asset.reference} could not be undone`);
-      }
-    }, showStorageFailure);
-  }
-
-  function showRejection(message: string): void {
-    showToast({
-      tone: 'danger',
-      message,
-      actions: [{ label: 'See why', onPress: () => router.navigate('/sync') }],
-    });
   }
 
   function handleServerResult({ outcome, record_id: existingFaultId }: SyncResult, reportedAt: Date): void {
@@ -86,12 +70,12 @@ export function useReportFault(asset: ReportableAsset): (report: FaultReport) =>
     }
 
     haptics.signalSuccess();
+    const undoAction = { label: 'Undo', onPress: () => undoReport(id, asset.reference) };
+    const noteAction = { label: 'Add note', onPress: () => router.push(`/fault/${id}?prompt=note`) };
+    const canUndo = canManageFaults || !findJoinedTicket(asset, faultCode.id);
     showToast({
       message: `${faultCode.label} reported`,
-      actions: [
-        { label: 'Undo', onPress: () => undoReport(id) },
-        { label: 'Add note', onPress: () => router.push(`/fault/${id}?prompt=note`) },
-      ],
+      actions: canUndo ? [undoAction, noteAction] : [noteAction],
     });
     void result.then((syncResult) => handleServerResult(syncResult, reportedAt));
   }

@@ -4,13 +4,14 @@ import Cable from 'lucide-react-native/icons/cable';
 import { AssetRow } from '@/components/assets/views/AssetRow';
 import { DetailMap } from '@/components/assets/views/DetailMap';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { type Detail, DetailGrid } from '@/components/ui/DetailGrid';
 import { PendingScreen } from '@/components/ui/PendingScreen';
 import { QueuedPill } from '@/components/ui/QueuedPill';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { faultSourceLabels } from '@/constants/labels';
-import { usePermission } from '@/contexts/SessionContext';
+import { usePermission, useSession } from '@/contexts/SessionContext';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFault } from '@/hooks/useFault';
 import { useLayout } from '@/hooks/useLayout';
@@ -18,8 +19,10 @@ import { useLookups } from '@/hooks/useLookups';
 import { useQueuedIds } from '@/hooks/useWriteQueue';
 import { formatFaultNumber, joinDetails } from '@/lib/format/text';
 import { formatPriority } from '@/lib/tickets/ticketText';
+import { isFaultUnresolved } from '@/lib/writes/deriveAssetStatus';
 import type { Fault } from '@/types/api';
 
+import { useUndoReport } from '../data/useUndoReport';
 import { FaultActions } from './FaultActions';
 import { FaultNotes } from './FaultNotes';
 import { FaultStatusPill } from './FaultStatusPill';
@@ -38,6 +41,8 @@ export function FaultDetailScreen({ faultId, prompt, hasBackButton }: FaultDetai
   const router = useRouter();
   const { getFaultLabel } = useLookups();
   const canManageFaults = usePermission('manage_faults');
+  const { user } = useSession();
+  const undoReport = useUndoReport();
   const queuedIds = useQueuedIds();
   const faultQuery = useFault(faultId);
   const fault = faultQuery.data;
@@ -46,7 +51,19 @@ export function FaultDetailScreen({ faultId, prompt, hasBackButton }: FaultDetai
   }
 
   const isQueued = queuedIds.has(fault.id);
-  const isUnresolved = fault.status === 'open' || fault.status === 'ticketed';
+  const canManage = canManageFaults && isFaultUnresolved(fault) && !isQueued;
+  const canUndo = fault.status === 'open' && fault.raised_by === user.id;
+  const actions = canManage ? (
+    <FaultActions faults={[fault]} />
+  ) : (
+    canUndo && (
+      <Button
+        label="Undo report"
+        variant="secondary"
+        onPress={() => undoReport(fault.id, fault.asset.reference)}
+      />
+    )
+  );
   return (
     <Screen
       title={getFaultLabel(fault.fault_code_id)}
@@ -60,12 +77,7 @@ export function FaultDetailScreen({ faultId, prompt, hasBackButton }: FaultDetai
       background="surface"
       hasBackButton={hasBackButton}
       onRefresh={faultQuery.refetch}
-      footer={
-        canManageFaults &&
-        isUnresolved &&
-        !isQueued &&
-        !fault.cable_fault_id && <FaultActions faults={[fault]} />
-      }
+      footer={!fault.cable_fault_id && actions}
     >
       {(prompt === 'duplicate' || fault.id !== faultId) && (
         <Banner
