@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { addField } from '@/dev/in-memory-api/fields';
-import { enterText, pressLabel } from '@/test/formActions';
+import { enterText, pressControl, pressLabel } from '@/test/formActions';
 import { createTestDevice, launchApp, openPath, pressText, renderApp } from '@/test/renderApp';
 import { addFaultyColumn, getTicket, raiseTicket } from '@/test/tickets/ticketActions';
 
@@ -49,6 +49,39 @@ test('a like-for-like lantern swap takes two taps', async () => {
 
   const new_component = { make: 'Aurora', wattage_w: 70, supplier: 'Brightway', guarantee_months: 24 };
   await expectTicket({ status: 'completed', work_records: [{ component_changes: [{ new_component }] }] });
+});
+
+test('correcting the work type withdraws the suggested lantern swap', async () => {
+  const { expectTicket } = await openCompleteWork();
+  await pressText('Lantern replaced');
+
+  await pressText('Inspected');
+  await pressText('Submit work');
+
+  await expectTicket({ work_records: [{ work_type: 'Inspected', component_changes: [] }] });
+});
+
+test('submitting without an asset that has its own entry asks first', async () => {
+  await openCompleteWork({ references: ['A1', 'A2'] });
+  await pressText('Repaired');
+  await pressText('Same for all');
+  await pressText('Made safe');
+  await pressControl('checkbox', /A1/);
+
+  await pressText('Submit work for 1 asset');
+
+  expect(await screen.findByText('Submit without A1?')).toBeOnTheScreen();
+});
+
+test("the ticket list leads to the draft of a ticket that is no longer the user's", async () => {
+  const { device, ticketId } = await openCompleteWork();
+  await enterText('Notes', 'Fuse replaced');
+  await openPath('/tickets');
+  await device.getApi('supervisor').post('/tickets/{id}/cancel', { path: { id: ticketId }, body: {} });
+
+  await pressText('Continue');
+
+  expect(await screen.findByDisplayValue('Fuse replaced')).toBeOnTheScreen();
 });
 
 test('a double tap on Submit queues the work once', async () => {

@@ -85,27 +85,40 @@ export function replaceSlot(entry: WorkEntry, slot: ComponentSlot, assetIds: Rea
   };
 }
 
-/** "Lantern replaced" also prepares the replacement, where no asset has more than one lantern to choose from. */
+/** "Lantern replaced" also suggests the replacement. Another work type withdraws it, unless it has been edited. */
 export function chooseWorkType(
   entry: WorkEntry,
   workType: string,
   slots: ComponentSlot[],
   assetIds: ReadonlySet<string>,
 ): WorkEntry {
-  const lanternSlots = listUnchangedSlots(slots, assetIds, entry).filter((slot) => isLantern(slot[0]));
+  const suggestions = suggestLanternReplacements(slots, assetIds);
+  if (workType === LANTERN_REPLACED) {
+    const hasChanges = entry.componentChanges.length > 0;
+    return { ...entry, workType, componentChanges: hasChanges ? entry.componentChanges : suggestions };
+  }
+  const suggestionJsons = new Set(suggestions.map((suggestion) => JSON.stringify(suggestion)));
+  const componentChanges = entry.componentChanges.filter(
+    (change) => !suggestionJsons.has(JSON.stringify(change)),
+  );
+  return { ...entry, workType, componentChanges };
+}
+
+/** Suggests nothing if an asset has more than one lantern to choose from. */
+function suggestLanternReplacements(
+  slots: ComponentSlot[],
+  assetIds: ReadonlySet<string>,
+): ComponentChangeDraft[] {
+  const isIncluded = ({ asset_id }: Component) => assetIds.has(asset_id);
+  const lanternSlots = slots.filter((slot) => isLantern(slot[0]) && slot.some(isIncluded));
   const lanternAssetIds = lanternSlots
     .flat()
-    .map((lantern) => lantern.asset_id)
-    .filter((id) => assetIds.has(id));
+    .filter(isIncluded)
+    .map((lantern) => lantern.asset_id);
   const isUnambiguous = new Set(lanternAssetIds).size === lanternAssetIds.length;
-  if (workType !== LANTERN_REPLACED || entry.componentChanges.length > 0 || !isUnambiguous) {
-    return { ...entry, workType };
-  }
-  return {
-    ...entry,
-    workType,
-    componentChanges: lanternSlots.map((slot) => createReplacement(slot, assetIds)),
-  };
+  return isUnambiguous
+    ? lanternSlots.map((slot) => ({ ...createReplacement(slot, assetIds), isSuggested: true }))
+    : [];
 }
 
 /** "Philips · 70 W", or for several assets "Various · on 2 of 3 assets". */

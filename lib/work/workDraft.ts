@@ -33,6 +33,8 @@ export interface ComponentChangeDraft {
   newComponent: ComponentDraft | null;
   /** Where the removed components differ. Left blank, each of these keeps the removed component's value. */
   varyingFields: (keyof ComponentDraft)[];
+  /** Set on a replacement that came with the choice of a work type. */
+  isSuggested?: boolean;
 }
 
 export interface ReadingDraft {
@@ -68,6 +70,12 @@ export function createWorkDraft(id: string, assetIds: string[]): WorkDraft {
 /** An asset uses the shared entry until one is edited for it alone. */
 export function getEntryKey(draft: Pick<WorkDraft, 'isSameForAll' | 'entries'>, assetId: string): string {
   return !draft.isSameForAll && assetId in draft.entries ? assetId : SHARED_ENTRY_KEY;
+}
+
+/** The assets that have an entry of their own but are not among assetIds. */
+export function listOmittedEntryKeys({ entries, assetIds }: WorkDraft): string[] {
+  const submittedKeys = new Set([SHARED_ENTRY_KEY, ...assetIds]);
+  return Object.keys(entries).filter((entryKey) => !submittedKeys.has(entryKey));
 }
 
 export function getEntry(entries: WorkDraft['entries'], entryKey: string): WorkEntry {

@@ -13,14 +13,30 @@ export interface WorkDraftStorage {
   deleteDraft: (fileNames: string[]) => Promise<void>;
 }
 
-function useStorageKey(ticketId: string): string {
-  return `work-draft:v${WORK_DRAFT_VERSION}:${useSession().user.id}:${ticketId}`;
+function useStorageKeyPrefix(): string {
+  return `work-draft:v${WORK_DRAFT_VERSION}:${useSession().user.id}:`;
+}
+
+/** The ids of the tickets, other than excludedIds, for which the user has a stored draft. */
+export function useDraftTicketIds(excludedIds: string[]): string[] {
+  const store = useDurableStore();
+  const prefix = useStorageKeyPrefix();
+  const { data = [] } = useQuery({
+    queryKey: [prefix, excludedIds],
+    queryFn: async () =>
+      (await store.getAllKeys())
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length))
+        .filter((ticketId) => !excludedIds.includes(ticketId)),
+    gcTime: 0,
+  });
+  return data;
 }
 
 /** The user's unsubmitted draft for ticket. */
 export function useStoredWorkDraft(ticket: Ticket): { draft: WorkDraft | undefined; isLoading: boolean } {
   const store = useDurableStore();
-  const storageKey = useStorageKey(ticket.id);
+  const storageKey = useStorageKeyPrefix() + ticket.id;
   const { data: draft, isPending } = useQuery({
     queryKey: [storageKey],
     queryFn: () => store.getItem(storageKey),
@@ -40,7 +56,7 @@ export function useWorkDraftStorage(ticketId: string): WorkDraftStorage {
   const store = useDurableStore();
   const queryClient = useQueryClient();
   const { fileStore } = useDependencies();
-  const storageKey = useStorageKey(ticketId);
+  const storageKey = useStorageKeyPrefix() + ticketId;
 
   return useMemo(
     () => ({

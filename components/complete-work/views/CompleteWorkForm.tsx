@@ -15,7 +15,14 @@ import { formatCount } from '@/lib/format/numbers';
 import { formatTicketNumber, joinDetails } from '@/lib/format/text';
 import { isTicketOpen } from '@/lib/tickets/ticketRules';
 import { listComponentSlots } from '@/lib/work/componentSlots';
-import { getEntry, getEntryKey, patchEntry, SHARED_ENTRY_KEY, type WorkDraft } from '@/lib/work/workDraft';
+import {
+  getEntry,
+  getEntryKey,
+  listOmittedEntryKeys,
+  patchEntry,
+  SHARED_ENTRY_KEY,
+  type WorkDraft,
+} from '@/lib/work/workDraft';
 import type { Ticket } from '@/types/api';
 
 import { useAddPhotos } from '../data/useAddPhotos';
@@ -26,6 +33,7 @@ import { useWorkForm } from '../data/useWorkForm';
 import { AssetChecklist } from './AssetChecklist';
 import { AssetStepper } from './AssetStepper';
 import { DiscardDraftButton } from './DiscardDraftButton';
+import { OmittedEntriesDialog } from './OmittedEntriesDialog';
 import { WorkEntryFields } from './WorkEntryFields';
 
 interface CompleteWorkFormProps {
@@ -51,6 +59,7 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
   const { field: isSameForAll } = useController({ control, name: 'isSameForAll' });
   const { field: entries } = useController({ control, name: 'entries' });
   const [requestedAssetId, setRequestedAssetId] = useState<string>();
+  const [omittedAssets, setOmittedAssets] = useState<FormAsset[]>([]);
 
   const slots = useMemo(() => listComponentSlots(assets), [assets]);
   const includedIds = new Set(assetIds.value);
@@ -64,9 +73,18 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
     goBack();
   }
 
-  async function handleValidDraft(draft: WorkDraft): Promise<void> {
+  async function submitDraft(draft: WorkDraft): Promise<void> {
     if (await submitWork(draft)) {
       leaveForm();
+    }
+  }
+
+  async function handleValidDraft(draft: WorkDraft): Promise<void> {
+    const omittedIds = new Set(listOmittedEntryKeys(draft));
+    const assetsWithLostEntry = assets.filter((asset) => omittedIds.has(asset.id));
+    setOmittedAssets(assetsWithLostEntry);
+    if (assetsWithLostEntry.length === 0) {
+      await submitDraft(draft);
     }
   }
 
@@ -176,6 +194,13 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
         />
       ) : (
         entryFields
+      )}
+      {omittedAssets.length > 0 && (
+        <OmittedEntriesDialog
+          assets={omittedAssets}
+          onConfirm={() => form.handleSubmit(submitDraft)()}
+          onClose={() => setOmittedAssets([])}
+        />
       )}
       {discardPrompt}
     </Screen>

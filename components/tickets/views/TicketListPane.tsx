@@ -24,6 +24,7 @@ import type { TicketFilter, TicketView } from '../data/useTicketFilter';
 import type { TicketList } from '../data/useTicketList';
 import { TicketCard } from './TicketCard';
 import { TicketFilterBar } from './TicketFilterBar';
+import { UnlistedDraftNotices } from './UnlistedDraftNotices';
 
 const sectionTitles: Record<TicketSection, string> = {
   overdue: 'Overdue',
@@ -97,6 +98,7 @@ export function TicketListPane({ filter, list, selectedId, onTicketPress }: Tick
             />
           )}
           <TicketFilterBar filter={filter} counts={list.counts} />
+          <UnlistedDraftNotices />
           {list.isLimitedToOwn && (
             <Banner icon={CloudOff} message="These are your own tickets. The others need a connection." />
           )}
