@@ -50,6 +50,8 @@ export interface FileStore {
   saveFile: (name: string, sourceUri: string) => Promise<void>;
   getFileUri: (name: string) => Promise<string | undefined>;
   deleteFile: (name: string) => Promise<void>;
+  /** Deletes viewed photos, exports and copies of picked files. Saved files stay. */
+  deleteCachedFiles: () => Promise<void>;
 }
 
 export interface FileSharing {

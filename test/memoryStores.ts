@@ -36,5 +36,6 @@ export function createMemoryFileStore(): FileStore {
     saveFile: async (name, sourceUri) => void urisByName.set(name, sourceUri),
     getFileUri: async (name) => urisByName.get(name),
     deleteFile: async (name) => void urisByName.delete(name),
+    deleteCachedFiles: async () => {},
   };
 }

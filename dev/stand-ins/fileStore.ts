@@ -20,4 +20,6 @@ export const browserFileStore: FileStore = {
   async deleteFile(name) {
     await (await openFileCache()).delete(toCacheKey(name));
   },
+  // The browser owns its downloads and its image cache.
+  deleteCachedFiles: async () => {},
 };

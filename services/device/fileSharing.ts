@@ -1,8 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { type FilePrintOptions, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileSharing } from '@/services/dependencies';
+
+export const EXPORT_DIRECTORY_NAME = 'Exports';
 
 /** Sizes are in points. */
 const A4_PAGE: FilePrintOptions = {
@@ -14,16 +16,22 @@ const A4_PAGE: FilePrintOptions = {
   textZoom: 100,
 };
 
+function prepareExportFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  return new File(directory, fileName);
+}
+
 export const deviceFileSharing: FileSharing = {
   async shareCsv(fileName, content) {
-    const file = new File(Paths.cache, fileName);
+    const file = prepareExportFile(fileName);
     file.create({ overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
   async sharePdf(fileName, html) {
     const { uri } = await printToFileAsync({ html, ...A4_PAGE });
-    const file = new File(Paths.cache, fileName);
+    const file = prepareExportFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },

@@ -1,6 +1,11 @@
 import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
+import { deviceFileSharing } from './fileSharing';
 import { deviceFileStore } from './fileStore';
+
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 function createCachedPhoto() {
   const file = new File(Paths.cache, 'picked.jpg');
@@ -27,4 +32,13 @@ test('a deleted file has no URI', async () => {
 
 test('deleting a missing file succeeds', async () => {
   await expect(deviceFileStore.deleteFile('missing.jpg')).resolves.toBeUndefined();
+});
+
+test('deleting cached files deletes an export', async () => {
+  await deviceFileSharing.shareCsv('Assets.csv', new TextEncoder().encode('L-001'));
+  const [exportUri] = jest.mocked(shareAsync).mock.lastCall;
+
+  await deviceFileStore.deleteCachedFiles();
+
+  expect(new File(exportUri).exists).toBe(false);
 });

@@ -31,6 +31,15 @@ test('the token is only in the secure store', () => {
   expect([...device.keyValueStore.values.values()].join()).not.toContain(token);
 });
 
+test('signing out deletes cached files', async () => {
+  const deleteCachedFiles = jest.spyOn(device.fileStore, 'deleteCachedFiles');
+  await device.restart();
+
+  await device.getAuth().signOut();
+
+  expect(deleteCachedFiles).toHaveBeenCalledTimes(1);
+});
+
 test('a new role takes effect without signing in again', async () => {
   device.state.users.find((user) => user.role === 'operative')!.role = 'supervisor';
 

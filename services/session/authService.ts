@@ -39,7 +39,7 @@ export interface AuthService {
 }
 
 export function createAuthService(dependencies: AuthDependencies): AuthService {
-  const { apiBaseUrl, connectivity, keyValueStore, secureStore, transport } = dependencies;
+  const { apiBaseUrl, connectivity, fileStore, keyValueStore, secureStore, transport } = dependencies;
   const store = createSessionStore();
   const durableStore = createDurableStore(
     keyValueStore,
@@ -94,6 +94,8 @@ export function createAuthService(dependencies: AuthDependencies): AuthService {
     signedInAuthor = undefined;
     store.setState({ status: 'signedOut', account: undefined, services: undefined, signOutReason });
     await services.cache.destroy().finally(services.stop);
+    // A file that cannot be deleted must not fail the sign-out, or the sign-in that follows it.
+    await fileStore.deleteCachedFiles().catch(() => {});
     await removeFinishedAuthors();
   }
 
