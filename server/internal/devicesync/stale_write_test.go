@@ -173,3 +173,28 @@ func TestEditDuringAChangeOfKindStoresNoValueOfTheFormerKind(t *testing.T) {
 
 	assert.Empty(t, (<-editedAssets).Custom)
 }
+
+func TestQueuedRepairFixesTheSameFaultThatWasReportedMeanwhile(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	assetID, ticketID := organisation.InsertAsset(model.Asset{}).ID, uuid.New()
+	report := organisation.NewSyncItem("create_fault", api.CreateFaultPayload{AssetID: assetID})
+	fixNow := organisation.NewSyncItem("create_own_ticket", api.CreateOwnTicketPayload{ID: ticketID, AssetID: assetID})
+	organisation.AdvanceTime(15 * time.Minute)
+	organisation.Clerk.CreateFault(assetID, "OUT")
+	organisation.AdvanceTime(15 * time.Minute)
+	repair := api.CompleteTicketPayload{TicketID: ticketID, WorkRecords: []api.WorkRecordInput{apitest.NewRepair(assetID)}}
+
+	response := organisation.Operative.SyncItems(report, fixNow, organisation.NewSyncItem("complete_ticket", repair))
+
+	assert.Equal(t, api.AssetStatusOk, response.Assets[0].Status)
+}
+
+func TestQueuedDuplicateOfAFaultThatWasFixedMeanwhileIsAlreadyReported(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	assetID := organisation.Clerk.CreateFault(organisation.InsertAsset(model.Asset{}).ID, "OUT").AssetID
+	report := organisation.NewSyncItem("create_fault", api.CreateFaultPayload{AssetID: assetID})
+	organisation.AdvanceTime(time.Hour)
+	organisation.Operative.CompleteTicket(organisation.CreateAssignedTicket(assetID).ID, apitest.NewRepair(assetID)).RequireSuccess()
+
+	assert.Equal(t, api.SyncOutcomeAlreadyReported, organisation.Supervisor.SyncItems(report).Results[0].Outcome)
+}

@@ -10,7 +10,6 @@ import (
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/auth"
-	"lampwright/server/internal/fault"
 	"lampwright/server/internal/idempotency"
 	"lampwright/server/internal/readmodel"
 	"lampwright/server/internal/ticket"
@@ -68,7 +67,7 @@ func applyItem(scope access.Scope, item api.SyncItem) (api.SyncResult, idempoten
 		return result, affected, nil
 	}
 	result.RecordID = &affected.RecordID
-	if item.Kind == api.SyncKindCreateFault && fault.IsAlreadyReported(affected) {
+	if affected.IsDuplicate {
 		result.Outcome = api.SyncOutcomeAlreadyReported
 	}
 	return result, affected, err

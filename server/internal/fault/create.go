@@ -37,17 +37,12 @@ func Report(scope access.Scope, request api.CreateFaultRequest) (api.FaultDetail
 	if err != nil {
 		return api.FaultDetail{}, err
 	}
-	if IsAlreadyReported(result) {
+	if result.IsDuplicate {
 		refusal := apperror.Conflict("already_reported", "fault %s has the same asset and code and was raised within %s", result.RecordID, duplicateWindow)
 		refusal.Body.ExistingFaultID = &result.RecordID
 		return api.FaultDetail{}, refusal
 	}
 	return Get(scope, result.RecordID)
-}
-
-// IsAlreadyReported reports whether a result of Create names an existing fault instead of a new one.
-func IsAlreadyReported(result idempotency.Result) bool {
-	return result.SkippedCount > 0
 }
 
 // Create raises a fault and flags its guarantee claims.
@@ -91,15 +86,17 @@ func findFaultCode(scope access.Scope, id *uuid.UUID, assetTypeID uuid.UUID) (mo
 	return faultCode, err
 }
 
-// findUnresolvedFaults reads the asset's few faults first. Without MATERIALIZED, a plan that was cached
+// findUnresolvedFaults includes the faults that were fixed after scope.Now, while a report was still queued.
+//
+// It reads the asset's few faults first. Without MATERIALIZED, a plan that was cached
 // while the organisation had few unresolved faults goes on scanning all of them.
 func findUnresolvedFaults(scope access.Scope, assetID, faultCodeID uuid.UUID) ([]model.Fault, error) {
 	var faults []model.Fault
 	err := scope.DB.Raw(`
 		WITH asset_faults AS MATERIALIZED (SELECT * FROM faults WHERE asset_id = ?)
 		SELECT * FROM asset_faults
-		WHERE org_id = ? AND fault_code_id = ? AND status IN ('open', 'ticketed')
-		ORDER BY raised_at DESC`, assetID, scope.OrgID, faultCodeID).Scan(&faults).Error
+		WHERE org_id = ? AND fault_code_id = ? AND (status IN ('open', 'ticketed') OR fixed_at > ?)
+		ORDER BY raised_at DESC`, assetID, scope.OrgID, faultCodeID, scope.Now).Scan(&faults).Error
 	return faults, err
 }
 
@@ -163,7 +160,15 @@ func insertFault(scope access.Scope, fault model.Fault) error {
 // mergeDuplicate appends the report's note to existing, and stores its id for the queued writes that refer to it.
 func mergeDuplicate(scope access.Scope, existing model.Fault, payload api.CreateFaultPayload) (idempotency.Result, error) {
 	result := buildResult(existing)
-	result.SkippedCount = 1
+	result.IsDuplicate = true
+	// A ticket that the same device created next must be able to take the fault.
+	if scope.Now.Before(existing.RaisedAt) {
+		err := scope.InOrganisation().Model(&model.Fault{}).Where("id = ?", existing.ID).
+			Update("first_reported_at", gorm.Expr("least(first_reported_at, ?)", scope.Now)).Error
+		if err != nil {
+			return result, err
+		}
+	}
 	if payload.ID != nil {
 		report := model.DuplicateReport{ID: *payload.ID, OrgID: scope.OrgID, FaultID: existing.ID}
 		if err := scope.DB.Clauses(clause.OnConflict{DoNothing: true}).Create(&report).Error; err != nil {

@@ -20,6 +20,8 @@ type Result struct {
 	TicketIDs []uuid.UUID `json:"ticket_ids,omitempty"`
 	// SkippedCount is the number of requested assets that needed no write.
 	SkippedCount int `json:"skipped_count,omitempty"`
+	// IsDuplicate marks a fault report whose RecordID is an existing fault instead of a new one.
+	IsDuplicate bool `json:"is_duplicate,omitempty"`
 }
 
 type writeResult struct {

@@ -10,21 +10,22 @@ import (
 )
 
 type Fault struct {
-	ID           uuid.UUID
-	OrgID        uuid.UUID
-	Number       int
-	AssetID      uuid.UUID
-	FaultCodeID  uuid.UUID
-	Priority     api.Priority
-	Source       api.FaultSource
-	Status       api.FaultStatus
-	TicketID     *uuid.UUID
-	CableFaultID *uuid.UUID
-	CancelReason *string
-	ReviewReason *api.ReviewReason
-	RaisedBy     uuid.UUID
-	RaisedAt     time.Time
-	FixedAt      *time.Time
+	ID              uuid.UUID
+	OrgID           uuid.UUID
+	Number          int
+	AssetID         uuid.UUID
+	FaultCodeID     uuid.UUID
+	Priority        api.Priority
+	Source          api.FaultSource
+	Status          api.FaultStatus
+	TicketID        *uuid.UUID
+	CableFaultID    *uuid.UUID
+	CancelReason    *string
+	ReviewReason    *api.ReviewReason
+	RaisedBy        uuid.UUID
+	RaisedAt        time.Time
+	FirstReportedAt *time.Time
+	FixedAt         *time.Time
 }
 
 type DuplicateReport struct {

@@ -25,7 +25,7 @@ type candidate struct {
 
 // takenFaultCondition selects the faults that a new ticket takes. Its parameter is the ticket's creation
 // time: a ticket that was created offline must not take a fault that its author never saw.
-const takenFaultCondition = "faults.status = 'open' AND faults.cable_fault_id IS NULL AND faults.raised_at <= ?"
+const takenFaultCondition = "faults.status = 'open' AND faults.cable_fault_id IS NULL AND least(faults.raised_at, faults.first_reported_at) <= ?"
 
 // loadCandidates returns the assets by reference. With cableFaultID, only that cable fault's tickets count as open.
 func loadCandidates(scope access.Scope, assetIDs []uuid.UUID, cableFaultID *uuid.UUID) ([]candidate, error) {
