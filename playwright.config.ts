@@ -20,6 +20,8 @@ export default defineConfig({
   use: {
     launchOptions: getChromiumLaunchOptions(),
     actionTimeout: 30_000,
+    // The layout is unchanged, and software WebGL draws a quarter of the pixels.
+    deviceScaleFactor: 0.5,
     locale: 'en-GB',
     // Differs from every test organisation's zone, so a time shown in the device's zone fails a test.
     timezoneId: 'America/New_York',

@@ -47,29 +47,30 @@ async function projectToPage(page: Page, positions: Position[]) {
     .map(({ x, y }) => ({ x: frameBox.x + x, y: frameBox.y + y }));
 }
 
+/** Returns each pixel of png as RRGGBBAA. Bytes travel as text, because Playwright serialises arrays slowly. */
+async function decodePixelColors(page: Page, png: Buffer): Promise<string[]> {
+  const pixelsJson = await page.evaluate(async (pngJson) => {
+    const image = await createImageBitmap(new Blob([new Uint8Array(JSON.parse(pngJson))]));
+    const context = new OffscreenCanvas(image.width, image.height).getContext('2d')!;
+    context.drawImage(image, 0, 0);
+    return JSON.stringify([...context.getImageData(0, 0, image.width, image.height).data]);
+  }, JSON.stringify([...png]));
+  return Buffer.from(JSON.parse(pixelsJson)).toString('hex').toUpperCase().match(/.{8}/g)!;
+}
+
 /** The status whose colour is on the screen at position, or undefined where no marker is drawn or it is dimmed. */
 async function readMarkerStatus(page: Page, position: Position): Promise<AssetStatus | undefined> {
   const [{ x, y }] = await projectToPage(page, [position]);
   const clip = { x: x - SAMPLE_SIZE / 2, y: y - SAMPLE_SIZE / 2, width: SAMPLE_SIZE, height: SAMPLE_SIZE };
-  const png = await page.screenshot({ clip, scale: 'css' });
-  const pixels = await page.evaluate(
-    async (bytes) => {
-      const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
-      const context = new OffscreenCanvas(image.width, image.height).getContext('2d')!;
-      context.drawImage(image, 0, 0);
-      return [...context.getImageData(0, 0, image.width, image.height).data];
-    },
-    [...png],
-  );
+  const pixelColors = await decodePixelColors(page, await page.screenshot({ clip, caret: 'initial' }));
 
-  const pixelColors = Buffer.from(pixels).toString('hex').toUpperCase().match(/.{8}/g)!;
-  const [commonest] = statusColors
+  const [mostFrequent] = statusColors
     .map(({ status, color }) => ({
       status,
       count: pixelColors.filter((rgba) => `#${rgba}`.startsWith(color)).length,
     }))
     .sort((first, second) => second.count - first.count);
-  return commonest.count > 0 ? commonest.status : undefined;
+  return mostFrequent.count > 0 ? mostFrequent.status : undefined;
 }
 
 export async function expectMarkerStatus(
