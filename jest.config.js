@@ -54,7 +54,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'server',
       testMatch: ['**/*.server.test.ts'],
-      globalSetup: '<rootDir>/test/server/buildServer.ts',
+      globalSetup: '<rootDir>/test/server/build-server.ts',
     },
     createComponentProject('ios'),
     createComponentProject('android'),

@@ -9,6 +9,7 @@ import type { Dependencies } from '@/services/dependencies';
 import type { CreateAssetRequest, Role } from '@/types/api';
 
 import { createTestDependencies } from './createTestDependencies';
+import { storeSession } from './storeSession';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
@@ -73,10 +74,11 @@ export async function openPath(path: string) {
   await act(async () => router.navigate(path));
 }
 
-/** Starts the app, signs in as the user with role and opens path. */
+/** Starts the app with a stored session of the user with role, and opens path. */
 export async function renderApp({ device = createTestDevice(), role = 'admin' as Role, path = '/' } = {}) {
+  const session = await device.getApi(role).post('/auth/refresh');
+  await storeSession(device.dependencies, device.dependencies.apiBaseUrl!, session);
   await launchApp(device);
-  await submitSignIn(`${role}@lampwright.test`);
   await openPath(path);
   return device;
 }

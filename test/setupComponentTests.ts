@@ -1,14 +1,18 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 
-// With a cold cache, a wait for a screen includes compiling its modules.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 5_000 });
 
 // React's development build captures a stack for each element. This is Node's default, and Jest's is 100.
 Error.stackTraceLimit = 10;
 
-// The whole app runs on real timers, so sync and debounced work render between a test's own steps.
 beforeEach(() => {
+  // Only findBy and waitFor advance the clock, so no result depends on the date or the machine's speed.
+  jest.useFakeTimers({
+    now: new Date('2027-01-08T12:00:00Z'),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  });
+  // The whole app runs, so background sync renders between a test's own steps.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
