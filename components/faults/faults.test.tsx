@@ -206,7 +206,7 @@ describe('Faults tab', () => {
     await addFault(device, { reference: '7002', street: 'Parkway' });
     await renderApp({ device, role: 'clerk', path: '/faults' });
 
-    fireEvent.changeText(await screen.findByLabelText('Street, reference or fault number'), 'parkway');
+    fireEvent.changeText(await screen.findByLabelText('Number, reference or street'), 'parkway');
 
     await waitFor(() => expect(screen.getByText(/^F-\d/)).toHaveTextContent('F-2 · 7002 · Parkway'));
   });

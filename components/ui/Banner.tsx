@@ -7,6 +7,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/design/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/design/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useLayout } from '@/hooks/useLayout';
 
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -22,8 +23,12 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
+/** The action moves below the text rather than make it narrower than this, at the default text size. */
+const MIN_TEXT_WIDTH = 150;
+
 export function Banner({ message, title, tone = 'primary', icon, action }: BannerProps) {
   const { colors } = useTheme();
+  const { fontScale } = useLayout();
   const defaultIcon = tone === 'danger' || tone === 'warning' ? CircleAlert : Info;
 
   // VoiceOver and TalkBack do not announce a view because it has the alert role.
@@ -40,28 +45,31 @@ export function Banner({ message, title, tone = 'primary', icon, action }: Banne
       style={[styles.banner, { backgroundColor: colors[tone].soft }]}
     >
       <Icon icon={icon ?? defaultIcon} color={tone} />
-      <View style={styles.text}>
-        {!!title && (
-          <Text variant="captionStrong" color={tone}>
-            {title}
-          </Text>
+      <View style={styles.content}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          {!!title && (
+            <Text variant="captionStrong" color={tone}>
+              {title}
+            </Text>
+          )}
+          <Text variant="caption">{message}</Text>
+        </View>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="captionStrong" color={tone}>
+              {action.label}
+            </Text>
+          </Touchable>
         )}
-        <Text variant="caption">{message}</Text>
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="captionStrong" color={tone}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, borderRadius: radii.sm },
-  text: { flex: 1, paddingVertical: 10 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: {
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,

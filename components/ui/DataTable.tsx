@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { ScrollView, View, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/design/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
@@ -26,7 +26,7 @@ export function DataTable(props: DataTableProps) {
 
 function DataGrid({ columns, rows, sort, onSortChange }: DataTableProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const widths = columns.map((column, index) => {
     const characterCount = countCharacters(
       column,

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/design/tokens';
+import { useLayout } from '@/hooks/useLayout';
 
 import { Text, type TextColor } from './Text';
 
@@ -21,21 +22,25 @@ interface DetailGridProps {
   columnCount?: number | 'auto';
 }
 
+/** Above this scale a single word can be wider than its column. */
+const MAX_FIXED_WIDTH_FONT_SCALE = 1.15;
+
 /** Light labels over semibold values. */
 export function DetailGrid({ details, columnCount = 3 }: DetailGridProps) {
+  const { fontScale } = useLayout();
+
+  function getCellWidthStyle(columnSpan: number): ViewStyle {
+    if (columnCount === 'auto') {
+      return { flexGrow: 1 };
+    }
+    const width = `${Math.floor((1000 * columnSpan) / columnCount) / 10}%` as const;
+    return fontScale > MAX_FIXED_WIDTH_FONT_SCALE ? { minWidth: width } : { width };
+  }
+
   return (
     <View style={styles.grid}>
       {details.map(({ label, value, color, columnSpan = 1 }, index) => (
-        <View
-          key={index}
-          accessible
-          style={[
-            styles.cell,
-            columnCount === 'auto'
-              ? styles.autoCell
-              : { width: `${Math.floor((1000 * columnSpan) / columnCount) / 10}%` },
-          ]}
-        >
+        <View key={index} accessible style={[styles.cell, getCellWidthStyle(columnSpan)]}>
           <Text variant="caption" color="secondary" numberOfLines={2}>
             {label}
           </Text>
@@ -50,6 +55,5 @@ export function DetailGrid({ details, columnCount = 3 }: DetailGridProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  cell: { paddingRight: spacing.sm, gap: 1 },
-  autoCell: { flexGrow: 1, maxWidth: '100%' },
+  cell: { maxWidth: '100%', paddingRight: spacing.sm, gap: 1 },
 });

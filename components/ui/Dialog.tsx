@@ -107,11 +107,11 @@ function DialogSurface({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !!footer && styles.contentAboveFooter]}
       >
         {children}
       </ScrollView>
-      {footer && <View style={styles.content}>{footer}</View>}
+      {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
     </View>
   );
 }
@@ -129,7 +129,9 @@ const useStyles = createThemedStyles(({ colors, floatingSurface }) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md },
 }));

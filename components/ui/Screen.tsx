@@ -145,7 +145,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   canvas: { backgroundColor: colors.canvas },
   surface: { backgroundColor: colors.surface },
   column: { width: '100%', alignSelf: 'center' },
-  header: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  header: { alignItems: 'flex-start', paddingTop: spacing.lg, paddingBottom: spacing.xs },
   backButton: { marginLeft: -spacing.md },
   titles: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   titleRow: { rowGap: 0 },

@@ -3,14 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import type { Ref } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
-import { radii, spacing } from '@/constants/design/tokens';
+import { MAX_FONT_SCALE, radii, spacing } from '@/constants/design/tokens';
 import { createThemedStyles, useTheme } from '@/contexts/ThemeContext';
 import { MAX_SEARCH_LENGTH } from '@/lib/forms/textSchemas';
 
 import { useInputStyles } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MAX_FONT_SCALE } from './Text';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;

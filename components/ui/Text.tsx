@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Colors, Tone } from '@/constants/design/colors';
-import { type TextVariant, typography } from '@/constants/design/tokens';
+import { MAX_FONT_SCALE, type TextVariant, typography } from '@/constants/design/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 
 export type TextColor = 'default' | 'secondary' | 'tertiary' | 'onFill' | Tone;
@@ -10,8 +10,6 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColor;
 }
-
-export const MAX_FONT_SCALE = 1.6;
 
 export function Text({ variant = 'body', color = 'default', style, ...textProps }: TextProps) {
   const { colors } = useTheme();

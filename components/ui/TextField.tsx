@@ -1,11 +1,11 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { spacing } from '@/constants/design/tokens';
+import { MAX_FONT_SCALE, spacing } from '@/constants/design/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { Field, type FieldProps, useInputStyles } from './Field';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** A unit such as "W", or a control, at the end of the input. */

@@ -12,6 +12,8 @@ export const FORM_MAX_WIDTH = 640;
 export const PAGE_MAX_WIDTH = 1100;
 export const COLUMN_GAP = spacing.xxl;
 
+export const MAX_FONT_SCALE = 1.6;
+
 export const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

@@ -88,7 +88,7 @@ export function FaultsView({ segmentControl }: { segmentControl: ReactNode }) {
             <>
               {segmentControl}
               <SearchField
-                placeholder="Street, reference or fault number"
+                placeholder="Number, reference or street"
                 value={searchText}
                 onChangeText={setSearchText}
               />

@@ -14,7 +14,7 @@ export function StepIndicator({ currentLabel }: { currentLabel: StepLabel }) {
       accessible
       role="img"
       aria-label={`Step ${currentIndex + 1} of ${stepLabels.length}: ${currentLabel}`}
-      labels={stepLabels.map((label, index) => `${index + 1}. ${label}`)}
+      labels={stepLabels}
       currentIndex={currentIndex}
       style={styles.steps}
     />
