@@ -13,6 +13,10 @@ interface ToastState {
   /** Replaces the visible toast. */
   showToast: (toast: Toast) => void;
   hideToast: () => void;
+  /** The heights of the visible pinned footers, which a toast must not cover. */
+  footerHeights: number[];
+  /** Returns a function that removes the footer again. */
+  addFooter: (height: number) => () => void;
 }
 
 export function createToastStore(): StoreApi<ToastState> {
@@ -20,5 +24,13 @@ export function createToastStore(): StoreApi<ToastState> {
     toast: undefined,
     showToast: (toast) => set({ toast }),
     hideToast: () => set({ toast: undefined }),
+    footerHeights: [],
+    addFooter(height) {
+      set(({ footerHeights }) => ({ footerHeights: [...footerHeights, height] }));
+      return () =>
+        set(({ footerHeights }) => ({
+          footerHeights: footerHeights.filter((_, index) => index !== footerHeights.indexOf(height)),
+        }));
+    },
   }));
 }

@@ -12,15 +12,15 @@ import { useLayout } from '@/hooks/useLayout';
 
 import { NavigationRail } from './NavigationRail';
 
-/** Clears the tab bar and pinned footers. */
-const TOAST_BOTTOM_OFFSET = 80;
+/** Applies until the offline notice is measured, so that screens do not jump. */
+const ESTIMATED_NOTICE_HEIGHT = 24;
 
 export function SignedInNavigator() {
   const styles = useStyles();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const [noticeHeight, setNoticeHeight] = useState(0);
+  const [noticeHeight, setNoticeHeight] = useState(ESTIMATED_NOTICE_HEIGHT);
   // The offline notice is an inset, not a sibling above the screens, because KeyboardAvoidingView
   // assumes that its parent starts at the top of the window.
   const contentInsets = useMemo(
@@ -43,7 +43,7 @@ export function SignedInNavigator() {
             </View>
           </View>
         )}
-        <View style={[styles.toastLayer, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
+        <View style={[styles.toastLayer, { bottom: insets.bottom }]}>
           <ToastHost />
         </View>
       </View>

@@ -17,6 +17,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { ToastClearance } from './ToastClearance';
 import { usePullToRefresh } from './usePullToRefresh';
 
 export interface ScreenProps {
@@ -130,9 +131,9 @@ export function Screen({
 
         <View style={[!!footer && styles.footerBar, { paddingBottom: insets.bottom }]}>
           {footer && (
-            <View style={columnStyle}>
+            <ToastClearance style={columnStyle}>
               <View style={[styles.footer, hasTwoColumns && styles.secondColumn]}>{footer}</View>
-            </View>
+            </ToastClearance>
           )}
         </View>
       </View>

@@ -16,9 +16,12 @@ import { Touchable } from './Touchable';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTIONS_MS = 10_000;
 
+/** Clears the tab bar and the map's lowest button. */
+const MIN_CLEARANCE = 72;
+
 export function ToastHost() {
   const styles = useStyles();
-  const { toast, hideToast } = useStore(useToastStore());
+  const { toast, hideToast, footerHeights } = useStore(useToastStore());
 
   useEffect(() => {
     if (!toast) {
@@ -34,8 +37,9 @@ export function ToastHost() {
   }
   const { message, tone = 'success', actions } = toast;
   const ToneIcon = tone === 'success' ? CircleCheck : CircleAlert;
+  const marginBottom = Math.max(MIN_CLEARANCE, ...footerHeights) + spacing.sm;
   return (
-    <Row role="status" gap="xs" style={[styles.toast, !actions && styles.passive]}>
+    <Row role="status" gap="xs" style={[styles.toast, { marginBottom }, !actions && styles.passive]}>
       <View aria-hidden>
         <ToneIcon size={20} color={colorsByScheme.dark[tone].text} />
       </View>
