@@ -1,16 +1,20 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
 
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/design/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
+import { sumValues } from '@/lib/collections';
 
 import { DataCards } from './DataCards';
 import { type DataCell, type DataColumn, type DataTableProps, getNextSort } from './dataTableModel';
 import { Icon } from './Icon';
 import { Pill } from './Pill';
+import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,6 +31,7 @@ export function DataTable(props: DataTableProps) {
 function DataGrid({ columns, rows, sort, onSortChange }: DataTableProps) {
   const styles = useStyles();
   const { fontScale } = useLayout();
+  const [frameWidth, setFrameWidth] = useState(Infinity);
   const widths = columns.map((column, index) => {
     const characterCount = countCharacters(
       column,
@@ -40,7 +45,15 @@ function DataGrid({ columns, rows, sort, onSortChange }: DataTableProps) {
   ]);
 
   return (
-    <View style={styles.frame}>
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}>
+      {sumValues(widths) > frameWidth && (
+        <Row gap="xs" style={styles.scrollHint}>
+          <Text variant="small" color="secondary">
+            Swipe for more columns
+          </Text>
+          <Icon icon={ArrowRight} size={14} color="secondary" />
+        </Row>
+      )}
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.content}>
           <View style={[styles.row, styles.header]}>
@@ -130,6 +143,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  scrollHint: { justifyContent: 'flex-end', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   content: { flexGrow: 1 },
   row: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', paddingLeft: spacing.sm },
   header: { backgroundColor: colors.sunken },

@@ -46,7 +46,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   list: { gap: spacing.md },
   item: { gap: spacing.xs },
   label: { flex: 1 },
-  percentage: { minWidth: 42, textAlign: 'right' },
+  percentage: { minWidth: 52, textAlign: 'right' },
   track: { borderRadius: radii.full, backgroundColor: colors.sunken },
   bar: { height: 6, minWidth: 6, borderRadius: radii.full },
 }));
