@@ -55,6 +55,7 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
   },
   focusedBox: { borderColor: colors.primary.fill, boxShadow: `0 0 0 1px ${colors.primary.fill}` },
   invalidBox: { borderColor: colors.danger.text },
+  focusedInvalidBox: { boxShadow: `0 0 0 1px ${colors.danger.text}` },
   // A line height misaligns the text of a single-line input on iOS.
   input: {
     flex: 1,

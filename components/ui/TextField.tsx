@@ -27,10 +27,11 @@ export function TextField({
   const inputStyles = useInputStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const focusedStyle = error ? inputStyles.focusedInvalidBox : inputStyles.focusedBox;
 
   return (
     <Field label={label} hint={hint} error={error} isRequired={isRequired} containerStyle={containerStyle}>
-      <View style={[inputStyles.box, !!error && inputStyles.invalidBox, isFocused && inputStyles.focusedBox]}>
+      <View style={[inputStyles.box, !!error && inputStyles.invalidBox, isFocused && focusedStyle]}>
         <TextInput
           aria-label={label}
           accessibilityHint={error || hint}

@@ -111,7 +111,7 @@ export function CableFaultForm({ cableFault, isSaving, error, onSubmit }: CableF
               control={control}
               name="section_note"
               label="Suspected section"
-              placeholder="Between the pillar and the first column"
+              placeholder="For example, between the pillar and the first column"
               multiline
             />
             <FormTextField

@@ -62,7 +62,7 @@ export function ClaimActions({ claims, onDecided }: { claims: Claim[]; onDecided
       {openDialog === 'reject' && (
         <TextPromptDialog
           title={`Reject ${formatCount(claims.length, 'claim')}?`}
-          field={{ label: 'Reason', placeholder: 'Vehicle damage, not a defect', multiline: true }}
+          field={{ label: 'Reason', placeholder: 'For example, vehicle damage', multiline: true }}
           schema={noteSchema.min(1, 'Give a reason.')}
           submitLabel={`Reject ${formatCount(claims.length, 'claim')}`}
           isDestructive

@@ -44,7 +44,7 @@ export function WorkTypeSection({ value, error, onChange }: WorkTypeSectionProps
         <TextField
           label="Other work"
           isRequired
-          placeholder="Column painted"
+          placeholder="For example, Column painted"
           value={value}
           error={error}
           onChangeText={onChange}

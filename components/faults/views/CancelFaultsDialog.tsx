@@ -32,7 +32,7 @@ export function CancelFaultsDialog({ faultIds, onCancelled, onClose }: CancelFau
   return (
     <TextPromptDialog
       title={`Cancel ${faultCountText}?`}
-      field={{ label: 'Reason', placeholder: 'Found working on inspection', multiline: true }}
+      field={{ label: 'Reason', placeholder: 'For example, found working on inspection', multiline: true }}
       schema={noteSchema.min(1, 'Give a reason.')}
       submitLabel={`Cancel ${faultCountText}`}
       cancelLabel="Keep open"

@@ -47,7 +47,7 @@ export function FaultNotes({ fault, startsWithPrompt }: { fault: Fault; startsWi
         <TextPromptDialog
           title="Add a note"
           subtitle="The crew sees it on their ticket."
-          field={{ label: 'Note', placeholder: 'Dark since Monday, by the bus stop', multiline: true }}
+          field={{ label: 'Note', placeholder: 'For example, dark since Monday', multiline: true }}
           schema={noteSchema.min(1, 'Type a note.')}
           submitLabel="Save note"
           onSubmit={(note) => enqueueWrite({ kind: 'add_fault_note', payload: { fault_id: fault.id, note } })}

@@ -111,7 +111,7 @@ function ReportBuilderScreen({ template, editedId }: ReportBuilderScreenProps) {
         control={nameForm.control}
         name="name"
         label="Name"
-        placeholder="Most faults this year"
+        placeholder="For example, Faults by street"
         maxLength={MAX_NAME_LENGTH}
         isRequired
       />
