@@ -90,7 +90,7 @@ test('import', async ({ page, organisation, capture }) => {
   await waitForMap(page);
   await capture('import-preview');
 
-  await scrollToHeading(page, /^Failed rows/);
+  await scrollToHeading(page, /^Rows not ready/);
   await capture('import-preview-rows');
 
   await page.route('**/imports/progress', (route) =>

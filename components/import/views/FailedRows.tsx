@@ -13,14 +13,20 @@ import { useExportFailedRows } from '../data/useExportFailedRows';
 import { DividedList } from './DividedList';
 import { importErrorMessages } from './importErrorMessages';
 
-export function FailedRows({ draft, result }: { draft: ImportDraft; result: ImportResult }) {
+interface FailedRowsProps {
+  title: string;
+  draft: ImportDraft;
+  result: ImportResult;
+}
+
+export function FailedRows({ title, draft, result }: FailedRowsProps) {
   const exportMutation = useExportFailedRows();
   if (result.failed_count === 0) {
     return null;
   }
   return (
     <Section
-      title={`Failed rows · ${formatNumber(result.failed_count)}`}
+      title={joinDetails(title, formatNumber(result.failed_count))}
       color="danger"
       gap="sm"
       action={

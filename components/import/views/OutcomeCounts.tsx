@@ -35,7 +35,7 @@ export function OutcomeCounts({ result, isPreview }: { result: ImportResult; isP
         <StatCard
           icon={CircleAlert}
           tone={result.failed_count > 0 ? 'danger' : 'neutral'}
-          label="Failed"
+          label={isPreview ? 'Not ready' : 'Failed'}
           value={formatNumber(result.failed_count)}
         />
       </FieldRow>

@@ -56,7 +56,7 @@ export function PreviewStep({ flow, draft, preview }: PreviewStepProps) {
               <PointsMap points={result.points} height={isTablet ? 320 : 240} />
             </Section>
           )}
-          <FailedRows draft={preview.draft} result={result} />
+          <FailedRows title="Rows not ready" draft={preview.draft} result={result} />
           {result.changes.length > 0 && (
             <Section title={`Updates · ${formatCount(result.updated_count, 'asset')}`} gap="sm">
               <ChangeList changes={result.changes} />

@@ -31,7 +31,7 @@ export function ResultStep({ draft, result, onRestart }: ResultStepProps) {
       subtitle={draft.file.name}
       hasBackButton
       stepLabel="Import"
-      secondPane={failed_count > 0 && <FailedRows draft={draft} result={result} />}
+      secondPane={failed_count > 0 && <FailedRows title="Failed rows" draft={draft} result={result} />}
       footer={
         <ButtonBar>
           <Button label="Import another" variant="secondary" onPress={onRestart} />
