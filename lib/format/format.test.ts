@@ -1,5 +1,5 @@
 import { formatDate, formatDateTime, formatDuration, formatRelativeDay } from './dates';
-import { formatCount, parseNumber } from './numbers';
+import { formatCount, formatDistance, parseNumber } from './numbers';
 import { buildFileName, formatFieldValue } from './text';
 import { formatTypeCount } from './typeCount';
 
@@ -79,4 +79,12 @@ test.each([
 
 test('a file name cannot name another directory', () => {
   expect(buildFileName('../Faults: "Q1/Q2"', 'csv')).toBe('Faults Q1 Q2.csv');
+});
+
+test.each([
+  [347, '350 m'],
+  [998, '1 km'],
+  [1240, '1.2 km'],
+])('%i metres reads "%s"', (metres, expectedText) => {
+  expect(formatDistance(metres)).toBe(expectedText);
 });

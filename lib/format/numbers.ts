@@ -21,6 +21,12 @@ export function formatWattage(watts: number): string {
   return `${formatNumber(watts)} W`;
 }
 
+/** "350 m" or "1.2 km". */
+export function formatDistance(metres: number): string {
+  const roundedMetres = Math.round(metres / 10) * 10;
+  return roundedMetres < 1000 ? `${roundedMetres} m` : `${formatNumber(metres / 1000, 1)} km`;
+}
+
 /**
  * Reads a typed number with a decimal point or, as some keypads offer nothing else, a decimal comma.
  * Returns undefined for anything else, including "1,250", which could mean 1250 or 1.25.

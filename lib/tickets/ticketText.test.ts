@@ -1,4 +1,4 @@
-import { formatDistance, formatDueLabel, formatTicketTitle } from './ticketText';
+import { formatDueLabel, formatTicketTitle } from './ticketText';
 
 test.each([
   ['2027-06-01T09:20:00Z', '40 min overdue'],
@@ -21,12 +21,4 @@ test.each([
   const lookups = { getFaultLabel: (label) => label, getAssetType: (name) => ({ name }) };
 
   expect(formatTicketTitle(ticket, lookups)).toBe(expectedTitle);
-});
-
-test.each([
-  [347, '350 m'],
-  [998, '1 km'],
-  [1240, '1.2 km'],
-])('%i metres reads "%s"', (metres, expectedText) => {
-  expect(formatDistance(metres)).toBe(expectedText);
 });

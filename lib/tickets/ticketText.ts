@@ -3,7 +3,6 @@ import { differenceInMilliseconds } from 'date-fns';
 import { priorityLabels, responseTimeLabels } from '@/constants/labels';
 import { formatComponentRating } from '@/lib/assets/components';
 import { formatDuration, formatRelativeDay, formatTime } from '@/lib/format/dates';
-import { formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
 import { formatTypeCount } from '@/lib/format/typeCount';
 import type {
@@ -57,12 +56,6 @@ export function lowercaseDayName(text: string): string {
 /** "P2 · 3 days". */
 export function formatPriority(priority: Priority): string {
   return joinDetails(priorityLabels[priority], responseTimeLabels[priority]);
-}
-
-/** "350 m" or "1.2 km". */
-export function formatDistance(metres: number): string {
-  const roundedMetres = Math.round(metres / 10) * 10;
-  return roundedMetres < 1000 ? `${roundedMetres} m` : `${formatNumber(metres / 1000, 1)} km`;
 }
 
 /** One line for each component that change took out or put in. */

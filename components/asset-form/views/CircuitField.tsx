@@ -12,7 +12,11 @@ import type { FieldProps } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/PickerField';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { formatDistance } from '@/lib/format/numbers';
+import { joinDetails } from '@/lib/format/text';
 import type { Pillar } from '@/lib/forms/assetForm';
+import { measureDistanceMetres } from '@/lib/geometry/mercator';
 import type { Position } from '@/types/api';
 
 import { usePillars } from '../data/usePillars';
@@ -71,7 +75,19 @@ function PillarList({ origin, excludedId, onSelect }: PillarListProps) {
       )}
       <View>
         {otherPillars.map((pillar) => (
-          <AssetRow key={pillar.id} asset={pillar} onPress={() => onSelect(pillar)} />
+          <AssetRow
+            key={pillar.id}
+            asset={pillar}
+            subtitle={joinDetails(pillar.street, pillar.location_description)}
+            trailing={
+              origin && (
+                <Text variant="caption" color="secondary">
+                  {formatDistance(measureDistanceMetres(origin, pillar))}
+                </Text>
+              )
+            }
+            onPress={() => onSelect(pillar)}
+          />
         ))}
       </View>
       {otherPillars.length === 0 &&

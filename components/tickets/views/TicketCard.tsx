@@ -9,9 +9,10 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { useLookups } from '@/hooks/useLookups';
 import { useTicket } from '@/hooks/useTicket';
 import { useQueuedIds } from '@/hooks/useWriteQueue';
+import { formatDistance } from '@/lib/format/numbers';
 import { formatTicketNumber, joinDetails } from '@/lib/format/text';
 import { measureDistanceMetres } from '@/lib/geometry/mercator';
-import { formatDistance, formatTicketTitle } from '@/lib/tickets/ticketText';
+import { formatTicketTitle } from '@/lib/tickets/ticketText';
 import type { Position, TicketSummary } from '@/types/api';
 
 import { DuePill } from './DuePill';
