@@ -76,6 +76,7 @@ export function Screen({
   const hasTwoColumns = isWide && layout === 'columns';
   const shownLayout = hasTwoColumns ? 'page' : layout;
   const paddingHorizontal = isTablet && shownLayout === 'page' ? spacing.xl : spacing.lg;
+  const isSubtitleAboveFill = !!subtitle && layout === 'fill' && !toolbar;
   const columnStyle = [styles.column, { maxWidth: maxWidths[shownLayout], paddingHorizontal }];
 
   return (
@@ -91,7 +92,7 @@ export function Screen({
           { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
-        <Row gap="xs" style={[columnStyle, styles.header]}>
+        <Row gap="xs" style={[columnStyle, styles.header, isSubtitleAboveFill && styles.spacedHeader]}>
           {(hasBackButton || onBack) && (
             <IconButton icon={ArrowLeft} label="Back" onPress={onBack ?? goBack} style={styles.backButton} />
           )}
@@ -147,6 +148,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   surface: { backgroundColor: colors.surface },
   column: { width: '100%', alignSelf: 'center' },
   header: { alignItems: 'flex-start', paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  spacedHeader: { paddingBottom: spacing.md },
   backButton: { marginLeft: -spacing.md },
   titles: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   titleRow: { rowGap: 0 },

@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { usePermission } from '@/contexts/SessionContext';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useLayout } from '@/hooks/useLayout';
 import { useLookups } from '@/hooks/useLookups';
 import { describeComponent } from '@/lib/assets/components';
 import { describeFaultProgress } from '@/lib/assets/historyText';
@@ -27,6 +28,7 @@ export function ClaimDetailScreen({ claimId, hasBackButton }: { claimId: string;
   const router = useRouter();
   const { organisation, getFaultLabel } = useLookups();
   const { formatDay, timeZone } = useDateFormat();
+  const { isWide } = useLayout();
   const canDecide = usePermission('decide_claims');
   const claimQuery = useClaim(claimId);
   const claim = claimQuery.data;
@@ -62,6 +64,7 @@ export function ClaimDetailScreen({ claimId, hasBackButton }: { claimId: string;
       )}
       <Section title="Component" gap="sm">
         <DetailGrid
+          columnCount={isWide ? 3 : 'auto'}
           details={[
             { label: 'Type', value: describeComponent(component) },
             buildOptionalDetail('Make', component.make),

@@ -49,4 +49,4 @@ export function TicketWork({ ticket }: { ticket: Ticket }) {
   );
 }
 
-const styles = StyleSheet.create({ details: { paddingLeft: ROW_TEXT_INDENT, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ details: { paddingLeft: ROW_TEXT_INDENT, paddingBottom: spacing.lg } });
