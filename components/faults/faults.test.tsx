@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { enterText, pressLabel } from '@/test/formActions';
 import { getMarkerStatus, tapMarker } from '@/test/map/mapActions';
 import { createTestDevice, openPath, pressText, renderApp, type TestDevice } from '@/test/renderApp';
 import { resetWindowWidth, setWindowWidth } from '@/test/windowSize';
@@ -268,6 +269,18 @@ test("editing a cable fault keeps another user's change to a different field", a
       authority_ref: 'DNO-6000',
     }),
   );
+});
+
+test('Back from "Change on map" returns to the cable fault form', async () => {
+  const device = createTestDevice();
+  const { id } = await addCableFault(device);
+  await renderApp({ device, role: 'supervisor', path: `/cable-fault/edit/${id}` });
+  await enterText('Suspected section', 'Outside 41');
+  await pressText('Change on map');
+
+  await pressLabel('Back');
+
+  expect(screen.getByLabelText('Suspected section')).toHaveDisplayValue('Outside 41');
 });
 
 test("an affected asset's sheet leads to its cable fault", async () => {

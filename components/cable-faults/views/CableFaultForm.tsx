@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { AssetRow } from '@/components/assets/views/AssetRow';
-import { AssetPickerMap } from '@/components/map/views/AssetPickerMap';
+import { EmbeddedMap } from '@/components/map/views/EmbeddedMap';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
@@ -17,6 +18,8 @@ import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { cableFaultStatusLabels } from '@/constants/labels';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useLayout } from '@/hooks/useLayout';
 import { useLookups } from '@/hooks/useLookups';
 import { formatCount } from '@/lib/format/numbers';
 import { createTextSchema, MAX_DESCRIPTION_LENGTH } from '@/lib/forms/textSchemas';
@@ -24,6 +27,7 @@ import { noteSchema } from '@/lib/tickets/ticketSchemas';
 import type { AssetSummary, CableFault, CableFaultStatus, CreateCableFaultRequest } from '@/types/api';
 
 import { cableFaultErrorMessages } from '../data/cableFaultQueries';
+import { AffectedAssetsStep } from './AffectedAssetsStep';
 
 interface CableFaultFormProps {
   /** The record to edit. Without it the form starts on the map. */
@@ -33,6 +37,10 @@ interface CableFaultFormProps {
   /** Call onSaved before navigating away. */
   onSubmit: (values: CreateCableFaultRequest, onSaved: () => void) => void;
 }
+
+type Step = 'pickAssets' | 'details' | 'changeAssets';
+
+const MAP_HEIGHT = 260;
 
 const detailsSchema = z.object({
   section_note: noteSchema,
@@ -44,7 +52,9 @@ const statusOptions = openStatuses.map((value) => ({ value, label: cableFaultSta
 
 export function CableFaultForm({ cableFault, isSaving, error, onSubmit }: CableFaultFormProps) {
   const { getAssetType } = useLookups();
-  const [isPicking, setIsPicking] = useState(!cableFault);
+  const { isTablet } = useLayout();
+  const goBack = useGoBack();
+  const [step, setStep] = useState<Step>(cableFault ? 'details' : 'pickAssets');
   const [pickedAssets, setPickedAssets] = useState<AssetSummary[]>();
   const [pickedStatus, setPickedStatus] = useState<CableFaultStatus>();
   const { control, handleSubmit, formState } = useForm({
@@ -66,24 +76,18 @@ export function CableFaultForm({ cableFault, isSaving, error, onSubmit }: CableF
     onSubmit({ ...details, status: pickedStatus, asset_ids: assets.map(({ id }) => id) }, allowLeaving),
   );
 
-  if (isPicking) {
+  if (step !== 'details') {
+    const openDetails = () => setStep('details');
     return (
-      <Screen
-        title="Affected assets"
-        subtitle="Tap or loop two or more assets, or tap a feeder pillar for its whole circuit."
-        layout="fill"
-        hasBackButton
-        footer={
-          <Button
-            label={assets.length > 0 ? `Continue with ${formatCount(assets.length, 'asset')}` : 'Continue'}
-            disabled={!hasEnoughAssets}
-            onPress={() => setIsPicking(false)}
-          />
-        }
+      <AffectedAssetsStep
+        assets={assets}
+        canContinue={hasEnoughAssets}
+        onChange={setPickedAssets}
+        onContinue={openDetails}
+        onBack={step === 'changeAssets' && hasEnoughAssets ? openDetails : goBack}
       >
-        <AssetPickerMap selectedAssets={assets} onChange={setPickedAssets} />
         {discardPrompt}
-      </Screen>
+      </AffectedAssetsStep>
     );
   }
 
@@ -134,17 +138,21 @@ export function CableFaultForm({ cableFault, isSaving, error, onSubmit }: CableF
         second={
           <Section
             title={formatCount(assets.length, 'asset')}
-            action={<Button label="Change on map" variant="ghost" onPress={() => setIsPicking(true)} />}
+            gap="sm"
+            action={<Button label="Change on map" variant="ghost" onPress={() => setStep('changeAssets')} />}
           >
+            {isTablet && <EmbeddedMap assets={assets} height={MAP_HEIGHT} />}
             {addedPillars.length > 0 && (
               <Banner
                 message={`Every asset supplied by ${addedPillars.map(({ reference }) => reference).join(', ')} is added too.`}
               />
             )}
-            <ExpandableList
-              items={assets}
-              renderItem={(asset) => <AssetRow key={asset.id} asset={asset} />}
-            />
+            <View>
+              <ExpandableList
+                items={assets}
+                renderItem={(asset) => <AssetRow key={asset.id} asset={asset} />}
+              />
+            </View>
           </Section>
         }
       />
