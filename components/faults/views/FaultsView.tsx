@@ -20,7 +20,7 @@ import { useIdSelection } from '@/hooks/useIdSelection';
 import { useLayout } from '@/hooks/useLayout';
 import { useOpenItem } from '@/hooks/useOpenItem';
 import { useQueuedFaults } from '@/hooks/useQueuedFaults';
-import { formatCount, formatNumber } from '@/lib/format/numbers';
+import { formatNumber } from '@/lib/format/numbers';
 
 import { type FaultFilter, useFaultList } from '../data/faultQueries';
 import { buildFaultRows, type FaultItemRow, type FaultRow } from '../data/faultRows';
@@ -28,6 +28,7 @@ import { FaultActions } from './FaultActions';
 import { FaultCard } from './FaultCard';
 import { FaultDetailScreen } from './FaultDetailScreen';
 import { FaultFilters } from './FaultFilters';
+import { FaultSelectionPane } from './FaultSelectionPane';
 
 export function FaultsView({ segmentControl }: { segmentControl: ReactNode }) {
   const router = useRouter();
@@ -109,15 +110,7 @@ export function FaultsView({ segmentControl }: { segmentControl: ReactNode }) {
         </Screen>
       }
       detail={
-        selection.selectedIds ? (
-          <EmptyState
-            icon={TriangleAlert}
-            title={`${formatCount(selectedFaults.length, 'fault')} ticked`}
-            message="Tick faults in the list to raise their tickets or cancel them together."
-          />
-        ) : (
-          <FaultPane row={openRow} />
-        )
+        selection.selectedIds ? <FaultSelectionPane faults={selectedFaults} /> : <FaultPane row={openRow} />
       }
     />
   );

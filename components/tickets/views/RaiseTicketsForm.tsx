@@ -48,7 +48,7 @@ interface RaiseTicketsFormProps {
 }
 
 export function RaiseTicketsForm({ assets, cableFaultId, onCreated }: RaiseTicketsFormProps) {
-  const { isWide } = useLayout();
+  const { isTablet } = useLayout();
   const assigneeOptions = useAssigneeOptions();
   const createTickets = useCreateTickets();
   const { deviceCreatedId, renewIdAfterRefusal } = useDeviceCreatedId();
@@ -173,7 +173,9 @@ export function RaiseTicketsForm({ assets, cableFaultId, onCreated }: RaiseTicke
         }
         second={
           <>
-            {isWide && <EmbeddedMap assets={onlyFaulty.value ? faultyAssets : assets} height={MAP_HEIGHT} />}
+            {isTablet && (
+              <EmbeddedMap assets={onlyFaulty.value ? faultyAssets : assets} height={MAP_HEIGHT} />
+            )}
             <QueryContent query={preview} errorMessages={raiseTicketsErrorMessages}>
               {(data) => <TicketPreviewSummary preview={data} />}
             </QueryContent>
