@@ -7,18 +7,16 @@ import { useLayout } from '@/hooks/useLayout';
 interface ColumnsProps {
   first: ReactNode;
   second: ReactNode;
-  /** Stacks them at any width, as inside another column. */
-  isStacked?: boolean;
 }
 
 /** Side by side in a wide window and otherwise stacked. The tree is the same, so a rotation keeps their state. */
-export function Columns({ first, second, isStacked }: ColumnsProps) {
-  const isSideBySide = useLayout().isWide && !isStacked;
+export function Columns({ first, second }: ColumnsProps) {
+  const isSideBySide = useLayout().isWide;
   const columnStyle = [styles.stack, isSideBySide && styles.half];
   return (
     <View style={isSideBySide ? styles.row : styles.stack}>
       <View style={columnStyle}>{first}</View>
-      <View style={columnStyle}>{second}</View>
+      {(isSideBySide || !!second) && <View style={columnStyle}>{second}</View>}
     </View>
   );
 }

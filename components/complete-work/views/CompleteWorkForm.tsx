@@ -10,7 +10,6 @@ import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useDiscardPrompt } from '@/components/ui/useDiscardPrompt';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useLayout } from '@/hooks/useLayout';
 import { formatCount } from '@/lib/format/numbers';
 import { formatTicketNumber, joinDetails } from '@/lib/format/text';
 import { isTicketOpen } from '@/lib/tickets/ticketRules';
@@ -45,7 +44,6 @@ interface CompleteWorkFormProps {
 
 export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft }: CompleteWorkFormProps) {
   const goBack = useGoBack();
-  const { isWide } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
   const checklistHeightRef = useRef(0);
   const storage = useWorkDraftStorage(ticket.id);
@@ -92,8 +90,7 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
     const draft = form.getValues();
     const invalidAssetId = includedAssets.find((asset) => errors.entries?.[getEntryKey(draft, asset.id)])?.id;
     setRequestedAssetId(invalidAssetId);
-    const isErrorBelowChecklist = !isWide && !errors.assetIds;
-    scrollRef.current?.scrollTo({ y: isErrorBelowChecklist ? checklistHeightRef.current : 0 });
+    scrollRef.current?.scrollTo({ y: errors.assetIds ? 0 : checklistHeightRef.current });
   }
 
   const entryFields = currentAsset && (
@@ -104,7 +101,6 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
       onChange={(patch) => entries.onChange(patchEntry(form.getValues('entries'), editedKey, patch))}
       assets={isSameForAll.value ? includedAssets : [currentAsset]}
       slots={slots}
-      isStacked={assets.length > 1}
       isAddingPhotos={isAddingPhotos}
       onAddPhotos={(source) => addPhotos(editedKey, source)}
     />
@@ -159,42 +155,38 @@ export function CompleteWorkForm({ ticket, assets, initialDraft, hasStoredDraft 
         />
       )}
       {!!ticket.instructions && <Banner title="Instructions" message={ticket.instructions} />}
-      {assets.length > 1 ? (
+      {assets.length > 1 && (
+        <View onLayout={({ nativeEvent }) => (checklistHeightRef.current = nativeEvent.layout.height)}>
+          <AssetChecklist
+            assets={assets}
+            checkedIds={includedIds}
+            onChange={assetIds.onChange}
+            error={assetIdsState.error?.message}
+          />
+        </View>
+      )}
+      {currentAsset && includedAssets.length > 1 && (
         <Columns
           first={
-            <View onLayout={({ nativeEvent }) => (checklistHeightRef.current = nativeEvent.layout.height)}>
-              <AssetChecklist
-                assets={assets}
-                checkedIds={includedIds}
-                onChange={assetIds.onChange}
-                error={assetIdsState.error?.message}
-              />
-            </View>
+            <SwitchRow
+              label="Same for all"
+              hint="Turn this off to record different work for each asset."
+              value={isSameForAll.value}
+              onChange={isSameForAll.onChange}
+            />
           }
           second={
-            <>
-              {includedAssets.length > 1 && (
-                <SwitchRow
-                  label="Same for all"
-                  hint="Turn this off to record different work for each asset."
-                  value={isSameForAll.value}
-                  onChange={isSameForAll.onChange}
-                />
-              )}
-              {currentAsset && includedAssets.length > 1 && !isSameForAll.value && (
-                <AssetStepper
-                  assets={includedAssets}
-                  currentAsset={currentAsset}
-                  onChange={setRequestedAssetId}
-                />
-              )}
-              {entryFields}
-            </>
+            !isSameForAll.value && (
+              <AssetStepper
+                assets={includedAssets}
+                currentAsset={currentAsset}
+                onChange={setRequestedAssetId}
+              />
+            )
           }
         />
-      ) : (
-        entryFields
       )}
+      {entryFields}
       {omittedAssets.length > 0 && (
         <OmittedEntriesDialog
           assets={omittedAssets}

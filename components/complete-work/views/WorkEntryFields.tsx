@@ -15,14 +15,12 @@ import { WorkTypeSection } from './WorkTypeSection';
 
 interface WorkEntryFieldsProps extends EntrySectionProps {
   slots: ComponentSlot[];
-  isStacked: boolean;
   isAddingPhotos: boolean;
   onAddPhotos: (source: PhotoSource) => void;
 }
 
 export function WorkEntryFields({
   slots,
-  isStacked,
   isAddingPhotos,
   onAddPhotos,
   ...sectionProps
@@ -31,7 +29,6 @@ export function WorkEntryFields({
   const assetIds = new Set(assets.map((asset) => asset.id));
   return (
     <Columns
-      isStacked={isStacked}
       first={
         <>
           <WorkTypeSection
