@@ -1,16 +1,14 @@
 import { getTextbox, pressButton } from '@/test/e2e/form-actions';
 import { waitForMap } from '@/test/e2e/map-driver';
 
-import { createDemoApi, expect, signInToDemo, test } from './fixtures';
+import { createDemoApi, expect, signInToDemo, test, waitForTabletMap } from './fixtures';
 
 test('new asset', async ({ page, capture }, { project }) => {
   await signInToDemo(page, 'operative');
   await pressButton(page, 'Add asset');
   await pressButton(page, 'Save');
   await expect(page.getByText('Not saved yet')).toBeVisible();
-  if (!project.name.startsWith('phone')) {
-    await waitForMap(page);
-  }
+  await waitForTabletMap(page);
   await capture('asset-form-validation');
 
   await pressButton(page, 'Use GPS');
@@ -52,6 +50,14 @@ test('edit asset', async ({ page, capture }) => {
 
   await pressButton(page, 'Delete asset');
   await capture('asset-form-delete');
+  await pressButton(page, 'Cancel');
+
+  await getTextbox(page, 'Street').fill('kaisan');
+  await page.getByRole('button', { name: 'Kaisaniemenkatu' }).scrollIntoViewIfNeeded();
+  await capture('asset-form-streets');
+  await pressButton(page, 'Back');
+  await page.getByRole('dialog').waitFor();
+  await capture('asset-form-discard');
 });
 
 test('first asset', async ({ page, capture }) => {

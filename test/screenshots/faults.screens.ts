@@ -1,19 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { TABLET_MIN_WIDTH } from '@/constants/design/tokens';
 import { signIn } from '@/test/e2e/fixtures';
 import { tapMarker, waitForMap } from '@/test/e2e/map-driver';
 
-import { expect, openFromMore, openTab, signInToDemo, test } from './fixtures';
+import { expect, openFromMore, openTab, signInToDemo, test, waitForTabletMap } from './fixtures';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
-}
-
-async function waitForVisibleMaps(page: Page) {
-  if (page.viewportSize()!.width >= TABLET_MIN_WIDTH) {
-    await waitForMap(page);
-  }
 }
 
 /** A phone opens a detail over its list; a tablet shows both. */
@@ -27,11 +20,12 @@ test('fault list and detail', async ({ page, capture }) => {
   await signInToDemo(page, 'supervisor');
   await openTab(page, 'Faults');
   await getButton(page, 'Select').waitFor();
-  await waitForVisibleMaps(page);
+  await waitForTabletMap(page);
   await capture('fault-list');
 
   await getButton(page, 'Select').click();
   await page.getByRole('checkbox', { name: /F-\d+/ }).first().click();
+  await waitForTabletMap(page);
   await capture('fault-list-selection');
   await getButton(page, 'Cancel fault').first().click();
   await getButton(page, 'Cancel 1 fault').click();
@@ -89,7 +83,7 @@ test('cable faults', async ({ page, capture }) => {
   await getButton(page, /^Cable fault · /)
     .first()
     .waitFor();
-  await waitForVisibleMaps(page);
+  await waitForTabletMap(page);
   await capture('cable-fault-list');
 
   await getButton(page, /^Cable fault · /)
@@ -100,6 +94,7 @@ test('cable faults', async ({ page, capture }) => {
 
   await getButton(page, 'Edit cable fault').click();
   await getButton(page, 'Save changes').waitFor();
+  await waitForTabletMap(page);
   await capture('cable-fault-form');
 
   await getButton(page, 'Change on map').click();
@@ -111,7 +106,7 @@ test('claims', async ({ page, capture }) => {
   await signInToDemo(page, 'admin');
   await openFromMore(page, 'Guarantee claims');
   await getButton(page, 'Select').waitFor();
-  await waitForVisibleMaps(page);
+  await waitForTabletMap(page);
   await capture('claim-list');
 
   await getButton(page, /Flagged/)
@@ -120,13 +115,34 @@ test('claims', async ({ page, capture }) => {
   await getButton(page, 'Accept').waitFor();
   await waitForMap(page);
   await capture('claim-detail');
+  await getButton(page, 'Reject').click();
+  await page.getByLabel('Reason').waitFor();
+  await capture('claim-reject');
+  await getButton(page, 'Close').click();
 
   await returnToList(page);
   await page.getByRole('checkbox', { name: 'Accepted' }).click();
   await getButton(page, /Accepted/)
     .first()
     .click();
+  await waitForMap(page);
   await getButton(page, 'Mark recovered').click();
   await page.getByLabel('Amount').fill('185.50');
   await capture('claim-recover');
+});
+
+test('cable faults and claims without data', async ({ page, capture }) => {
+  await signInToDemo(page, 'empty');
+  await openFromMore(page, 'Guarantee claims');
+  await expect(page.getByText('No flagged claims')).toBeVisible();
+  await capture('claim-list-empty');
+
+  await openTab(page, 'Faults');
+  await page.getByRole('radio', { name: 'Cable faults' }).click();
+  await expect(page.getByText('No open cable faults')).toBeVisible();
+  await capture('cable-fault-list-empty');
+
+  await getButton(page, 'New cable fault').click();
+  await waitForMap(page);
+  await capture('cable-fault-new');
 });

@@ -3,8 +3,10 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { source as axeSource } from 'axe-core';
 
+import { TABLET_MIN_WIDTH } from '@/constants/design/tokens';
 import { PROJECT_DIRECTORY } from '@/dev/runner/processes';
 import { test as e2eTest, expect, getApiBaseUrl, signIn } from '@/test/e2e/fixtures';
+import { waitForMap } from '@/test/e2e/map-driver';
 import { signInToApi } from '@/test/server/test-organisation';
 
 export { expect, openFromMore, openTab } from '@/test/e2e/fixtures';
@@ -22,6 +24,13 @@ export function signInToDemo(page: Page, login: string) {
 export async function createDemoApi(login: string) {
   const { email, password } = getDemoCredentials(login);
   return (await signInToApi(getApiBaseUrl(), email, password)).api;
+}
+
+/** Waits for a map that a phone does not show, such as that of a detail pane. */
+export async function waitForTabletMap(page: Page) {
+  if (page.viewportSize()!.width >= TABLET_MIN_WIDTH) {
+    await waitForMap(page);
+  }
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {

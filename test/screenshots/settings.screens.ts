@@ -1,7 +1,7 @@
 import { pressButton } from '@/test/e2e/form-actions';
 import { waitForMap } from '@/test/e2e/map-driver';
 
-import { expect, openFromMore, signInToDemo, test } from './fixtures';
+import { expect, openFromMore, signInToDemo, test, waitForTabletMap } from './fixtures';
 
 test('settings', async ({ page, capture }, { project }) => {
   async function switchSection(title: string) {
@@ -14,6 +14,7 @@ test('settings', async ({ page, capture }, { project }) => {
   await signInToDemo(page, 'admin');
   await openFromMore(page, 'Settings');
   await expect(page.getByText('The built-in map')).toBeVisible();
+  await waitForTabletMap(page);
   await capture('settings');
 
   await pressButton(page, /^Organisation/);

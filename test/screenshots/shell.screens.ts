@@ -14,6 +14,16 @@ test('sign-in', async ({ page, capture }) => {
   await submitSignIn(page, getDemoCredentials('no-access'));
   await expect(page.getByText('Ask your administrator for access')).toBeVisible();
   await capture('sign-in-no-organisation');
+
+  await submitSignIn(page, getDemoCredentials('unknown'));
+  await expect(page.getByText('That email and password do not match')).toBeVisible();
+  await capture('sign-in-refused');
+
+  // A request that no handler answers stays pending.
+  await page.route('**/auth/login', () => {});
+  await submitSignIn(page, getDemoCredentials('clerk'));
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeDisabled();
+  await capture('sign-in-submitting');
 });
 
 test('more', async ({ page, capture }) => {

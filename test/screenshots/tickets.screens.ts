@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { WIDE_MIN_WIDTH } from '@/constants/design/tokens';
-import { signIn } from '@/test/e2e/fixtures';
+import { getApiBaseUrl, signIn } from '@/test/e2e/fixtures';
 import { getTextbox, pressButton } from '@/test/e2e/form-actions';
 import { offsetPosition, waitForMap } from '@/test/e2e/map-driver';
 import { addFaultyColumn, choosePhoto, openTicketCard } from '@/test/e2e/ticket-actions';
 import { TEST_CENTRE } from '@/test/server/test-organisation';
 
-import { expect, openTab, signInToDemo, test } from './fixtures';
+import { expect, openTab, signInToDemo, test, waitForTabletMap } from './fixtures';
 
 function selectChip(page: Page, name: string | RegExp) {
   return page.getByRole('checkbox', { name }).click();
@@ -17,13 +16,6 @@ function selectChip(page: Page, name: string | RegExp) {
 async function returnToList(page: Page) {
   if (!(await page.getByRole('heading', { name: 'Tickets', exact: true }).isVisible())) {
     await pressButton(page, 'Back');
-  }
-}
-
-/** A phone shows no map beside the ticket list or the Raise tickets form. */
-async function waitForTabletMap(page: Page) {
-  if (page.viewportSize()!.width >= WIDE_MIN_WIDTH) {
-    await waitForMap(page);
   }
 }
 
@@ -71,6 +63,25 @@ test('ticket list and detail', async ({ page, capture }) => {
   await getTextbox(page, 'Number, reference or street').fill('nowhere');
   await expect(page.getByText('No matching tickets')).toBeVisible();
   await capture('tickets-no-results');
+});
+
+test("an operative's tickets", async ({ page, capture }) => {
+  await signInToDemo(page, 'operative');
+  await openTab(page, 'Tickets');
+  await expect(page.getByText(/^Overdue · /)).toBeVisible();
+  await waitForTabletMap(page);
+  await capture('tickets-operative');
+});
+
+test('a ticket list that fails to load', async ({ page, capture }) => {
+  await signInToDemo(page, 'supervisor');
+  await page.route(
+    (url) => url.href.split('?')[0] === `${getApiBaseUrl()}/tickets`,
+    async (route) => route.fulfill({ response: await route.fetch(), status: 500, json: {} }),
+  );
+  await openTab(page, 'Tickets');
+  await expect(page.getByText('This could not be loaded')).toBeVisible();
+  await capture('tickets-error');
 });
 
 test('raising and completing a ticket', async ({ page, capture, organisation }) => {
