@@ -11,6 +11,7 @@ import (
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
+	"lampwright/server/internal/claim"
 	"lampwright/server/internal/model"
 	"lampwright/server/internal/optional"
 )
@@ -48,7 +49,10 @@ func patchComponents(scope access.Scope, assetID uuid.UUID, patch api.AssetPatch
 			After:    describeComponent(result.added),
 		})
 	}
-	return editor.save()
+	if err := editor.save(); err != nil {
+		return err
+	}
+	return claim.CopySuppliers(scope, []uuid.UUID{assetID})
 }
 
 func (editor *componentEditor) correctComponent(component *model.Component, correction api.ComponentCorrection) error {

@@ -25,14 +25,7 @@ func fetchReportedWattage(organisation *apitest.Organisation) any {
 }
 
 func applyBulkWattage(organisation *apitest.Organisation, assetID uuid.UUID, wattage float64) api.BulkBatch {
-	request := api.ApplyBulkUpdateRequest{AssetIDs: []uuid.UUID{assetID}, FieldKey: "lantern_wattage_w", NewValue: wattage}
-	request.PreviewToken = apitest.Decode[api.BulkPreview](organisation.Admin.Post("/bulk/preview", request)).PreviewToken
-	return apitest.Decode[api.BulkBatch](organisation.Admin.Post("/bulk/apply", request))
-}
-
-func importCSV(organisation *apitest.Organisation, content string) {
-	fields := map[string]string{"type_id": organisation.GetColumnTypeID().String()}
-	organisation.Admin.Upload("/imports/apply", "lights.csv", []byte(content), fields).RequireSuccess()
+	return organisation.Admin.ApplyBulkUpdate(api.ApplyBulkUpdateRequest{AssetIDs: []uuid.UUID{assetID}, FieldKey: "lantern_wattage_w", NewValue: wattage})
 }
 
 func TestWattageOfANewAssetIsTheSumOfItsComponents(t *testing.T) {
@@ -86,16 +79,16 @@ func TestWattageFollowsABulkUndo(t *testing.T) {
 func TestWattageOfAnImportedAssetIsThatOfItsRow(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 
-	importCSV(organisation, "Reference,Latitude,Longitude,Wattage\nL1,51.54,-0.14,55\n")
+	organisation.ImportColumns("Reference,Latitude,Longitude,Wattage\nL1,51.54,-0.14,55\n")
 
 	assert.Equal(t, 55.0, fetchReportedWattage(organisation))
 }
 
 func TestWattageFollowsAnImportThatUpdatesTheLantern(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
-	importCSV(organisation, "Reference,Latitude,Longitude,Wattage\nL1,51.54,-0.14,55\n")
+	organisation.ImportColumns("Reference,Latitude,Longitude,Wattage\nL1,51.54,-0.14,55\n")
 
-	importCSV(organisation, "Reference,Wattage\nL1,30\n")
+	organisation.ImportColumns("Reference,Wattage\nL1,30\n")
 
 	assert.Equal(t, 30.0, fetchReportedWattage(organisation))
 }

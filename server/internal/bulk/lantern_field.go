@@ -15,6 +15,7 @@ import (
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/asset"
+	"lampwright/server/internal/claim"
 	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
 	"lampwright/server/internal/readmodel"
@@ -119,5 +120,9 @@ func (lantern lanternField) writeChanges(scope access.Scope, changes []model.Bul
 	if err := scope.DB.Exec(statement, string(changesJSON), scope.OrgID).Error; err != nil {
 		return err
 	}
-	return asset.MarkChanged(scope, slices.Collect(maps.Keys(collectAssetIDs(changes))), api.EventTopicBulkBatches)
+	assetIDs := slices.Collect(maps.Keys(collectAssetIDs(changes)))
+	if err := claim.CopySuppliers(scope, assetIDs); err != nil {
+		return err
+	}
+	return asset.MarkChanged(scope, assetIDs, api.EventTopicBulkBatches)
 }

@@ -4,8 +4,10 @@ package claim
 import (
 	"github.com/google/uuid"
 
+	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/database"
+	"lampwright/server/internal/event"
 )
 
 // FlagForFaults flags one claim for each component that is installed and under guarantee on the day of
@@ -32,4 +34,25 @@ func DeleteFlagged(scope access.Scope, faultIDs []uuid.UUID) error {
 		DELETE FROM claims WHERE id IN (
 			SELECT id FROM claims WHERE org_id = ? AND fault_id = ? AND status = 'flagged' ORDER BY id FOR UPDATE
 		)`, scope.OrgID, database.AnyUUID(faultIDs)).Error
+}
+
+// CopySuppliers gives the outstanding claims on the locked assets the corrected suppliers of their components.
+func CopySuppliers(scope access.Scope, assetIDs []uuid.UUID) error {
+	if len(assetIDs) == 0 {
+		return nil
+	}
+	update := scope.DB.Exec(`
+		UPDATE claims SET supplier = corrected.supplier
+		FROM (
+			SELECT claims.id, components.supplier
+			FROM components JOIN claims ON claims.component_id = components.id AND claims.org_id = components.org_id
+			WHERE components.org_id = ? AND components.asset_id = ?
+				AND claims.status IN ('flagged', 'accepted') AND claims.supplier <> components.supplier
+			ORDER BY claims.id FOR UPDATE OF claims
+		) AS corrected
+		WHERE claims.id = corrected.id`, scope.OrgID, database.AnyUUID(assetIDs))
+	if update.Error != nil || update.RowsAffected == 0 {
+		return update.Error
+	}
+	return event.PublishTopics(scope, api.EventTopicClaims)
 }

@@ -10,7 +10,9 @@ import (
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
 	"lampwright/server/internal/asset"
+	"lampwright/server/internal/claim"
 	"lampwright/server/internal/database"
+	"lampwright/server/internal/readmodel"
 )
 
 // In assetRecord and lanternRecord, nil leaves a stored value alone.
@@ -74,7 +76,7 @@ const (
 			AND components.is_lantern AND components.removed_on IS NULL`
 )
 
-// writePlans stores a batch in at most five statements.
+// writePlans stores a batch in a fixed number of statements.
 func writePlans(scope access.Scope, plans []rowPlan) error {
 	var newAssets, updatedAssets []assetRecord
 	var newLanterns, updatedLanterns []lanternRecord
@@ -109,6 +111,10 @@ func writePlans(scope access.Scope, plans []rowPlan) error {
 		return err
 	}
 	if err := writeRecords(scope, updateAssetsSQL, updatedAssets); err != nil {
+		return err
+	}
+	correctedAssetIDs := readmodel.CollectIDs(updatedLanterns, func(lantern lanternRecord) uuid.UUID { return lantern.AssetID })
+	if err := claim.CopySuppliers(scope, correctedAssetIDs); err != nil {
 		return err
 	}
 	return asset.RecordChanges(scope, api.ChangeSourceImport, changes)
