@@ -9,6 +9,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useLayout } from '@/hooks/useLayout';
 import { formatCount, formatNumber } from '@/lib/format/numbers';
 import { joinDetails } from '@/lib/format/text';
+import { ConnectionError } from '@/services/api/errors';
 
 import { countWrittenAssets, type ImportDraft } from '../data/importRequests';
 import type { ImportFlow, ImportPreview } from '../data/useImportFlow';
@@ -40,7 +41,11 @@ export function PreviewStep({ flow, draft, preview }: PreviewStepProps) {
   return (
     <StepScreen
       title="Preview"
-      subtitle="Nothing has been imported yet"
+      subtitle={
+        flow.applyMutation.error instanceof ConnectionError
+          ? 'The import may still finish. Repeating it is safe.'
+          : 'Nothing has been imported yet'
+      }
       onBack={openColumnsStep}
       stepLabel="Preview"
       secondPane={

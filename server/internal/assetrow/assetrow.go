@@ -34,15 +34,14 @@ const selectRowsSQL = `
 			'street', nullif(assets.street, ''),
 			'location_description', nullif(assets.location_description, ''),
 			'circuit_id', (SELECT reference FROM assets AS pillar WHERE pillar.id = assets.circuit_id AND pillar.org_id = assets.org_id),
-			'lantern_wattage_w', installed.wattage_w,
+			'lantern_wattage_w', assets.total_wattage_w,
 			'lantern_make', CASE WHEN makes[1] = ALL(makes) THEN nullif(makes[1], '') END,
 			'lantern_supplier', CASE WHEN suppliers[1] = ALL(suppliers) THEN nullif(suppliers[1], '') END,
 			'lantern_installed_on', CASE WHEN dates[1] = ALL(dates) THEN dates[1] END,
 			'lantern_guarantee_months', CASE WHEN guarantees[1] = ALL(guarantees) THEN guarantees[1] END
 		)) AS "values"
 	FROM assets, LATERAL (
-		SELECT sum(wattage_w::numeric) AS wattage_w,
-			count(*) FILTER (WHERE is_lantern) AS lantern_count,
+		SELECT count(*) FILTER (WHERE is_lantern) AS lantern_count,
 			count(*) FILTER (WHERE NOT is_lantern AND wattage_w > 0) AS other_wattage_count,
 			array_agg(make) FILTER (WHERE is_lantern) AS makes,
 			array_agg(supplier) FILTER (WHERE is_lantern) AS suppliers,

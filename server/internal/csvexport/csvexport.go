@@ -35,6 +35,11 @@ func NewWriter(output io.Writer) (*Writer, error) {
 	return &Writer{records: records}, nil
 }
 
+// SetSeparator replaces the comma. Call it before the first row.
+func (writer *Writer) SetSeparator(separator rune) {
+	writer.records.Comma = separator
+}
+
 // WriteRow writes one record. Each value is nil, a string, bool, int, int64, float64 or decimal.Decimal.
 func (writer *Writer) WriteRow(values ...any) error {
 	record := make([]string, len(values))

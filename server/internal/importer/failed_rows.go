@@ -31,6 +31,10 @@ func writeFailedRows(output io.Writer, file *table.Table, rowErrors []api.Import
 	if err != nil {
 		return err
 	}
+	// In a comma-separated file, 1.250 would be read as a fraction without a question.
+	if !file.HasDecimalPoints {
+		writer.SetSeparator(';')
+	}
 	headers := []any{"Original row", "Import problem"}
 	for _, column := range file.Columns {
 		headers = append(headers, column.Name)
@@ -77,7 +81,7 @@ func toCSVValue(cell table.Cell) any {
 	if isZeroPadded := strings.TrimLeft(cell.Text, "0") == cell.Exact; isZeroPadded {
 		text = cell.Text
 	}
-	if number, err := strconv.ParseFloat(text, 64); err == nil && number < 0 {
+	if number, err := strconv.ParseFloat(text, 64); err == nil && number < 0 && strconv.FormatFloat(number, 'f', -1, 64) == text {
 		return number
 	}
 	return text

@@ -114,3 +114,19 @@ func TestInvalidMappingIsRefused(t *testing.T) {
 func TestFileOfNewAssetsWithoutPositionsIsRefused(t *testing.T) {
 	newFixture(t).upload("preview", "Reference,Street\nA,Parkway\n").RequireRefusal(http.StatusUnprocessableEntity, "position_not_mapped")
 }
+
+func TestOwnNumberIsPreferredToAGeneratedIDAsTheReference(t *testing.T) {
+	f := newFixture(t)
+
+	f.applyFile("OBJECTID,COLUMN_NO,Lat,Lng\n1,W2-7,51.54,-0.14\n2,W2-8,51.55,-0.15\n")
+
+	assert.Equal(t, []string{"W2-7", "W2-8"}, f.listReferences())
+}
+
+func TestGeneratedIDIsPreferredToANumberThatRepeats(t *testing.T) {
+	f := newFixture(t)
+
+	f.applyFile("COLUMN_NO,OBJECTID,Lat,Lng\n7,1,51.54,-0.14\n7,2,51.55,-0.15\n")
+
+	assert.Equal(t, []string{"1", "2"}, f.listReferences())
+}

@@ -99,3 +99,9 @@ func TestFailedRowsAreExportedWithTheirReasons(t *testing.T) {
 	assert.Equal(t, "\ufeffOriginal row,Import problem,Reference,Lat,Lng,Street,Wattage\r\n"+
 		"3,The reference is empty.,,51.55,-0.15,'=1+1,70\r\n", response.Body.String())
 }
+
+func TestFailedRowsKeepTheNumbersOfASemicolonFileAmbiguous(t *testing.T) {
+	response := newFixture(t).upload("failed-rows", "Reference;Lat;Lng;Wattage\nA;;;1.250\nB;51,5;-0,1;70\n")
+
+	assert.Contains(t, response.Body.String(), ";A;;;1.250\r\n")
+}

@@ -30,7 +30,7 @@ func suggestMapping(file *table.Table, schema assetrow.Schema, defaultType model
 		suggester.mapping = append(suggester.mapping, api.ImportColumnMapping{Column: column.Name, Target: api.ImportTargetIgnore})
 	}
 	suggester.assignPosition()
-	suggester.assignByHeader(api.ImportTargetReference, hasValues)
+	hasReferenceColumn := suggester.assignByHeader(api.ImportTargetReference, hasValues)
 	hasTypeColumn := suggester.assignByHeader(api.ImportTargetAssetType, func(column table.Column) bool {
 		return slices.ContainsFunc(schema.Types, func(assetType model.AssetType) bool {
 			return slices.ContainsFunc(column.Samples, func(cell table.Cell) bool { return strings.EqualFold(cell.Text, assetType.Name) })
@@ -44,7 +44,9 @@ func suggestMapping(file *table.Table, schema assetrow.Schema, defaultType model
 			suggester.assignByHeader(target, func(column table.Column) bool { return !hasPoints(column) })
 		}
 	}
-	suggester.assign(api.ImportTargetReference, suggester.findColumn(suggester.isIdentifier))
+	if !hasReferenceColumn {
+		suggester.assign(api.ImportTargetReference, suggester.findFallbackReference())
+	}
 	return suggester.mapping
 }
 
@@ -126,11 +128,38 @@ func (suggester suggester) findColumn(isSuitable func(table.Column) bool) int {
 	return notFound
 }
 
+// findFallbackReference prefers an identifier without repeats, then one that a GIS generated, then one with few repeats.
+func (suggester suggester) findFallbackReference() int {
+	isUniqueIdentifier := func(column table.Column) bool { return suggester.isIdentifier(column) && suggester.isUnique(column) }
+	if index := suggester.findColumn(isUniqueIdentifier); index != notFound {
+		return index
+	}
+	if index := suggester.findByHeader(generatedIDHeaders, hasValues); index != notFound {
+		return index
+	}
+	return suggester.findColumn(suggester.isIdentifier)
+}
+
 // isIdentifier rejects a column like "Unit no", whose numbers start again in each street.
 func (suggester suggester) isIdentifier(column table.Column) bool {
 	const minDistinctShare = 0.9
 	sampledRowCount := min(suggester.file.RowCount, table.MaxSampleCount)
-	return identifierHeaderPattern.MatchString(column.Name) && float64(len(listDistinctTexts(column))) >= minDistinctShare*float64(sampledRowCount)
+	isGenerated := slices.Contains(generatedIDHeaders, assetrow.NormaliseHeader(column.Name))
+	return !isGenerated && identifierHeaderPattern.MatchString(column.Name) &&
+		float64(len(listDistinctTexts(column))) >= minDistinctShare*float64(sampledRowCount)
+}
+
+// isUnique reports whether every row has a different value. A read error is left for the import to report.
+func (suggester suggester) isUnique(column table.Column) bool {
+	isSeen := map[string]bool{"": true}
+	for row, err := range suggester.file.Rows() {
+		text := row.GetCell(column.Index).Text
+		if err != nil || isSeen[text] {
+			return false
+		}
+		isSeen[text] = true
+	}
+	return true
 }
 
 func hasValues(column table.Column) bool {

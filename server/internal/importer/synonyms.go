@@ -11,7 +11,7 @@ import (
 // headersByTarget lists normalised column names, the most specific first.
 var headersByTarget = map[api.ImportTarget][]string{
 	api.ImportTargetReference: strings.Fields(`reference assetreference assetref assetid assetnumber assetno ref
-		uniqueid centralassetid identifier featureid facilityid id objectid fid geojsonid`),
+		uniqueid centralassetid identifier featureid facilityid id`),
 	api.ImportTargetAssetType: strings.Fields(`assettype type`),
 	api.ImportTargetLatitude:  strings.Fields(`latitude lat gpslatitude gpslat latitudewgs84 wgs84latitude latitudedeg`),
 	api.ImportTargetLongitude: strings.Fields(`longitude lng lon long gpslongitude gpslng gpslon gpslong longitudewgs84 wgs84longitude longitudedeg`),
@@ -31,6 +31,9 @@ var headersByTarget = map[api.ImportTarget][]string{
 	api.ImportTargetLanternGuaranteeMonths: strings.Fields(`lanternguaranteemonths guaranteemonths warrantymonths`),
 }
 
+// A GIS generates these identifiers, and may number each export from 1 again.
+var generatedIDHeaders = strings.Fields(`objectid fid geojsonid globalid`)
+
 // A column with one of these names holds degrees or metres, depending on its values.
 var (
 	xHeaders = strings.Fields(`x xcoord xcoordinate pointx`)
@@ -43,6 +46,9 @@ func isKnownHeader(text string) bool {
 		if slices.Contains(headers, header) {
 			return true
 		}
+	}
+	if slices.Contains(generatedIDHeaders, header) {
+		return true
 	}
 	// A single letter is also a common value, as in a column of Y and N.
 	return len(header) > 1 && (slices.Contains(xHeaders, header) || slices.Contains(yHeaders, header))

@@ -67,6 +67,14 @@ func TestUnbalancedQuotationMarkIsRefusedWithItsLine(t *testing.T) {
 	assert.Equal(t, new(4), requireRefusal(t, cleanCSV+"A-3,\"Parkway\nA-4,Parkway\n", "malformed_file").Line)
 }
 
+func TestQuotationMarkInsideAnUnquotedCellIsText(t *testing.T) {
+	assert.Equal(t, []string{"A", `6" duct by "The Crown"`}, readTexts(t, "Reference\tLocation\nA\t6\" duct by \"The Crown\"\n")[1])
+}
+
+func TestUnclosedQuotedCellIsRefusedAfterALiteralQuotationMark(t *testing.T) {
+	assert.Equal(t, new(5), requireRefusal(t, cleanCSV+"A-3,6\" duct\nA-4,\"Parkway\nA-5,Parkway\n", "malformed_file").Line)
+}
+
 func TestFileThatCannotBeImportedIsRefusedWithItsCause(t *testing.T) {
 	cases := map[string]struct{ content, expectedCode string }{
 		"empty file":    {"", "no_rows"},
