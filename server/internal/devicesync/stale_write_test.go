@@ -189,9 +189,10 @@ func TestQueuedRepairFixesTheSameFaultThatWasReportedMeanwhile(t *testing.T) {
 	assert.Equal(t, api.AssetStatusOk, response.Assets[0].Status)
 }
 
-func TestQueuedDuplicateOfAFaultThatWasFixedMeanwhileIsAlreadyReported(t *testing.T) {
+func TestQueuedRepeatOfAFaultThatWasFixedMeanwhileIsAlreadyReported(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	assetID := organisation.Clerk.CreateFault(organisation.InsertAsset(model.Asset{}).ID, "OUT").AssetID
+	organisation.AdvanceTime(48 * time.Hour)
 	report := organisation.NewSyncItem("create_fault", api.CreateFaultPayload{AssetID: assetID})
 	organisation.AdvanceTime(time.Hour)
 	organisation.Operative.CompleteTicket(organisation.CreateAssignedTicket(assetID).ID, apitest.NewRepair(assetID)).RequireSuccess()

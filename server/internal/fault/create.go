@@ -59,12 +59,12 @@ func Create(scope access.Scope, payload api.CreateFaultPayload) (result idempote
 		if err != nil {
 			return err
 		}
-		sameCodeFaults, err := findUnresolvedFaults(scope, payload.AssetID, faultCode.ID)
+		sameCodeFaults, err := findFaultsUnresolvedAtReport(scope, payload.AssetID, faultCode.ID)
 		if err != nil {
 			return err
 		}
 		for _, existing := range sameCodeFaults {
-			if scope.Now.Sub(existing.RaisedAt).Abs() < duplicateWindow {
+			if isDuplicateOf(existing, scope.Now) {
 				result, err = mergeDuplicate(scope, existing, payload)
 				return err
 			}
@@ -73,6 +73,12 @@ func Create(scope access.Scope, payload api.CreateFaultPayload) (result idempote
 		return err
 	})
 	return result, err
+}
+
+// isDuplicateOf also holds for a later repeat that was still queued when the repair that would have cleared it was done.
+func isDuplicateOf(existing model.Fault, reportedAt time.Time) bool {
+	wasRepairedMeanwhile := existing.FixedAt != nil && reportedAt.After(existing.RaisedAt)
+	return wasRepairedMeanwhile || reportedAt.Sub(existing.RaisedAt).Abs() < duplicateWindow
 }
 
 // findFaultCode accepts a hidden code, which a device may have used before it learnt of the change.
@@ -86,11 +92,11 @@ func findFaultCode(scope access.Scope, id *uuid.UUID, assetTypeID uuid.UUID) (mo
 	return faultCode, err
 }
 
-// findUnresolvedFaults includes the faults that were fixed after scope.Now, while a report was still queued.
+// findFaultsUnresolvedAtReport includes the faults that were fixed after scope.Now, while a report was still queued.
 //
 // It reads the asset's few faults first. Without MATERIALIZED, a plan that was cached
 // while the organisation had few unresolved faults goes on scanning all of them.
-func findUnresolvedFaults(scope access.Scope, assetID, faultCodeID uuid.UUID) ([]model.Fault, error) {
+func findFaultsUnresolvedAtReport(scope access.Scope, assetID, faultCodeID uuid.UUID) ([]model.Fault, error) {
 	var faults []model.Fault
 	err := scope.DB.Raw(`
 		WITH asset_faults AS MATERIALIZED (SELECT * FROM faults WHERE asset_id = ?)
