@@ -43,7 +43,9 @@ export const assetListRoutes = [
   }),
 
   defineRoute('post', '/assets/select', 'read_assets', ({ state }, { body }) => {
-    const assets = selectInPolygon(filterAssets(state, body), body.polygon);
+    const assets = selectInPolygon(filterAssets(state, body), body.polygon).filter(
+      ({ status }) => body.statuses?.includes(status) ?? true,
+    );
     return { items: requireAssetLimit(assets, 'polygon', MAX_SELECTION_SIZE).map(toAssetSummary) };
   }),
 ];

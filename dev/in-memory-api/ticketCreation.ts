@@ -14,10 +14,13 @@ import { type ApiState, createId } from './state';
 export const ticketCreationRoutes = [
   defineRoute('post', '/tickets/preview', 'manage_tickets', (scope, { body }) => {
     const { tickets, skippedCount } = planTickets(scope, body);
+    const hasCableFault = (id: string) =>
+      getActiveAsset(scope.state, id).unresolved_faults.some((fault) => fault.cable_fault_id);
     return {
       ticket_count: tickets.length,
       asset_count: tickets.flatMap((ticket) => ticket.asset_ids).length,
       skipped_count: skippedCount,
+      cable_fault_asset_count: body.cable_fault_id ? 0 : body.asset_ids.filter(hasCableFault).length,
       groups: [...groupBy(tickets, (ticket) => ticket.priority)]
         .map(([priority, group]) => ({ priority, ticket_count: group.length, due_at: group[0].due_at }))
         .sort((first, second) => first.priority.localeCompare(second.priority)),

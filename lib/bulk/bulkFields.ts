@@ -16,6 +16,8 @@ export interface BulkField extends FieldRule {
   key: string;
   /** Which assets have the field. */
   description: string;
+  /** Removed options, which a filter can find but an update cannot set. */
+  formerOptions?: string[];
   schema: z.ZodType<FieldValue, string>;
 }
 
@@ -52,12 +54,17 @@ export function listBulkFields(assetTypes: AssetType[]): BulkField[] {
       label,
       kind,
       options: [...new Set(group.flatMap(({ options }) => options))],
+      formerOptions: group.flatMap(({ former_options = [] }) => former_options),
       required: group.every(({ required }) => required),
       description: group.map(({ typeName }) => typeName).join(', '),
       schema: createFieldValueSchema({ kind, required: false }),
     };
   });
   return [...customFields, ...standardFields];
+}
+
+export function includeFormerOptions(field: BulkField): BulkField {
+  return { ...field, options: [...new Set([...field.options, ...(field.formerOptions ?? [])])] };
 }
 
 /** "Owner set to Council" or "Owner cleared". */

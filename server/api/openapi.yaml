@@ -1506,6 +1506,8 @@ components:
         label: { type: string }
         kind: { $ref: '#/components/schemas/FieldKind' }
         options: { type: array, items: { type: string } }
+        former_options:
+          { type: array, items: { type: string }, description: 'Removed options, which assets may still hold' }
         required: { type: boolean }
         hidden: { type: boolean }
         order: { type: integer }
@@ -1686,6 +1688,7 @@ components:
         polygon:
           { type: array, items: { $ref: '#/components/schemas/Position' }, minItems: 3, maxItems: 2000 }
         type_ids: { type: array, items: { type: string, format: uuid } }
+        statuses: { type: array, items: { $ref: '#/components/schemas/AssetStatus' } }
     ExportAssetsRequest:
       type: object
       required: [asset_ids]
@@ -2012,11 +2015,13 @@ components:
         due_at: { type: string, format: date-time }
     TicketPreview:
       type: object
-      required: [ticket_count, asset_count, skipped_count, groups]
+      required: [ticket_count, asset_count, skipped_count, cable_fault_asset_count, groups]
       properties:
         ticket_count: { type: integer }
         asset_count: { type: integer }
         skipped_count: { type: integer }
+        cable_fault_asset_count:
+          { type: integer, description: 'Assets of a cable fault that these tickets would not be linked to' }
         groups: { type: array, items: { $ref: '#/components/schemas/TicketPreviewGroup' } }
     TicketPatch:
       type: object

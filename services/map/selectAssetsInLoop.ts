@@ -19,10 +19,10 @@ interface SelectionSources {
 async function selectOnServer(
   { api, assetStore }: SelectionSources,
   polygon: Position[],
-  typeIds: string[],
+  { typeIds, statuses }: MapFilter,
 ): Promise<AssetSummary[]> {
   try {
-    const body = { polygon, type_ids: typeIds.length > 0 ? typeIds : undefined };
+    const body = { polygon, type_ids: typeIds.length > 0 ? typeIds : undefined, statuses: [...statuses] };
     const { items } = await api.post('/assets/select', { body });
     assetStore.mergeSummaries(items);
     // The store's copy has the pending writes applied.
@@ -36,7 +36,7 @@ async function selectOnServer(
 async function selectOnServerIfNeeded(
   sources: SelectionSources,
   loop: Position[],
-  typeIds: string[],
+  filter: MapFilter,
 ): Promise<AssetSummary[] | undefined> {
   const bounds = calculateBounds(loop);
   const isCached = sources.assetStore.isAreaCached(bounds);
@@ -44,7 +44,7 @@ async function selectOnServerIfNeeded(
     return undefined;
   }
   try {
-    return await selectOnServer(sources, loop, typeIds);
+    return await selectOnServer(sources, loop, filter);
   } catch (error) {
     if (isCached && error instanceof ConnectionError) {
       return undefined;
@@ -60,7 +60,7 @@ export async function selectAssetsInLoop(
   filter: MapFilter,
 ): Promise<AssetSummary[]> {
   const assets =
-    (await selectOnServerIfNeeded(sources, loop, filter.typeIds)) ??
+    (await selectOnServerIfNeeded(sources, loop, filter)) ??
     selectInPolygon(sources.assetStore.listSummaries(calculateBounds(loop)), loop);
   return assets.filter((asset) => matchesFilter(asset, filter));
 }

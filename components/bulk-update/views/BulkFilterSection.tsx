@@ -11,6 +11,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { assetStatusLabels } from '@/constants/labels';
 import { useLookups } from '@/hooks/useLookups';
+import { includeFormerOptions } from '@/lib/bulk/bulkFields';
 import { type BulkFormValues, emptyFieldInput } from '@/lib/bulk/bulkForm';
 
 import type { BulkForm } from '../data/useBulkForm';
@@ -61,7 +62,7 @@ export function BulkFilterSection({ form: { control, setValue }, fields }: BulkF
           <BulkValueInput
             control={control}
             name="filterValue"
-            field={filterField}
+            field={includeFormerOptions(filterField)}
             label="Currently is"
             hint="Leave empty to find assets with no value."
           />

@@ -147,7 +147,11 @@ export function RaiseTicketsForm({ assets, cableFaultId, onCreated }: RaiseTicke
             )}
             <Field
               label="Priority"
-              hint="Auto takes the priority of the most urgent fault, or P3 with no fault."
+              hint={
+                cableFaultId
+                  ? 'Auto takes the priority of the Cable fault code.'
+                  : 'Auto takes the priority of the most urgent fault, or P3 with no fault.'
+              }
             >
               <SegmentedControl
                 label="Priority"

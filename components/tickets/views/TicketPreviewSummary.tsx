@@ -1,3 +1,4 @@
+import Cable from 'lucide-react-native/icons/cable';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 
 import { PriorityPill, priorityTones } from '@/components/faults/views/PriorityPill';
@@ -12,6 +13,22 @@ import { lowercaseDayName } from '@/lib/tickets/ticketText';
 import type { TicketPreview } from '@/types/api';
 
 export function TicketPreviewSummary({ preview }: { preview: TicketPreview }) {
+  const cableFaultAssets = formatCount(preview.cable_fault_asset_count, 'asset is', 'assets are');
+  return (
+    <>
+      {preview.cable_fault_asset_count > 0 && (
+        <Banner
+          tone="warning"
+          icon={Cable}
+          message={`${cableFaultAssets} part of a cable fault. To restore the supply, raise a ticket from the cable fault.`}
+        />
+      )}
+      <PlannedTickets preview={preview} />
+    </>
+  );
+}
+
+function PlannedTickets({ preview }: { preview: TicketPreview }) {
   const { formatDateTime } = useDateFormat();
   const { ticket_count, asset_count, skipped_count, groups } = preview;
   const skippedAssets = formatCount(skipped_count, 'asset is', 'assets are');

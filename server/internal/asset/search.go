@@ -44,10 +44,16 @@ func searchAssets(scope access.Scope, query *gorm.DB, search string, limit int) 
 func selectCandidates(search string) clause.Expr {
 	const column = "search_text"
 	terms := splitTerms(search)
+	// A single term that is a reference is also a whole word, which the index finds faster.
+	isSplitReference := gorm.Expr("false")
+	if len(terms) > 1 {
+		isSplitReference = matchTerm(column, strings.Join(terms, ""), matchFirstWord)
+	}
 	return gorm.Expr(`
 		WITH first_matches AS (SELECT * FROM searched_assets WHERE ? LIMIT `+candidateLimitSQL+`),
 		relevant_matches AS (
 			SELECT * FROM searched_assets WHERE lower(reference) = lower(?)
+			UNION ALL SELECT * FROM searched_assets WHERE ?
 			UNION ALL SELECT * FROM searched_assets WHERE ?
 			UNION ALL SELECT * FROM searched_assets WHERE ?
 			LIMIT `+candidateLimitSQL+`
@@ -56,6 +62,7 @@ func selectCandidates(search string) clause.Expr {
 		UNION SELECT * FROM relevant_matches WHERE (SELECT count(*) FROM first_matches) = `+candidateLimitSQL,
 		matchAllTerms(column, terms, matchSubstring),
 		search,
+		isSplitReference,
 		matchAllTerms(column, terms, matchWord),
 		matchAllTerms(column, terms, matchWordPrefix),
 	)

@@ -60,3 +60,8 @@ func matchTerm(column, term string, mode matchMode) clause.Expr {
 	}
 	return gorm.Expr(column+" LIKE (SELECT '"+mode.prefix+"' || escape_search_term(?) || '"+mode.suffix+"')", term)
 }
+
+// BuildStreetCondition matches the rows of the table assets that a search lists as one street.
+func BuildStreetCondition(street string) clause.Expr {
+	return gorm.Expr(streetTextSQL+" = (SELECT normalise_search_text(' ' || ? || ' '))", street)
+}

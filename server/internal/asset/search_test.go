@@ -126,6 +126,14 @@ func TestBroadSearchRanksItsFewRelevantMatchesFirst(t *testing.T) {
 	assert.Equal(t, []string{"MILL", "word", "prefix"}, listReferences(listAssets(organisation, "search=mill&limit=3")))
 }
 
+func TestBroadSearchRanksAReferenceThatIsTypedWithASpaceFirst(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	organisation.InsertAssets(3100, model.Asset{Street: "Falcon Road", LocationDescription: "outside 170"})
+	insertReferences(organisation, "York Way", "LC-17")
+
+	assert.Equal(t, "LC-17", searchAssets(organisation, "lc 17").Items[0].Reference)
+}
+
 func TestBroadSearchCountsEveryAssetOfAStreet(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.InsertAssets(3100, model.Asset{Street: "Ring Road"})

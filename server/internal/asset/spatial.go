@@ -13,6 +13,7 @@ import (
 	"lampwright/server/api"
 	"lampwright/server/internal/access"
 	"lampwright/server/internal/apperror"
+	"lampwright/server/internal/database"
 	"lampwright/server/internal/model"
 	"lampwright/server/internal/readmodel"
 )
@@ -58,6 +59,9 @@ func SelectInPolygon(scope access.Scope, request api.SelectAssetsRequest) (*read
 	query := queryActive(scope, request.TypeIDs).
 		Where(buildBoundsCondition(bounds)).
 		Where("point(lng * ?, lat * ?) <@ ?::polygon", polygonScale, polygonScale, "("+strings.Join(vertices, ",")+")")
+	if request.Statuses != nil {
+		query = query.Where("status = ANY(?)", database.Array(request.Statuses))
+	}
 	return listAll(query, "polygon selection", maxSelectionCount)
 }
 

@@ -30,9 +30,9 @@ func buildLoop(points ...[2]float64) []api.Position {
 
 var square = buildLoop([][2]float64{{-5, -5}, {5, -5}, {5, 5}, {-5, 5}}...)
 
-func insertAt(organisation *apitest.Organisation, reference string, x, y float64) {
+func insertAt(organisation *apitest.Organisation, reference string, x, y float64) model.Asset {
 	position := toPosition(x, y)
-	organisation.InsertAsset(model.Asset{Reference: reference, Lat: position.Lat, Lng: position.Lng})
+	return organisation.InsertAsset(model.Asset{Reference: reference, Lat: position.Lat, Lng: position.Lng})
 }
 
 func selectAssets(organisation *apitest.Organisation, polygon []api.Position, typeIDs ...uuid.UUID) *apitest.Response {
@@ -161,6 +161,16 @@ func TestSelectionExcludesAnAssetCentimetresOutsideAnEdge(t *testing.T) {
 	triangle := buildLoop([][2]float64{{0, 0}, {10, 0}, {10, 10}}...)
 
 	assert.Equal(t, []string{"inside"}, selectReferences(organisation, triangle))
+}
+
+func TestSelectionRespectsTheStatusFilter(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	insertAt(organisation, "ok", 1, 1)
+	organisation.Clerk.CreateFault(insertAt(organisation, "faulty", 1, 1).ID, "OUT")
+
+	response := organisation.Clerk.Post("/assets/select", api.SelectAssetsRequest{Polygon: square, Statuses: []api.AssetStatus{"faulty"}})
+
+	assert.Equal(t, []string{"faulty"}, listReferences(apitest.Decode[api.AssetSummaryList](response)))
 }
 
 func TestSelectionReturns2000Assets(t *testing.T) {

@@ -79,7 +79,7 @@ func newInvalidValueError(format string, args ...any) error {
 type streetField struct{}
 
 func (streetField) buildCondition(text string) clause.Expr {
-	return gorm.Expr("lower(assets.street) = lower(?)", text)
+	return asset.BuildStreetCondition(text)
 }
 
 func (streetField) planChanges(_ access.Scope, assets []model.Asset, newValue any) ([]model.BulkChange, error) {

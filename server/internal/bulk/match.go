@@ -71,9 +71,7 @@ func buildFilterCondition(scope access.Scope, filter api.BulkFilter) (clause.Exp
 		conditions = append(conditions, gorm.Expr("assets.status = ?", *filter.Status))
 	}
 	if filter.Street != nil {
-		street := strings.TrimSpace(*filter.Street)
-		// The search condition is implied by the equality. It lets the query use the search index.
-		conditions = append(conditions, streetField{}.buildCondition(street), asset.BuildSearchCondition(street))
+		conditions = append(conditions, asset.BuildStreetCondition(strings.TrimSpace(*filter.Street)))
 	}
 	for key, value := range filter.FieldValues {
 		filteredField, err := findField(scope, "filter.field_values", key)

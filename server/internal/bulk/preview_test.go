@@ -75,6 +75,7 @@ func TestFilterMatchesTheAssetsThatMeetEveryCondition(t *testing.T) {
 		"no condition":       {api.BulkFilter{}, 14},
 		"type":               {api.BulkFilter{TypeID: &treeType.ID}, 3},
 		"street in any case": {api.BulkFilter{Street: new(" high STREET ")}, 7},
+		"street with a dot":  {api.BulkFilter{Street: new("High Street.")}, 7},
 		"empty street":       {api.BulkFilter{Street: new("")}, 2},
 		"street wildcard":    {api.BulkFilter{Street: new("High%")}, 0},
 		"street and status":  {api.BulkFilter{Street: new("High Street"), Status: new(api.AssetStatusFaulty)}, 4},

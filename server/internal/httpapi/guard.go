@@ -24,7 +24,7 @@ const (
 	maxMultipartOverheadBytes = 1 << 20
 
 	// RequestTimeout bounds every request. It allows for an import or a tile archive at its size limit.
-	RequestTimeout = 15 * time.Minute
+	RequestTimeout = 30 * time.Minute
 )
 
 // guardOperation enforces what the OpenAPI definition declares. The body is read last, after the

@@ -15,12 +15,13 @@ const customKeyPrefix = "custom."
 
 // customField is a row of field_definitions.
 type customField struct {
-	AssetTypeID uuid.UUID     `json:"asset_type_id"`
-	Key         string        `json:"key"`
-	Label       string        `json:"label"`
-	Kind        api.FieldKind `json:"kind"`
-	Options     []string      `json:"options"`
-	Hidden      bool          `json:"hidden"`
+	AssetTypeID   uuid.UUID     `json:"asset_type_id"`
+	Key           string        `json:"key"`
+	Label         string        `json:"label"`
+	Kind          api.FieldKind `json:"kind"`
+	Options       []string      `json:"options"`
+	FormerOptions []string      `json:"former_options"`
+	Hidden        bool          `json:"hidden"`
 }
 
 // buildCustomFields returns one field for each visible key, shared by the asset types that define it.
@@ -55,7 +56,7 @@ func mergeCustomField(definitions []customField, bound parameters) field {
 		if definition.Kind != kind {
 			kind = api.FieldKindText
 		}
-		for _, value := range definition.Options {
+		for _, value := range slices.Concat(definition.Options, definition.FormerOptions) {
 			if option := (api.ReportOption{Value: value, Label: value}); !slices.Contains(options, option) {
 				options = append(options, option)
 			}

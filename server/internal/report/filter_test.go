@@ -95,3 +95,12 @@ func TestKeyWithDifferentKindsAcrossTypesIsText(t *testing.T) {
 
 	assert.Equal(t, []any{"8", "tall"}, getColumn(result, "custom.height"))
 }
+
+func TestRemovedOptionIsStillOfferedAsAFilter(t *testing.T) {
+	f := newFixture(t)
+	field := f.InsertField(model.FieldDefinition{Key: "material", Kind: "choice", Options: []string{"Steel"}, FormerOptions: []string{"Steal"}})
+
+	response := f.Supervisor.Get("/reports/fields?subject=assets&type_id=" + field.AssetTypeID.String())
+
+	assert.Contains(t, response.Body.String(), `"value":"Steal"`)
+}

@@ -29,7 +29,7 @@ func findUnavailableFields(scope access.Scope, catalogue catalogue, definition a
 			addField(key, catalogue.getCustomLabel(key))
 		}
 	}
-	// A filter also breaks when its field changes kind or one of its options is deleted.
+	// A filter also breaks when its field changes kind or a record that it names is deleted.
 	for _, filter := range definition.Filters {
 		if field, isFound := q.subject.findField(filter.Field); isFound {
 			if _, refusal := q.buildCondition("", field, filter); refusal != nil {

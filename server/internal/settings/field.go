@@ -157,14 +157,15 @@ func filterFieldsByType(fields []model.FieldDefinition, assetTypeID uuid.UUID) [
 
 func toFieldDefinition(field model.FieldDefinition) api.FieldDefinition {
 	return api.FieldDefinition{
-		ID:          field.ID,
-		AssetTypeID: field.AssetTypeID,
-		Key:         field.Key,
-		Label:       field.Label,
-		Kind:        field.Kind,
-		Options:     field.Options,
-		Required:    field.Required,
-		Hidden:      field.Hidden,
-		Order:       field.SortOrder,
+		ID:            field.ID,
+		AssetTypeID:   field.AssetTypeID,
+		Key:           field.Key,
+		Label:         field.Label,
+		Kind:          field.Kind,
+		Options:       field.Options,
+		FormerOptions: field.FormerOptions,
+		Required:      field.Required,
+		Hidden:        field.Hidden,
+		Order:         field.SortOrder,
 	}
 }

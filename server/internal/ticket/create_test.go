@@ -145,6 +145,16 @@ func TestPreviewGroupsTheTicketsByPriorityAndRaisesNone(t *testing.T) {
 	assert.Equal(t, []int{1}, listNumbers(f.Supervisor, ""))
 }
 
+func TestPreviewCountsTheAssetsOfACableFault(t *testing.T) {
+	f := newFixture(t)
+	assetIDs := f.InsertAssets(3, model.Asset{})
+	f.Supervisor.Post("/cable-faults", api.CreateCableFaultRequest{AssetIDs: assetIDs[:2]}).RequireSuccess()
+
+	response := f.Supervisor.Post("/tickets/preview", api.CreateTicketsRequest{AssetIDs: assetIDs, Grouping: api.TicketGroupingPerAsset})
+
+	assert.Equal(t, 2, apitest.Decode[api.TicketPreview](response).CableFaultAssetCount)
+}
+
 func TestCallersNoteAppearsOnTheOperativesTicket(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	assetID := organisation.InsertAsset(model.Asset{}).ID

@@ -14,12 +14,13 @@ import (
 	"lampwright/server/internal/optional"
 )
 
-// candidate is an asset for which a ticket was requested. Faults of a cable fault do not count in any field.
+// candidate is an asset for which a ticket was requested. Faults of a cable fault count only in HasCableFault.
 type candidate struct {
 	AssetID uuid.UUID
 	// OpenFaultPriority is the highest priority of the faults that a ticket would take, or nil with none.
 	OpenFaultPriority *api.Priority
 	HasTicketedFault  bool
+	HasCableFault     bool
 	IsOnOpenTicket    bool
 }
 
@@ -31,7 +32,7 @@ const takenFaultCondition = "faults.status = 'open' AND faults.cable_fault_id IS
 func loadCandidates(scope access.Scope, assetIDs []uuid.UUID, cableFaultID *uuid.UUID) ([]candidate, error) {
 	var candidates []candidate
 	err := scope.DB.Raw(`
-		SELECT assets.id AS asset_id, unresolved.open_fault_priority, unresolved.has_ticketed_fault,
+		SELECT assets.id AS asset_id, unresolved.open_fault_priority, unresolved.has_ticketed_fault, unresolved.has_cable_fault,
 			EXISTS (
 				SELECT FROM ticket_assets
 				JOIN tickets ON tickets.id = ticket_assets.ticket_id AND tickets.org_id = ticket_assets.org_id
@@ -41,7 +42,8 @@ func loadCandidates(scope access.Scope, assetIDs []uuid.UUID, cableFaultID *uuid
 			) AS is_on_open_ticket
 		FROM assets, LATERAL (
 			SELECT min(priority) FILTER (WHERE `+takenFaultCondition+`) AS open_fault_priority,
-				count(*) FILTER (WHERE status = 'ticketed') > 0 AS has_ticketed_fault
+				count(*) FILTER (WHERE status = 'ticketed') > 0 AS has_ticketed_fault,
+				count(cable_fault_id) FILTER (WHERE status = 'open') > 0 AS has_cable_fault
 			FROM faults
 			WHERE faults.asset_id = assets.id AND faults.org_id = assets.org_id
 		) AS unresolved
@@ -61,6 +63,8 @@ type plan struct {
 	tickets      []plannedTicket
 	assetIDs     []uuid.UUID
 	skippedCount int
+	// cableFaultAssetCount is 0 for the tickets of a cable fault.
+	cableFaultAssetCount int
 }
 
 // buildPlan validates request, locks its assets and cable fault, and decides which tickets it raises.
@@ -94,6 +98,9 @@ func groupCandidates(candidates []candidate, request api.CreateTicketsRequest) p
 	takesFaults := request.CableFaultID == nil
 	requiresFault := takesFaults && optional.GetOr(request.OnlyFaulty, false)
 	for _, candidate := range candidates {
+		if takesFaults && candidate.HasCableFault {
+			result.cableFaultAssetCount++
+		}
 		hasNewFault := takesFaults && candidate.OpenFaultPriority != nil
 		if requiresFault && !hasNewFault && !candidate.HasTicketedFault {
 			continue
@@ -139,9 +146,10 @@ func Preview(scope access.Scope, request api.CreateTicketsRequest) (api.TicketPr
 		})
 	}
 	return api.TicketPreview{
-		TicketCount:  len(planned.tickets),
-		AssetCount:   len(planned.assetIDs),
-		SkippedCount: planned.skippedCount,
-		Groups:       groups,
+		TicketCount:          len(planned.tickets),
+		AssetCount:           len(planned.assetIDs),
+		SkippedCount:         planned.skippedCount,
+		CableFaultAssetCount: planned.cableFaultAssetCount,
+		Groups:               groups,
 	}, nil
 }
