@@ -32,6 +32,14 @@ export function toggleValue<Value>(values: readonly Value[], value: Value): Valu
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
+/** Applies to current the additions and removals that turned before into after. */
+export function applyListEdit<Value>(current: Value[], before: Value[], after: Value[]): Value[] {
+  const [beforeValues, afterValues] = [new Set(before), new Set(after)];
+  const keptValues = current.filter((value) => afterValues.has(value) || !beforeValues.has(value));
+  const addedValues = after.filter((value) => !beforeValues.has(value));
+  return [...new Set([...keptValues, ...addedValues])];
+}
+
 export function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }

@@ -5,10 +5,12 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useApi } from '@/contexts/SessionContext';
 import { useInvalidateTopics } from '@/hooks/useInvalidateTopics';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
+import { applyListEdit, pickDifferences } from '@/lib/collections';
 import { formatTicketNumber } from '@/lib/format/text';
 import type { ErrorMessages } from '@/services/api/describeError';
 import type {
@@ -65,9 +67,25 @@ function useCableFaultMutation<Body>(
   });
 }
 
+/** After a lost reply the server answers a retry with the first record, so later edits are sent as a patch. */
 export function useCreateCableFault(): UseMutationResult<CableFault, Error, CreateCableFaultRequest> {
   const api = useApi();
-  return useCableFaultMutation((body) => api.post('/cable-faults', { body }));
+  const firstRequestRef = useRef<CreateCableFaultRequest>(undefined);
+  return useCableFaultMutation(async (body) => {
+    const earlierRequest = firstRequestRef.current;
+    const isRetry = earlierRequest && earlierRequest.device_created_id === body.device_created_id;
+    firstRequestRef.current = isRetry ? earlierRequest : body;
+    const edits = pickDifferences(firstRequestRef.current, body);
+    const cableFault = await api.post('/cable-faults', { body });
+    edits.asset_ids &&= applyListEdit(
+      cableFault.asset_ids,
+      firstRequestRef.current.asset_ids,
+      edits.asset_ids,
+    );
+    return Object.keys(edits).length > 0
+      ? api.patch('/cable-faults/{id}', { path: { id: cableFault.id }, body: edits })
+      : cableFault;
+  });
 }
 
 export function useUpdateCableFault(id: string): UseMutationResult<CableFault, Error, CableFaultPatch> {

@@ -15,14 +15,14 @@ const nextSteps: Partial<Record<CableFaultStatus, { status: CableFaultStatus; la
 };
 
 export function CableFaultActions({ cableFault }: { cableFault: CableFault }) {
-  const advance = useUpdateCableFault(cableFault.id);
-  const closure = useUpdateCableFault(cableFault.id);
+  const statusMutation = useUpdateCableFault(cableFault.id);
+  const closeMutation = useUpdateCableFault(cableFault.id);
   const [isConfirmingClosure, setIsConfirmingClosure] = useState(false);
   const nextStep = nextSteps[cableFault.status];
 
   return (
     <>
-      <ErrorBanner error={advance.error} messages={cableFaultErrorMessages} />
+      <ErrorBanner error={statusMutation.error} messages={cableFaultErrorMessages} />
       <OnlineButtonBar>
         <Button
           label="Close cable fault"
@@ -32,8 +32,8 @@ export function CableFaultActions({ cableFault }: { cableFault: CableFault }) {
         {nextStep && (
           <Button
             label={nextStep.label}
-            isLoading={advance.isPending}
-            onPress={() => advance.mutate({ status: nextStep.status })}
+            isLoading={statusMutation.isPending}
+            onPress={() => statusMutation.mutate({ status: nextStep.status })}
           />
         )}
       </OnlineButtonBar>
@@ -42,14 +42,14 @@ export function CableFaultActions({ cableFault }: { cableFault: CableFault }) {
           title="Close this cable fault?"
           message={`This marks the supply to ${formatCount(cableFault.asset_count, 'asset')} as restored. Their other faults stay open. It cannot be reopened.`}
           confirmLabel="Supply restored"
-          isLoading={closure.isPending}
-          onConfirm={() => closure.mutate({ status: 'closed' })}
+          isLoading={closeMutation.isPending}
+          onConfirm={() => closeMutation.mutate({ status: 'closed' })}
           onCancel={() => {
             setIsConfirmingClosure(false);
-            closure.reset();
+            closeMutation.reset();
           }}
         >
-          <ErrorBanner error={closure.error} messages={cableFaultErrorMessages} />
+          <ErrorBanner error={closeMutation.error} messages={cableFaultErrorMessages} />
         </ConfirmDialog>
       )}
     </>

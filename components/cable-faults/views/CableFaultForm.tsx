@@ -72,7 +72,7 @@ export function CableFaultForm({ cableFault, isSaving, error, onSubmit }: CableF
   const pillars = assets.filter((asset) => getAssetType(asset.type_id)?.is_feeder_pillar);
   const addedPillars = pillars.filter(({ id }) => !cableFault?.asset_ids.includes(id));
   const hasEnoughAssets = assets.length >= 2 || pillars.length > 0;
-  const submit = handleSubmit((details) =>
+  const submitForm = handleSubmit((details) =>
     onSubmit({ ...details, status: pickedStatus, asset_ids: assets.map(({ id }) => id) }, allowLeaving),
   );
 
@@ -103,7 +103,7 @@ export function CableFaultForm({ cableFault, isSaving, error, onSubmit }: CableF
           <Button
             label={cableFault ? 'Save changes' : 'Create cable fault'}
             isLoading={isSaving}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

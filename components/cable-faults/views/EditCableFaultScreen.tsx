@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { PendingScreen } from '@/components/ui/PendingScreen';
 import { useGoBack } from '@/hooks/useGoBack';
-import { pickDifferences } from '@/lib/collections';
-import type { CableFault } from '@/types/api';
+import { applyListEdit, pickDifferences } from '@/lib/collections';
+import type { CableFault, CableFaultPatch, CreateCableFaultRequest } from '@/types/api';
 
 import { useCableFault, useUpdateCableFault } from '../data/cableFaultQueries';
 import { CableFaultForm } from './CableFaultForm';
@@ -23,13 +23,20 @@ function CableFaultEditor({ cableFault }: { cableFault: CableFault }) {
   // Sending only what the user changed keeps an edit that arrives while the form is open.
   const [initialCableFault] = useState(cableFault);
 
+  function buildPatch(values: CreateCableFaultRequest): CableFaultPatch {
+    const { asset_ids: editedIds, ...patch } = pickDifferences(initialCableFault, values);
+    return editedIds
+      ? { ...patch, asset_ids: applyListEdit(cableFault.asset_ids, initialCableFault.asset_ids, editedIds) }
+      : patch;
+  }
+
   return (
     <CableFaultForm
-      cableFault={cableFault}
+      cableFault={initialCableFault}
       isSaving={update.isPending}
       error={update.error}
       onSubmit={(values, onSaved) =>
-        update.mutate(pickDifferences(initialCableFault, values), {
+        update.mutate(buildPatch(values), {
           onSuccess() {
             onSaved();
             goBack();
