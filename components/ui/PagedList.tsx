@@ -1,16 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/design/tokens';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 
+import { Button } from './Button';
 import { type LoadableQuery, QueryContent } from './QueryContent';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface PagedListProps<Item> {
   /** To show section headers, pass the query with its data replaced by header and item rows. */
-  query: LoadableQuery<readonly Item[]> & Partial<Pick<PagedQuery<Item>, 'loadMore' | 'isLoadingMore'>>;
+  query: LoadableQuery<readonly Item[]> &
+    Partial<Pick<PagedQuery<Item>, 'hasMore' | 'loadMore' | 'isLoadingMore'>>;
   renderItem: (item: Item) => ReactElement;
   getKey: (item: Item) => string;
   getItemType?: (item: Item) => string;
@@ -48,7 +50,17 @@ export function PagedList<Item>({
           contentContainerStyle={styles.content}
           ListHeaderComponent={header}
           ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
-          ListFooterComponent={query.isLoadingMore ? <ActivityIndicator aria-label="Loading more" /> : null}
+          ListFooterComponent={
+            // onEndReached does not fire again after a page that failed or was asked for during a refetch.
+            query.hasMore ? (
+              <Button
+                label="Show more"
+                variant="ghost"
+                isLoading={query.isLoadingMore}
+                onPress={() => query.loadMore?.()}
+              />
+            ) : null
+          }
         />
       )}
     </QueryContent>
