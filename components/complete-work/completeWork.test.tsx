@@ -70,7 +70,7 @@ test('submitting without an asset that has its own entry asks first', async () =
 
   await pressText('Submit work for 1 asset');
 
-  expect(await screen.findByText('Submit without A1?')).toBeOnTheScreen();
+  expect(await screen.findByText('Leave out the entry for A1?')).toBeOnTheScreen();
 });
 
 test("the ticket list leads to the draft of a ticket that is no longer the user's", async () => {

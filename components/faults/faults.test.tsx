@@ -55,6 +55,7 @@ describe('Report fault', () => {
     await pressText('Add note');
 
     await pressText('Undo report');
+    await pressText('Cancel fault');
 
     await waitFor(async () => expect(await listFaults(device, { status: 'cancelled' })).toHaveLength(1));
   });

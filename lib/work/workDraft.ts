@@ -72,9 +72,9 @@ export function getEntryKey(draft: Pick<WorkDraft, 'isSameForAll' | 'entries'>, 
   return !draft.isSameForAll && assetId in draft.entries ? assetId : SHARED_ENTRY_KEY;
 }
 
-/** The assets that have an entry of their own but are not among assetIds. */
-export function listOmittedEntryKeys({ entries, assetIds }: WorkDraft): string[] {
-  const submittedKeys = new Set([SHARED_ENTRY_KEY, ...assetIds]);
+/** The assets that have an entry of their own that a submission would not include. */
+export function listOmittedEntryKeys({ entries, assetIds, isSameForAll }: WorkDraft): string[] {
+  const submittedKeys = new Set([SHARED_ENTRY_KEY, ...(isSameForAll ? [] : assetIds)]);
   return Object.keys(entries).filter((entryKey) => !submittedKeys.has(entryKey));
 }
 

@@ -4,7 +4,6 @@ import Cable from 'lucide-react-native/icons/cable';
 import { AssetRow } from '@/components/assets/views/AssetRow';
 import { DetailMap } from '@/components/assets/views/DetailMap';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { type Detail, DetailGrid } from '@/components/ui/DetailGrid';
 import { PendingScreen } from '@/components/ui/PendingScreen';
 import { QueuedPill } from '@/components/ui/QueuedPill';
@@ -22,11 +21,11 @@ import { formatPriority } from '@/lib/tickets/ticketText';
 import { isFaultUnresolved } from '@/lib/writes/deriveAssetStatus';
 import type { Fault } from '@/types/api';
 
-import { useUndoReport } from '../data/useUndoReport';
 import { FaultActions } from './FaultActions';
 import { FaultNotes } from './FaultNotes';
 import { FaultStatusPill } from './FaultStatusPill';
 import { TicketReferenceRow } from './TicketReferenceRow';
+import { UndoReportButton } from './UndoReportButton';
 
 /** Why the screen was opened: a repeated report, or Add note after a report. */
 export type FaultPrompt = 'duplicate' | 'note';
@@ -42,7 +41,6 @@ export function FaultDetailScreen({ faultId, prompt, hasBackButton }: FaultDetai
   const { getFaultLabel } = useLookups();
   const canManageFaults = usePermission('manage_faults');
   const { user } = useSession();
-  const undoReport = useUndoReport();
   const queuedIds = useQueuedIds();
   const faultQuery = useFault(faultId);
   const fault = faultQuery.data;
@@ -52,17 +50,12 @@ export function FaultDetailScreen({ faultId, prompt, hasBackButton }: FaultDetai
 
   const isQueued = queuedIds.has(fault.id);
   const canManage = canManageFaults && isFaultUnresolved(fault) && !isQueued;
-  const canUndo = fault.status === 'open' && fault.raised_by === user.id;
+  const isOwnReport = fault.raised_by === user.id && fault.notes.every((note) => note.created_by === user.id);
+  const canUndo = fault.status === 'open' && isOwnReport;
   const actions = canManage ? (
     <FaultActions faults={[fault]} />
   ) : (
-    canUndo && (
-      <Button
-        label="Undo report"
-        variant="secondary"
-        onPress={() => undoReport(fault.id, fault.asset.reference)}
-      />
-    )
+    canUndo && <UndoReportButton fault={fault} />
   );
   return (
     <Screen

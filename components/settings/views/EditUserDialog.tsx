@@ -64,7 +64,7 @@ export function EditUserDialog({ user, onClose }: { user: User; onClose: () => v
             control={control}
             name="active"
             label="Active"
-            hint="Turning this off signs them out. Work waiting on their device is still sent."
+            hint="Turning this off signs them out. Work waiting on their device is still sent, unless you also reset their password."
           />
           <DeleteButton
             label="Remove from organisation"

@@ -33,7 +33,7 @@ export function SignInForm() {
   });
   const errorMessage = formState.errors.root?.message;
 
-  const submit = handleSubmit(async (credentials) => {
+  const submitForm = handleSubmit(async (credentials) => {
     try {
       await signIn(credentials);
     } catch (error) {
@@ -80,9 +80,9 @@ export function SignInForm() {
         label="Password"
         autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      <Button label="Sign in" isLoading={formState.isSubmitting} onPress={submit} />
+      <Button label="Sign in" isLoading={formState.isSubmitting} onPress={submitForm} />
       <Text variant="caption" color="tertiary" style={styles.help}>
         Forgotten your password? Your administrator can reset it.
       </Text>
