@@ -77,7 +77,12 @@ test('a ticket list that fails to load', async ({ page, capture }) => {
   await signInToDemo(page, 'supervisor');
   await page.route(
     (url) => url.href.split('?')[0] === `${getApiBaseUrl()}/tickets`,
-    async (route) => route.fulfill({ response: await route.fetch(), status: 500, json: {} }),
+    async (route) =>
+      route.fulfill({
+        response: await route.fetch(),
+        status: 500,
+        json: { code: 'internal_error', message: 'internal error' },
+      }),
   );
   await openTab(page, 'Tickets');
   await expect(page.getByText('This could not be loaded')).toBeVisible();
