@@ -70,6 +70,16 @@ test('the street of a neighbouring asset is offered once there is a position', a
   expect(screen.getByLabelText('Street')).toHaveDisplayValue('Parkway');
 });
 
+test('a feeder pillar is offered with its distance from the asset', async () => {
+  const type_id = addAssetType(device.state, { name: 'Pillar', is_feeder_pillar: true }).id;
+  await device.addAsset({ reference: 'FP-1', type_id, lat: 52.001 });
+  await openEditAsset();
+
+  await pressButton(/^Circuit:/);
+
+  expect(await screen.findByText('110 m')).toBeOnTheScreen();
+});
+
 test('saving names the position and the required fields that are missing', async () => {
   addField(device.state, column.type_id, { label: 'Height', kind: 'number', required: true });
   await openNewAsset();

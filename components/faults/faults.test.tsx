@@ -231,6 +231,23 @@ describe('Faults tab', () => {
     ).toEqual(['Power cut', 'Power cut']);
   });
 
+  describe('on a tablet', () => {
+    afterEach(resetWindowWidth);
+
+    test('the side pane lists the assets of the ticked faults', async () => {
+      const device = createTestDevice();
+      await addFault(device, { reference: '7001' });
+      await addFault(device, { reference: '7002' });
+      await renderApp({ device, role: 'supervisor', path: '/faults' });
+      await setWindowWidth(1194);
+      await pressText('Select');
+
+      await pressText(/^F-2 · /);
+
+      expect(screen.getByText(/^700\d$/)).toHaveTextContent('7002');
+    });
+  });
+
   test("a clerk reads the number of a fault's ticket", async () => {
     const device = createTestDevice();
     const fault = await addFault(device, { reference: '7001' });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addAssetType } from '@/dev/in-memory-api/state';
 import { pressLabel, selectOption } from '@/test/formActions';
 import { createTestDevice, pressText, renderApp, type TestDevice } from '@/test/renderApp';
+import { resetWindowWidth, setWindowWidth } from '@/test/windowSize';
 import type { ReportDefinition } from '@/types/api';
 
 async function exportPdf(device: TestDevice, buttonLabel = 'Export PDF') {
@@ -267,5 +268,23 @@ describe('report builder', () => {
     await pressText('Save report');
 
     expect(await screen.findByText('Export PDF')).toBeVisible();
+  });
+});
+
+describe('a table on a tablet', () => {
+  afterEach(resetWindowWidth);
+
+  test.each([
+    [300, 1],
+    [1100, 0],
+  ])('that is %d pt wide has %d hints about more columns', async (width, expectedCount) => {
+    await renderApp({ device: await createInventoryDevice(1), path: '/report/inventory_by_type' });
+    await setWindowWidth(1194);
+
+    fireEvent(await screen.findByLabelText('Sort by Assets'), 'layout', {
+      nativeEvent: { layout: { width } },
+    });
+
+    expect(screen.queryAllByText('Swipe for more columns')).toHaveLength(expectedCount);
   });
 });

@@ -158,6 +158,17 @@ describe('a ticket', () => {
     expect(await screen.findByText('T-1 assigned to Aino Lehtonen')).toBeOnTheScreen();
   });
 
+  test('keeps a toast above its two rows of buttons', async () => {
+    await openTicket('supervisor');
+    fireEvent(screen.getByText('Reassign'), 'layout', { nativeEvent: { layout: { height: 128 } } });
+
+    await pressText('Reassign');
+    await pressText('Aino Lehtonen');
+
+    await screen.findByText('T-1 assigned to Aino Lehtonen');
+    expect(screen.getByTestId('toast')).toHaveStyle({ marginBottom: 136 });
+  });
+
   test('tells its former assignee that it was reassigned', async () => {
     const { device, path } = await openTicket('operative');
 

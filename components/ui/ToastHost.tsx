@@ -39,7 +39,12 @@ export function ToastHost() {
   const ToneIcon = tone === 'success' ? CircleCheck : CircleAlert;
   const marginBottom = Math.max(MIN_CLEARANCE, ...footerHeights) + spacing.sm;
   return (
-    <Row role="status" gap="xs" style={[styles.toast, { marginBottom }, !actions && styles.passive]}>
+    <Row
+      role="status"
+      testID="toast"
+      gap="xs"
+      style={[styles.toast, { marginBottom }, !actions && styles.passive]}
+    >
       <View aria-hidden>
         <ToneIcon size={20} color={colorsByScheme.dark[tone].text} />
       </View>
