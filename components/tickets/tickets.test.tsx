@@ -58,6 +58,20 @@ describe('the list', () => {
     expect(screen.getByText('Later · 2')).toBeOnTheScreen();
   });
 
+  test('reports a server failure while the device is online', async () => {
+    const device = createTestDevice();
+    const { transport } = device.dependencies;
+    const fetch = (request) =>
+      new URL(request.url).pathname.endsWith('/tickets')
+        ? new Response('{}', { status: 500 })
+        : transport.fetch(request);
+    device.dependencies.transport = { ...transport, fetch };
+
+    await renderApp({ device, role: 'supervisor', path: '/tickets' });
+
+    expect(await screen.findByText('The server had a problem. Try again in a moment.')).toBeOnTheScreen();
+  });
+
   test('is searched by street', async () => {
     await renderApp({ ...(await createDeviceWithTickets()), role: 'supervisor', path: '/tickets' });
 

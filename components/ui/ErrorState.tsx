@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { describeError, type ErrorMessages } from '@/services/api/describeError';
 import { ConnectionError, hasErrorCode } from '@/services/api/errors';
 
@@ -16,8 +17,9 @@ interface ErrorStateProps {
 
 /** Takes the place of content that could not be loaded. */
 export function ErrorState({ error, onRetry, messages }: ErrorStateProps) {
+  const isOnline = useIsOnline();
   const retryButton = <Button label="Try again" variant="secondary" onPress={onRetry} />;
-  if (error instanceof ConnectionError) {
+  if (error instanceof ConnectionError && !isOnline) {
     return (
       <EmptyState
         icon={CloudOff}
@@ -37,7 +39,11 @@ export function ErrorState({ error, onRetry, messages }: ErrorStateProps) {
       icon={CircleAlert}
       tone="danger"
       title="This could not be loaded"
-      message={describeError(error, messages)}
+      message={
+        error instanceof ConnectionError
+          ? 'The server had a problem. Try again in a moment.'
+          : describeError(error, messages)
+      }
     >
       {retryButton}
     </EmptyState>

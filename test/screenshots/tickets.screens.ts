@@ -114,6 +114,7 @@ test('raising and completing a ticket', async ({ page, capture, organisation }) 
 
   await openTab(page, 'Tickets');
   await openTicketCard(page, /^Lamp out · 2 columns/);
+  await expect(page.getByText('Ticket T-1 raised')).toBeHidden();
   await pressButton(page, 'Complete work');
   await pressButton(page, 'Submit work for 2 assets');
   await expect(page.getByText('Say what work was done.')).toBeVisible();
