@@ -34,7 +34,7 @@ export function DetailGrid({ details, columnCount = 3 }: DetailGridProps) {
       return { flexGrow: 1 };
     }
     const width = `${Math.floor((1000 * columnSpan) / columnCount) / 10}%` as const;
-    return fontScale > MAX_FIXED_WIDTH_FONT_SCALE ? { minWidth: width } : { width };
+    return fontScale > MAX_FIXED_WIDTH_FONT_SCALE ? { minWidth: width, flexGrow: 1 } : { width };
   }
 
   return (
