@@ -9,7 +9,7 @@ import { getAssetTypeIcon } from './assetTypeIcon';
 
 interface AssetRowProps extends Partial<ListRowProps> {
   asset: AssetSummary;
-  /** The asset's unresolved faults, which are shown in place of "Faulty". */
+  /** The asset's unresolved faults, which are shown in place of its location description and "Faulty". */
   faultLabels?: string[];
 }
 
@@ -25,8 +25,7 @@ export function AssetRow({ asset, faultLabels = [], ...rowProps }: AssetRowProps
       subtitle={joinDetails(
         assetType?.name,
         asset.street,
-        asset.location_description,
-        faultLabels.join(', '),
+        faultLabels.join(', ') || asset.location_description,
         showsStatus && assetStatusLabels[asset.status],
       )}
       icon={isOk ? getAssetTypeIcon(assetType?.icon) : icon}
