@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -84,6 +85,8 @@ function OverviewSections({ asset }: { asset: Asset }) {
   const keyDetailCount = isTablet ? 6 : 3;
   const components = listActiveComponents(asset.components);
   const areComponentsFirst = isTablet && components.length <= MAX_COMPONENTS_ABOVE_HISTORY;
+  // A phone's sheet opens with what follows the history out of view, so that mounts after the first frame.
+  const showsLowerSections = useDeferredValue(true, isTablet);
   const componentSection = components.length > 0 && (
     <Section title="Components">
       {components.map((component) => (
@@ -101,17 +104,21 @@ function OverviewSections({ asset }: { asset: Asset }) {
       <Section title="History">
         <HistoryList entries={asset.history.slice(0, HISTORY_ENTRY_COUNT)} assetTypeId={asset.type_id} />
       </Section>
-      {!areComponentsFirst && componentSection}
-      {details.length > keyDetailCount && (
-        <Section title="More details">
-          <DetailGrid details={details.slice(keyDetailCount)} />
-        </Section>
+      {showsLowerSections && (
+        <>
+          {!areComponentsFirst && componentSection}
+          {details.length > keyDetailCount && (
+            <Section title="More details">
+              <DetailGrid details={details.slice(keyDetailCount)} />
+            </Section>
+          )}
+          <Button
+            label="Full record and history"
+            variant="secondary"
+            onPress={() => router.push(`/asset/${asset.id}`)}
+          />
+        </>
       )}
-      <Button
-        label="Full record and history"
-        variant="secondary"
-        onPress={() => router.push(`/asset/${asset.id}`)}
-      />
     </>
   );
 }
