@@ -1,3 +1,4 @@
+import { viewports } from '@/playwright.config';
 import { TEST_CENTRE } from '@/test/server/test-organisation';
 
 import { expect, signIn, test } from './fixtures';
@@ -50,6 +51,8 @@ test('a search result outside the street map opens its asset and leaves its mark
 test('a tap on the open asset does not expand the cluster beneath it', async ({ page, organisation }) => {
   const asset = await organisation.addAsset({ reference: 'C-1' });
   await organisation.addAsset({ reference: 'C-2', ...offsetPosition(asset, 30, 0) });
+  // Zooming out would move the marker under a phone's sheet.
+  await page.setViewportSize(viewports.landscape);
   await signIn(page, organisation.admin);
   await tapMarker(page, asset);
   await page.getByRole('heading', { name: 'C-1' }).waitFor();
