@@ -7,9 +7,10 @@ import type { LaunchOptions } from '@playwright/test';
 const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function getChromiumLaunchOptions(): LaunchOptions {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
     throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
