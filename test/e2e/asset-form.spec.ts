@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { TEST_CENTRE, type TestOrganisation } from '@/test/server/test-organisation';
 
-import { expect, openFromMore, signIn, test } from './fixtures';
+import { expect, openFromMore, openSignedIn, signIn, test } from './fixtures';
 import { getTextbox, pressButton, selectOption } from './form-actions';
 import { expectMarkerStatus, offsetPosition, tapMap } from './map-driver';
 
@@ -38,7 +38,7 @@ test('an admin of an empty organisation adds a type and an asset at the GPS posi
 });
 
 test('a Tree type holds a value of each of the five field kinds', async ({ page, organisation }) => {
-  await signIn(page, organisation.admin);
+  await openSignedIn(page, organisation.admin, '/more');
   await openFromMore(page, 'Settings');
   await pressButton(page, /^Asset types/);
   await pressButton(page, 'Add type');

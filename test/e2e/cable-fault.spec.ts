@@ -1,6 +1,6 @@
 import { TEST_CENTRE, type TestOrganisation } from '@/test/server/test-organisation';
 
-import { expect, openTab, signIn, test } from './fixtures';
+import { expect, openSignedIn, openTab, test } from './fixtures';
 import { expectMarkerStatus, offsetPosition, selectAround } from './map-driver';
 
 function addThreeColumns(organisation: TestOrganisation) {
@@ -13,8 +13,7 @@ function addThreeColumns(organisation: TestOrganisation) {
 
 test('a new cable fault shows its assets as faulty', async ({ page, organisation }) => {
   const assets = await addThreeColumns(organisation);
-  await signIn(page, await organisation.addUser('supervisor'));
-  await openTab(page, 'Faults');
+  await openSignedIn(page, await organisation.addUser('supervisor'), '/faults');
   await page.getByRole('radio', { name: 'Cable faults' }).click();
   await page.getByRole('button', { name: 'New cable fault' }).click();
 
@@ -38,8 +37,7 @@ test('closing a cable fault is refused with the number of its open ticket', asyn
   const { api } = organisation.admin;
   const cableFault = await api.post('/cable-faults', { body: { asset_ids } });
   await api.post('/tickets', { body: { asset_ids, grouping: 'grouped', cable_fault_id: cableFault.id } });
-  await signIn(page, await organisation.addUser('supervisor'));
-  await openTab(page, 'Faults');
+  await openSignedIn(page, await organisation.addUser('supervisor'), '/faults');
   await page.getByRole('button', { name: 'Cable fault · 3 assets' }).click();
 
   await page.getByRole('button', { name: 'Close cable fault' }).click();

@@ -1,16 +1,7 @@
-import type { Page } from '@playwright/test';
-
-import type { TestUser } from '@/test/server/test-organisation';
-
-import { expect, openFromMore, openTab, signIn, test } from './fixtures';
+import { expect, openFromMore, openSignedIn, signIn, test } from './fixtures';
 import { getTextbox, pressButton, selectOption } from './form-actions';
 import { expectMarkerStatus, tapMarker } from './map-driver';
 import { addFaultyColumn, choosePhoto, openTicketCard, yearOldLantern } from './ticket-actions';
-
-async function signInOnNewDevice(page: Page, user: TestUser) {
-  await page.evaluate(() => localStorage.clear());
-  await signIn(page, user);
-}
 
 test('completing work with a 40 W lantern updates the asset and its components', async ({
   page,
@@ -22,8 +13,7 @@ test('completing work with a 40 W lantern updates the asset and its components',
   await api.post('/tickets', {
     body: { asset_ids: [id], grouping: 'grouped', assignee_id: operative.user.id },
   });
-  await signIn(page, operative);
-  await openTab(page, 'Tickets');
+  await openSignedIn(page, operative, '/tickets');
   await openTicketCard(page, /^Lamp out P2 T-1/);
 
   await pressButton(page, 'Complete work');
@@ -73,8 +63,7 @@ test('a fault passes from clerk to supervisor, operative and administrator', asy
   });
 
   await test.step('a supervisor assigns a ticket', async () => {
-    await signInOnNewDevice(page, await organisation.addUser('supervisor'));
-    await openTab(page, 'Faults');
+    await openSignedIn(page, await organisation.addUser('supervisor'), '/faults');
     await pressButton(page, /^Lamp out/);
     await pressButton(page, 'Raise ticket');
     await selectOption(page, 'Assign to', 'Crew 1');
@@ -83,8 +72,7 @@ test('a fault passes from clerk to supervisor, operative and administrator', asy
   });
 
   await test.step('an operative completes it with a photo', async () => {
-    await signInOnNewDevice(page, operative);
-    await openTab(page, 'Tickets');
+    await openSignedIn(page, operative, '/tickets');
     await openTicketCard(page, /^Lamp out P2 T-1/);
     await pressButton(page, 'Complete work');
     await page.getByRole('checkbox', { name: 'Lantern replaced' }).click();
@@ -96,7 +84,7 @@ test('a fault passes from clerk to supervisor, operative and administrator', asy
   });
 
   await test.step('an administrator recovers the claim', async () => {
-    await signInOnNewDevice(page, organisation.admin);
+    await openSignedIn(page, organisation.admin, '/more');
     await openFromMore(page, 'Guarantee claims');
     await pressButton(page, /^Brightway Flagged/);
     await pressButton(page, 'Accept');

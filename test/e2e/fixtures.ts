@@ -1,7 +1,10 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { getDatabaseUrl } from '@/dev/runner/server';
+import { createMemoryKeyValueStore } from '@/test/memoryStores';
 import { createTestOrganisation, type TestOrganisation } from '@/test/server/test-organisation';
+import { storeSession } from '@/test/storeSession';
+import type { Session } from '@/types/api';
 
 export { expect };
 
@@ -34,6 +37,19 @@ export async function signIn(page: Page, credentials: { email: string; password:
   await page.goto('/sign-in');
   await submitSignIn(page, credentials);
   await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+}
+
+/** Opens path on a device that holds only session. Unlike signIn, it does not load the map, which is slow. */
+export async function openSignedIn(page: Page, session: Session, path: string) {
+  const store = createMemoryKeyValueStore();
+  await storeSession({ keyValueStore: store, secureStore: store }, getApiBaseUrl(), session);
+  const localStorage = [...store.values].map(([name, value]) => ({ name, value }));
+  // An app that is still running would write to the new storage.
+  await page.goto('about:blank');
+  await page
+    .context()
+    .setStorageState({ cookies: [], origins: [{ origin: process.env.PREVIEW_URL!, localStorage }] });
+  await page.goto(path);
 }
 
 export async function openTab(page: Page, name: string) {

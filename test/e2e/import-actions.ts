@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 
+import { chooseFile } from './file-actions';
 import { pressButton } from './form-actions';
 
 export async function chooseCsvFile(page: Page, lines: string[], name = 'lights.csv') {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /Choose a(nother)? file/);
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n')) });
+  await chooseFile(page, /Choose a(nother)? file/, {
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  });
 }
 
 export async function previewCsvFile(page: Page, lines: string[]) {

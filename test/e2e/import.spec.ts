@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
-import { expect, openFromMore, signIn, test } from './fixtures';
+import { downloadExport } from './file-actions';
+import { expect, openFromMore, openSignedIn, signIn, test } from './fixtures';
 import { getTextbox, pressButton } from './form-actions';
 import { previewCsvFile } from './import-actions';
 import { tapMarker } from './map-driver';
@@ -35,16 +34,14 @@ test('a new organisation gets from its spreadsheet to its lights on the map', as
 
 test('the failed rows of an import are exported with their reasons', async ({ page, organisation }) => {
   await organisation.getColumnType();
-  await signIn(page, await organisation.addUser('supervisor'));
-  await openFromMore(page, 'Import');
+  await openSignedIn(page, await organisation.addUser('supervisor'), '/import');
   await previewCsvFile(page, [HEADER, '017;Mikonkatu;60,1712;24,9452;70', '018;Töölönkatu;0;0;70']);
   await pressButton(page, 'Import 1 asset, skip 1 row');
   await expect(page.getByText('1 asset imported')).toBeVisible();
 
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Export failed rows');
+  const csv = await downloadExport(page, 'Export failed rows');
 
-  expect(await readFile(await (await download).path(), 'utf8')).toBe(
+  expect(csv).toBe(
     '\ufeffOriginal row,Import problem,Asset ID,Road,Latitude,Longitude,Wattage\r\n' +
       '3,"The position is 0, 0.",018,Töölönkatu,0,0,70\r\n',
   );

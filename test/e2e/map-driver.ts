@@ -5,6 +5,8 @@ import type { Viewport } from '@/map-page/messages';
 import { buildLoopAround, projectToScreen } from '@/test/map/screenGeometry';
 import type { AssetStatus, Position } from '@/types/api';
 
+import { countPixelsOfColor, readPixels } from './pixels';
+
 export { offsetPosition } from '@/test/map/screenGeometry';
 
 /** The side of the square around a position in which a marker's colour is looked for. */
@@ -47,28 +49,14 @@ async function projectToPage(page: Page, positions: Position[]) {
     .map(({ x, y }) => ({ x: frameBox.x + x, y: frameBox.y + y }));
 }
 
-/** Returns each pixel of png as RRGGBBAA. Bytes travel as text, because Playwright serialises arrays slowly. */
-async function decodePixelColors(page: Page, png: Buffer): Promise<string[]> {
-  const pixelsJson = await page.evaluate(async (pngJson) => {
-    const image = await createImageBitmap(new Blob([new Uint8Array(JSON.parse(pngJson))]));
-    const context = new OffscreenCanvas(image.width, image.height).getContext('2d')!;
-    context.drawImage(image, 0, 0);
-    return JSON.stringify([...context.getImageData(0, 0, image.width, image.height).data]);
-  }, JSON.stringify([...png]));
-  return Buffer.from(JSON.parse(pixelsJson)).toString('hex').toUpperCase().match(/.{8}/g)!;
-}
-
 /** The status whose colour is on the screen at position, or undefined where no marker is drawn or it is dimmed. */
 async function readMarkerStatus(page: Page, position: Position): Promise<AssetStatus | undefined> {
   const [{ x, y }] = await projectToPage(page, [position]);
   const clip = { x: x - SAMPLE_SIZE / 2, y: y - SAMPLE_SIZE / 2, width: SAMPLE_SIZE, height: SAMPLE_SIZE };
-  const pixelColors = await decodePixelColors(page, await page.screenshot({ clip, caret: 'initial' }));
+  const pixels = await readPixels(page, clip);
 
   const [mostFrequent] = statusColors
-    .map(({ status, color }) => ({
-      status,
-      count: pixelColors.filter((rgba) => `#${rgba}`.startsWith(color)).length,
-    }))
+    .map(({ status, color }) => ({ status, count: countPixelsOfColor(pixels, color) }))
     .sort((first, second) => second.count - first.count);
   return mostFrequent.count > 0 ? mostFrequent.status : undefined;
 }
@@ -118,16 +106,22 @@ export async function selectAround(page: Page, assets: Position[], marginMetres?
   await page.mouse.up();
 }
 
-/** Zooms with the keyboard, in for a positive levelCount and out for a negative one. */
+async function moveMapWithKey(page: Page, key: string) {
+  const canvas = getMapFrame(page).contentFrame().locator('canvas');
+  const previousViewport = await getViewport(page);
+  await canvas.press(key);
+  await expect.poll(() => getViewport(page)).not.toEqual(previousViewport);
+  await waitForMap(page);
+  await canvas.blur();
+}
+
+/** Zooms in for a positive levelCount and out for a negative one. */
 export async function zoomMap(page: Page, levelCount: number) {
   for (let level = 0; level < Math.abs(levelCount); level++) {
-    const { zoom } = await getViewport(page);
-    await getMapFrame(page)
-      .contentFrame()
-      .locator('canvas')
-      .press(levelCount > 0 ? '=' : '-');
-    await expect.poll(async () => (await getViewport(page)).zoom).not.toBe(zoom);
-    await waitForMap(page);
+    await moveMapWithKey(page, levelCount > 0 ? '=' : '-');
   }
-  await getMapFrame(page).contentFrame().locator('canvas').blur();
+}
+
+export function panMapSouth(page: Page) {
+  return moveMapWithKey(page, 'ArrowDown');
 }

@@ -1,11 +1,13 @@
 import { viewports } from '@/playwright.config';
 import { TEST_CENTRE } from '@/test/server/test-organisation';
 
-import { expect, signIn, test } from './fixtures';
+import { chooseFile } from './file-actions';
+import { expect, openSignedIn, signIn, test } from './fixtures';
 import {
   expectMarkerStatus,
   getViewport,
   offsetPosition,
+  panMapSouth,
   tapMarker,
   waitForMap,
   zoomMap,
@@ -57,6 +59,8 @@ test('a tap on the open asset does not expand the cluster beneath it', async ({ 
   await tapMarker(page, asset);
   await page.getByRole('heading', { name: 'C-1' }).waitFor();
   await zoomMap(page, -2);
+  // On a phone, zooming out moves the marker to the edge of the sheet.
+  await panMapSouth(page);
 
   await tapMarker(page, asset);
 
@@ -69,12 +73,9 @@ test('an uploaded map is downloaded once and kept across a restart', async ({ pa
   page.on('request', (request) => {
     downloadCount += Number(request.method() === 'GET' && request.url().endsWith('/tile-archive'));
   });
-  await signIn(page, organisation.admin);
-  await page.goto('/settings/offline-map');
+  await openSignedIn(page, organisation.admin, '/settings/offline-map');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Upload a map' }).click();
-  await (await fileChooser).setFiles('assets/map/default-area.pmtiles');
+  await chooseFile(page, 'Upload a map', 'assets/map/default-area.pmtiles');
   await expect(page.getByText('Downloaded', { exact: true })).toBeVisible();
   await page.reload();
   await expect(page.getByText('Downloaded', { exact: true })).toBeVisible();

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { installApiSwitch, waitUntilCached } from './api-switch';
-import { expect, openTab, signIn, test } from './fixtures';
+import { chooseFile } from './file-actions';
+import { expect, openSignedIn, signIn, test } from './fixtures';
 import { getTextbox, pressButton } from './form-actions';
 import { expectMarkerStatus, tapMarker } from './map-driver';
 
@@ -22,8 +21,7 @@ test('work completed offline shows as queued, survives a reload and syncs once',
   });
   const ticketCard = page.getByRole('button', { name: /T-1 · 7001/ });
   const setApiReachable = await installApiSwitch(page);
-  await signIn(page, operative);
-  await openTab(page, 'Tickets');
+  await openSignedIn(page, operative, '/tickets');
   await ticketCard.waitFor();
   await waitUntilCached(page, asset.id);
   await setApiReachable(false);
@@ -33,11 +31,7 @@ test('work completed offline shows as queued, survives a reload and syncs once',
   await pressButton(page, 'Complete work');
   await pressButton(page, 'Replace Lantern');
   await getTextbox(page, 'Wattage').fill('40');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose photos'),
-  ]);
-  await fileChooser.setFiles('assets/images/icon.png');
+  await chooseFile(page, 'Choose photos', 'assets/images/icon.png');
   await page.getByText('Photos · 1 of 5').waitFor();
   await pressButton(page, 'Submit work');
   await page.getByRole('button', { name: 'Submit work' }).waitFor({ state: 'hidden' });
@@ -83,9 +77,7 @@ test('a fault from another device recolours the marker without panning', async (
   await signIn(page, await organisation.addUser('operative'));
   await expectMarkerStatus(page, asset, 'ok');
 
-  await organisation.admin.api.post('/faults', {
-    body: { device_created_id: randomUUID(), asset_id: asset.id },
-  });
+  await organisation.reportFault(asset.id);
 
   await expectMarkerStatus(page, asset, 'faulty');
 });

@@ -1,13 +1,7 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 import { extractText } from 'unpdf';
 
-export async function downloadExport(page: Page, buttonName: string): Promise<string> {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
-  return readFile(await (await download).path(), 'utf8');
-}
+import { downloadExport } from './file-actions';
 
 /** Presses Export PDF and prints the HTML that the app gives the printer. */
 export async function printReport(page: Page): Promise<Buffer> {

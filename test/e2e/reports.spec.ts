@@ -4,13 +4,13 @@ import type { Page } from '@playwright/test';
 
 import type { TestOrganisation } from '@/test/server/test-organisation';
 
-import { expect, openTab, signIn, test } from './fixtures';
+import { downloadExport } from './file-actions';
+import { expect, openSignedIn, test } from './fixtures';
 import { selectOption } from './form-actions';
-import { downloadExport, printReport, readPdfPages } from './report-driver';
+import { printReport, readPdfPages } from './report-driver';
 
 async function openReport(page: Page, organisation: TestOrganisation, name: RegExp) {
-  await signIn(page, organisation.admin);
-  await openTab(page, 'Reports');
+  await openSignedIn(page, organisation.admin, '/reports');
   await page.getByRole('button', { name }).last().click();
 }
 
@@ -30,7 +30,7 @@ test('a report of faults grouped by type exports a PDF with the count of each ty
   const bollard = await api.post('/asset-types', { body: { name: 'Bollard' } });
   for (const [index, type] of [column, column, column, bollard].entries()) {
     const asset = await organisation.addAsset({ reference: `A${index}`, type_id: type.id });
-    await api.post('/faults', { body: { device_created_id: randomUUID(), asset_id: asset.id } });
+    await organisation.reportFault(asset.id);
   }
   await openReport(page, organisation, /^New report/);
 

@@ -1,10 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { viewports } from '@/playwright.config';
 import { TEST_CENTRE, type TestOrganisation } from '@/test/server/test-organisation';
 
+import { downloadExport } from './file-actions';
 import { expect, signIn, test } from './fixtures';
 import { expectMarkerStatus, offsetPosition, selectAround, tapMap } from './map-driver';
 
@@ -27,10 +26,8 @@ async function selectFourOfTen(page: Page, organisation: TestOrganisation) {
 test('a loop around 4 of 10 assets selects and exports those 4', async ({ page, organisation }) => {
   await selectFourOfTen(page, organisation);
 
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export list' }).click();
+  const csv = await downloadExport(page, 'Export list');
 
-  const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv.match(/C-\d+/g)).toEqual(['C-1', 'C-2', 'C-3', 'C-4']);
 });
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 import { subYears } from 'date-fns';
 
@@ -7,7 +5,7 @@ import { toIsoDate } from '@/lib/format/dates';
 import type { TestOrganisation } from '@/test/server/test-organisation';
 import type { CreateAssetRequest } from '@/types/api';
 
-import { pressButton } from './form-actions';
+import { chooseFile } from './file-actions';
 
 export const yearOldLantern = {
   kind: 'LED lantern',
@@ -23,9 +21,7 @@ export async function addFaultyColumn(
   fields: Partial<CreateAssetRequest> = {},
 ) {
   const asset = await organisation.addAsset({ reference: '7001', components: [yearOldLantern], ...fields });
-  await organisation.admin.api.post('/faults', {
-    body: { device_created_id: randomUUID(), asset_id: asset.id },
-  });
+  await organisation.reportFault(asset.id);
   return asset;
 }
 
@@ -47,11 +43,7 @@ export async function choosePhoto(page: Page) {
     context.fillRect(1400, 520, 520, 120);
     return canvas.toDataURL('image/jpeg');
   });
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose photos'),
-  ]);
-  await fileChooser.setFiles({
+  await chooseFile(page, 'Choose photos', {
     name: 'lamp.jpg',
     mimeType: 'image/jpeg',
     buffer: Buffer.from(dataUrl.split(',')[1], 'base64'),

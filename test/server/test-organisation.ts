@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { runServerProgram } from '@/dev/runner/server';
 import { type ApiClient, createApiClient } from '@/services/api/apiClient';
-import type { Asset, AssetType, CreateAssetRequest, Role, User } from '@/types/api';
+import type { Asset, AssetType, CreateAssetRequest, FaultDetail, Role, Session } from '@/types/api';
 
 import { nodeTransport } from './node-transport';
 
@@ -11,11 +11,9 @@ export const TEST_PASSWORD = 'correct horse battery';
 /** Inside the bundled map. */
 export const TEST_CENTRE = { lat: 60.171, lng: 24.9443 };
 
-export interface TestUser {
-  user: User;
+export interface TestUser extends Session {
   email: string;
   password: string;
-  token: string;
   api: ApiClient;
 }
 
@@ -26,13 +24,15 @@ export interface TestOrganisation {
   getColumnType: () => Promise<AssetType>;
   /** Adds an asset, by default a Column at TEST_CENTRE. */
   addAsset: (asset: Partial<CreateAssetRequest> & { reference: string }) => Promise<Asset>;
+  /** Reports the default fault of the asset's type, as the administrator. */
+  reportFault: (assetId: string) => Promise<FaultDetail>;
 }
 
 export async function signInToApi(baseUrl: string, email: string, password: string): Promise<TestUser> {
   const createClient = (token?: string) =>
     createApiClient({ baseUrl, transport: nodeTransport, getToken: () => token });
-  const { user, token } = await createClient().post('/auth/login', { body: { email, password } });
-  return { user, email, password, token, api: createClient(token) };
+  const session = await createClient().post('/auth/login', { body: { email, password } });
+  return { ...session, email, password, api: createClient(session.token) };
 }
 
 /** Creates an organisation in Europe/London through the command line, as an operator would. */
@@ -82,5 +82,7 @@ export async function createTestOrganisation(server: {
         body: { street: 'High Street', ...TEST_CENTRE, ...asset, type_id: typeId },
       });
     },
+    reportFault: (assetId) =>
+      admin.api.post('/faults', { body: { device_created_id: randomUUID(), asset_id: assetId } }),
   };
 }
