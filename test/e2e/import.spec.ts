@@ -42,7 +42,7 @@ test('the failed rows of an import are exported with their reasons', async ({ pa
   const csv = await downloadExport(page, 'Export failed rows');
 
   expect(csv).toBe(
-    '\ufeffOriginal row,Import problem,Asset ID,Road,Latitude,Longitude,Wattage\r\n' +
-      '3,"The position is 0, 0.",018,Töölönkatu,0,0,70\r\n',
+    '\ufeffOriginal row;Import problem;Asset ID;Road;Latitude;Longitude;Wattage\r\n' +
+      '3;The position is 0, 0.;018;Töölönkatu;0;0;70\r\n',
   );
 });
