@@ -8,7 +8,7 @@ import type { DatePickerProps, Dependencies } from '@/services/dependencies';
 import { createTestMap } from './map/createTestMap';
 import { createMemoryFileStore, createMemoryKeyValueStore } from './memoryStores';
 
-/** A test picks a date with fireEvent.changeText on the input labelled "Date". */
+/** A test picks a date by entering it in the input labelled "Date". */
 function TestDatePicker({ onPick }: DatePickerProps) {
   return <TextInput aria-label="Date" onChangeText={onPick} />;
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -45,6 +47,12 @@ export function createTestDevice(state: ApiState = createState()) {
         type_id: asset.type_id ?? getColumnType().id,
       };
       return createInMemoryClient(state, 'admin').post('/assets', { body });
+    },
+    /** Reports a fault as the clerk. Without code, it is the default fault of the asset's type. */
+    reportFault(assetId: string, { code, note }: { code?: string; note?: string } = {}) {
+      const fault_code_id = state.fault_codes.find((faultCode) => faultCode.code === code)?.id;
+      const body = { device_created_id: randomUUID(), asset_id: assetId, fault_code_id, note };
+      return createInMemoryClient(state, 'clerk').post('/faults', { body });
     },
     async setOnline(nextIsOnline: boolean) {
       isOnline = nextIsOnline;

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '@/test/formActions';
@@ -24,10 +22,7 @@ test('a ticketed asset leads a supervisor to its ticket', async () => {
 
 test('a ticketed asset with a new fault offers Raise ticket', async () => {
   const { device, assetId, path } = await createTicketedColumn();
-  const fault_code_id = device.state.fault_codes.find(({ code }) => code === 'DOOR').id;
-  await device
-    .getApi('clerk')
-    .post('/faults', { body: { device_created_id: randomUUID(), asset_id: assetId, fault_code_id } });
+  await device.reportFault(assetId, { code: 'DOOR' });
 
   await renderApp({ device, role: 'supervisor', path });
 

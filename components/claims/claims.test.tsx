@@ -1,26 +1,16 @@
-import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
 
-import { fireEvent, screen } from '@testing-library/react-native';
-import { subMonths } from 'date-fns';
-
-import { toIsoDate } from '@/lib/format/dates';
+import { buildGuaranteedLantern } from '@/test/buildGuaranteedLantern';
+import { enterText } from '@/test/formActions';
 import { createTestDevice, pressText, renderApp } from '@/test/renderApp';
 
 /** A device whose organisation has two flagged claims on one lantern. */
 async function createDeviceWithClaims() {
   const device = createTestDevice();
   const api = device.getApi('admin');
-  const lantern = {
-    kind: 'Lantern',
-    supplier: 'Brightway',
-    installed_on: toIsoDate(subMonths(new Date(), 6)),
-    guarantee_months: 24,
-  };
-  const asset = await device.addAsset({ reference: '7001', components: [lantern] });
-  for (const faultCode of device.state.fault_codes.slice(0, 2)) {
-    await api.post('/faults', {
-      body: { device_created_id: randomUUID(), asset_id: asset.id, fault_code_id: faultCode.id },
-    });
+  const asset = await device.addAsset({ reference: '7001', components: [buildGuaranteedLantern()] });
+  for (const { code } of device.state.fault_codes.slice(0, 2)) {
+    await device.reportFault(asset.id, { code });
   }
   const { items: claims } = await api.get('/claims');
   return { device, api, claims };
@@ -62,7 +52,7 @@ test('an accepted claim is marked recovered with its amount', async () => {
   await renderApp({ device, path: `/claim/${claims[0].id}` });
   await pressText('Mark recovered');
 
-  fireEvent.changeText(screen.getByLabelText('Amount'), '1,250.50');
+  await enterText('Amount', '1,250.50');
   await pressText('Save amount');
 
   expect(await screen.findByText('£1,250.50 recovered')).toBeVisible();

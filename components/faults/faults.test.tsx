@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressLabel } from '@/test/formActions';
@@ -21,11 +19,8 @@ async function listFaults(device: TestDevice, query = {}) {
 }
 
 async function addFault(device: TestDevice, asset, code = 'OUT') {
-  const { id: asset_id } = await device.addAsset(asset);
-  const fault_code_id = device.state.fault_codes.find((faultCode) => faultCode.code === code).id;
-  return device
-    .getApi('clerk')
-    .post('/faults', { body: { device_created_id: randomUUID(), asset_id, fault_code_id } });
+  const { id } = await device.addAsset(asset);
+  return device.reportFault(id, { code });
 }
 
 describe('Report fault', () => {
@@ -62,7 +57,7 @@ describe('Report fault', () => {
 
   test('a rotation keeps the code picker and its note', async () => {
     await openColumn();
-    fireEvent.press(screen.getByLabelText('Choose another fault'));
+    await pressLabel('Choose another fault');
     fireEvent.changeText(await screen.findByLabelText(/^Note/), 'Door on the pavement');
 
     await setWindowWidth(1133);
@@ -75,7 +70,7 @@ describe('Report fault', () => {
     await pressText('Report fault');
     await pressText('Add note');
 
-    fireEvent.changeText(await screen.findByLabelText('Note'), 'Dark since Monday');
+    await enterText('Note', 'Dark since Monday');
     await pressText('Save note');
 
     await waitFor(async () =>
@@ -94,7 +89,7 @@ describe('Report fault', () => {
 
   test('the picked source applies to the next single tap', async () => {
     const { device } = await openColumn();
-    fireEvent.press(screen.getByLabelText('Choose another fault'));
+    await pressLabel('Choose another fault');
     await pressText('Inspection');
     await pressText('Flickering');
 
@@ -138,8 +133,8 @@ describe('Report fault', () => {
 
   test('closing the code picker with a typed note asks first', async () => {
     await openColumn('clerk');
-    fireEvent.press(screen.getByLabelText('Choose another fault'));
-    fireEvent.changeText(await screen.findByLabelText('Note'), 'Dark since Monday');
+    await pressLabel('Choose another fault');
+    await enterText('Note', 'Dark since Monday');
 
     fireEvent(screen.getByLabelText('What is wrong?'), 'requestClose');
 
@@ -164,7 +159,7 @@ describe('an offline report on an asset whose details are not cached', () => {
     await reportWithoutDetails();
     await pressText('Add note');
 
-    fireEvent.changeText(await screen.findByLabelText('Note'), 'Dark since Monday');
+    await enterText('Note', 'Dark since Monday');
     await pressText('Save note');
 
     expect(await screen.findByText('Dark since Monday')).toBeVisible();
@@ -208,7 +203,7 @@ describe('Faults tab', () => {
     await addFault(device, { reference: '7002', street: 'Parkway' });
     await renderApp({ device, role: 'clerk', path: '/faults' });
 
-    fireEvent.changeText(await screen.findByLabelText('Number, reference or street'), 'parkway');
+    await enterText('Number, reference or street', 'parkway');
 
     await waitFor(() => expect(screen.getByText(/^F-\d/)).toHaveTextContent('F-2 · 7002 · Parkway'));
   });
@@ -222,7 +217,7 @@ describe('Faults tab', () => {
     await pressText('Select 2');
     await pressText('Cancel faults');
 
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'Power cut');
+    await enterText('Reason', 'Power cut');
     await pressText('Cancel 2 faults');
 
     await screen.findByText('2 faults cancelled');
@@ -276,7 +271,7 @@ test("editing a cable fault keeps another user's change to a different field", a
   const { id } = await addCableFault(device);
   const adminApi = device.getApi('admin');
   await renderApp({ device, role: 'supervisor', path: `/cable-fault/edit/${id}` });
-  fireEvent.changeText(await screen.findByLabelText('Suspected section'), 'Outside 41');
+  await enterText('Suspected section', 'Outside 41');
   await adminApi.patch('/cable-faults/{id}', { path: { id }, body: { authority_ref: 'DNO-6000' } });
 
   await pressText('Save changes');

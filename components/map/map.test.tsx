@@ -20,8 +20,7 @@ async function createStreet() {
     await device.addAsset({ reference: 'C-2', ...offsetPosition(centre, 40, 0) }),
     await device.addAsset({ reference: 'T-1', type_id: treeType.id, ...offsetPosition(centre, 80, 0) }),
   ];
-  const body = { device_created_id: device.dependencies.createId(), asset_id: assets[1].id };
-  await device.getApi('clerk').post('/faults', { body });
+  await device.reportFault(assets[1].id);
   return { device, centre, assets };
 }
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addAssetType } from '@/dev/in-memory-api/state';
-import { pressLabel, selectOption } from '@/test/formActions';
+import { enterText, pressLabel, selectOption } from '@/test/formActions';
 import { createTestDevice, pressText, renderApp, type TestDevice } from '@/test/renderApp';
 import { resetWindowWidth, setWindowWidth } from '@/test/windowSize';
 import type { ReportDefinition } from '@/types/api';
@@ -55,10 +55,8 @@ describe('Reports tab', () => {
     await renderApp({ device, path: '/reports' });
     await screen.findByText('100%');
 
-    const [asset_id] = device.state.assets.keys();
-    await act(() =>
-      device.getApi('clerk').post('/faults', { body: { device_created_id: 'fault', asset_id } }),
-    );
+    const [assetId] = device.state.assets.keys();
+    await act(() => device.reportFault(assetId));
 
     expect(await screen.findByText('75%')).toBeVisible();
   });
@@ -93,9 +91,9 @@ describe('energy report', () => {
 
     await pressText('Custom');
     await pressLabel(/^From:/);
-    fireEvent.changeText(screen.getByLabelText('Date'), '2026-01-01');
+    await enterText('Date', '2026-01-01');
     await pressLabel(/^To:/);
-    fireEvent.changeText(screen.getByLabelText('Date'), '2026-03-14');
+    await enterText('Date', '2026-03-14');
 
     expect(await screen.findByText(/× 73 days ÷ 365/)).toBeVisible();
     expect(screen.getAllByText('114.8 kWh')[0]).toBeVisible();
@@ -161,7 +159,7 @@ describe('report view', () => {
     const guarantee = { installed_on: '2026-01-01', guarantee_months: 600 };
     const components = ['Urbis', 'Lucy'].map((supplier) => ({ kind: 'Lantern', supplier, ...guarantee }));
     const { id } = await device.addAsset({ reference: 'C1', components });
-    await device.getApi('admin').post('/faults', { body: { device_created_id: 'fault', asset_id: id } });
+    await device.reportFault(id);
     await renderApp({ device, path: '/report/guarantee_claims' });
     await screen.findByText('Lucy');
 
@@ -200,12 +198,12 @@ describe('report builder', () => {
   test('builds columns last tested over six years ago, by street', async () => {
     await renderApp({ device: await createTestedColumnsDevice(), path: '/report/new' });
 
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'Tests overdue');
+    await enterText('Name', 'Tests overdue');
     await selectOption('Asset type', 'Column');
     await pressText('Add filter');
     await selectOption('Field', 'Last tested');
     await selectOption('Condition', 'is older than');
-    fireEvent.changeText(screen.getByLabelText('Number of years'), '6');
+    await enterText('Number of years', '6');
     await pressText('Apply filter');
     await selectOption('Group by', 'Street');
     await pressText('Save report');
@@ -227,7 +225,7 @@ describe('report builder', () => {
     await openSavedReport(createTestDevice(), { subject: 'faults' });
     await pressText('Duplicate');
 
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'audit');
+    await enterText('Name', 'audit');
     await pressText('Save report');
 
     expect(await screen.findByText('Another report already has this name.')).toBeVisible();

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { enterText } from '@/test/formActions';
 import { createTestDevice, launchApp, renderApp, submitSignIn } from '@/test/renderApp';
 
 test('a wrong password shows an error', async () => {
@@ -36,7 +37,7 @@ test('a build without a server address signs in at the typed host over HTTPS', a
   const fetchSpy = jest.spyOn(device.dependencies.transport, 'fetch');
   await launchApp(device);
 
-  fireEvent.changeText(await screen.findByLabelText('Server address'), ' lighting.example.test/ ');
+  await enterText('Server address', ' lighting.example.test/ ');
   await submitSignIn('clerk@lampwright.test');
 
   await screen.findByLabelText('More');

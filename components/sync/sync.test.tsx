@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { createInMemoryApi } from '@/dev/in-memory-api/createInMemoryApi';
 import type { FieldWrite } from '@/lib/writes/fieldWrite';
 import { openWriteQueue } from '@/services/write-queue/writeQueue';
+import { enterText } from '@/test/formActions';
 import { createTestDevice, openPath, renderApp, type TestDevice } from '@/test/renderApp';
 import { buildFaultReport, buildNewAsset } from '@/test/sync/writeBuilders';
 import type { Asset } from '@/types/api';
@@ -56,7 +57,7 @@ test('a taken reference can be corrected and sent', async () => {
   await screen.findByText('Another asset already has this reference.');
 
   await pressLastText('Change reference');
-  fireEvent.changeText(screen.getByLabelText('Reference'), 'LC-2');
+  await enterText('Reference', 'LC-2');
   await pressLastText('Save and retry');
 
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();

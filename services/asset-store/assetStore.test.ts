@@ -149,9 +149,7 @@ describe('pending writes', () => {
 
   test('an offline Undo of an acknowledged report restores the marker', async () => {
     const report = buildFaultReport(asset.id);
-    await (
-      await device.enqueueWrite(report)
-    ).result;
+    await device.sendWrite(report);
     device.setConnected(false);
 
     await device.enqueueWrite(buildFaultUndo(report.payload.id));
@@ -175,9 +173,7 @@ describe('pending writes', () => {
     await device.getServices().invalidateTopics('assets');
     await device.getAssetStore().loadView(buildView());
     await waitUntil(() => reply.isHeld);
-    await (
-      await device.enqueueWrite(buildFaultReport(asset.id))
-    ).result;
+    await device.sendWrite(buildFaultReport(asset.id));
 
     reply.release();
     await waitUntil(() => listReferences().length === 5);
@@ -186,9 +182,7 @@ describe('pending writes', () => {
   });
 
   test('an acknowledged report is cached by the time it leaves the queue', async () => {
-    await (
-      await device.enqueueWrite(buildFaultReport(asset.id))
-    ).result;
+    await device.sendWrite(buildFaultReport(asset.id));
 
     device.setConnected(false);
     await device.restart();
@@ -201,9 +195,7 @@ describe('pending writes', () => {
     const newAsset = buildNewAsset(asset, 'LC-1');
     const listener = recordChanges();
 
-    await (
-      await device.enqueueWrite(newAsset)
-    ).result;
+    await device.sendWrite(newAsset);
 
     expect(listener).toHaveBeenLastCalledWith({ upserted: [], removedIds: [newAsset.payload.id] });
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { startTemporaryServer } from '@/dev/runner/temporary-server';
+import { startTemporaryServer, type TemporaryServer } from '@/dev/runner/temporary-server';
 import { NO_FILTER } from '@/lib/selection/assetFilter';
 import { SelectionLimitError } from '@/lib/selection/selectionLimit';
 import { importPositions } from '@/test/map/importPositions';
@@ -33,13 +33,13 @@ function buildSpiral(turnCount: number) {
   );
 }
 
-let server: Awaited<ReturnType<typeof startTemporaryServer>>;
+let server: TemporaryServer;
 let organisation: TestOrganisation;
 let inventory: AssetSummary[];
 
 /** 2,000 assets within 300 m of the centre on each axis, and one more 1,000 m east. */
 beforeAll(async () => {
-  server = await startTemporaryServer([]);
+  server = await startTemporaryServer();
   organisation = await createTestOrganisation(server);
   const positions = [...fc.sample(buildPosition(300), { seed: SEED, numRuns: 2000 }), toPosition([1000, 0])];
   await importPositions(organisation, positions);

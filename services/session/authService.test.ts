@@ -60,9 +60,7 @@ test('a 401 for a token that a password change has replaced does not sign the us
 
   reply.release();
   await expect(requestWithOldToken).rejects.toThrow('401 invalid_token');
-  await (
-    await device.enqueueWrite(buildFaultReport(asset.id))
-  ).result;
+  await device.sendWrite(buildFaultReport(asset.id));
 
   expect(device.getSessionState().status).toBe('signedIn');
 });

@@ -64,9 +64,7 @@ test('a slow list does not bring back a completed ticket', async () => {
   const reply = device.delayNextReply('GET /tickets/own');
   const slowLoad = getTicketStore().loadOwnTickets();
   await waitUntil(() => reply.isHeld);
-  await (
-    await device.enqueueWrite(buildCompletion(ticket.id, asset.id))
-  ).result;
+  await device.sendWrite(buildCompletion(ticket.id, asset.id));
 
   reply.release();
   await slowLoad;

@@ -21,16 +21,15 @@ beforeEach(async () => {
   asset = await device.addAsset({ reference: 'LC-1' });
 });
 
-const sendWrite = async (write) => (await device.enqueueWrite(write)).result;
 const listServerFaults = () => device.state.assets.get(asset.id)!.unresolved_faults;
 const waitForRejection = () => waitUntil(() => device.listQueueItems().some(getRejection));
 
-test('an entry of another format version stays in storage and holds nothing up', async () => {
+test('an entry of another format version stays in storage and blocks no write', async () => {
   const key = `queue:${device.getSessionState().account!.user.id}:future`;
   await device.keyValueStore.setItem(key, '{"version":2}');
   await device.restart();
 
-  await sendWrite(buildFaultReport(asset.id));
+  await device.sendWrite(buildFaultReport(asset.id));
 
   expect(device.listQueueKeys()).toEqual([key]);
 });
@@ -45,20 +44,20 @@ describe('after the server has answered "already reported"', () => {
   let duplicateId: string;
 
   beforeEach(async () => {
-    await sendWrite(buildFaultReport(asset.id));
+    await device.sendWrite(buildFaultReport(asset.id));
     const duplicate = buildFaultReport(asset.id);
-    await sendWrite(duplicate);
+    await device.sendWrite(duplicate);
     duplicateId = duplicate.payload.id;
   });
 
   test('a note goes to the existing fault', async () => {
-    await sendWrite(buildFaultNote(duplicateId, 'Door hanging off'));
+    await device.sendWrite(buildFaultNote(duplicateId, 'Door hanging off'));
 
     expect(listServerFaults()).toMatchObject([{ notes: [{ text: 'Door hanging off' }] }]);
   });
 
   test('Undo leaves the existing fault open', async () => {
-    expect(await sendWrite(buildFaultUndo(duplicateId))).toMatchObject({ outcome: 'applied' });
+    expect(await device.sendWrite(buildFaultUndo(duplicateId))).toMatchObject({ outcome: 'applied' });
     expect(listServerFaults()).toMatchObject([{ status: 'open' }]);
   });
 });
@@ -67,7 +66,7 @@ describe('a rejected write', () => {
   beforeEach(async () => {
     const newAsset = buildNewAsset(asset, 'LC-1');
     const report = buildFaultReport(newAsset.payload.id);
-    await sendWrite(newAsset);
+    await device.sendWrite(newAsset);
     await device.enqueueWrite(report);
     await device.enqueueWrite(buildFaultNote(report.payload.id, 'Leaning'));
   });
@@ -88,7 +87,7 @@ describe('a rejected write', () => {
     expect([...device.state.assets.values()].map(({ status }) => status)).toEqual(['removed', 'faulty']);
   });
 
-  test('takes its dependents with it on Discard', async () => {
+  test('is deleted with its dependents on Discard', async () => {
     await device.getServices().queue.discardItem(device.listQueueItems()[0].id);
 
     expect(device.listQueueKeys()).toEqual([]);
@@ -98,7 +97,7 @@ describe('a rejected write', () => {
 describe('photos', () => {
   async function prepareCompletion(photoCount: number) {
     const ticket = { id: randomUUID(), asset_id: asset.id };
-    await sendWrite({ kind: 'create_own_ticket', payload: ticket });
+    await device.sendWrite({ kind: 'create_own_ticket', payload: ticket });
     const write = buildCompletion(ticket.id, asset.id);
     return { write, photos: await device.savePhotos(write.payload.work_records[0].id, photoCount) };
   }
@@ -118,6 +117,7 @@ describe('photos', () => {
 
     await device.enqueueWrite(write, photos);
     await waitForRejection();
+    await waitUntil(() => device.state.photoUrisById.size > 0);
 
     expect(getRejection(device.listQueueItems()[0])?.code).toBe('photo_missing');
     expect([...device.state.photoUrisById.keys()]).toEqual([photos[1].id]);
@@ -157,7 +157,7 @@ describe('photos', () => {
     await device.enqueueWrite(write, photos);
     await waitUntil(() => reply.isHeld);
 
-    const result = await sendWrite(buildFaultReport(asset.id));
+    const result = await device.sendWrite(buildFaultReport(asset.id));
     reply.release();
 
     expect(result.outcome).toBe('applied');

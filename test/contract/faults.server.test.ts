@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { subHours, subMonths } from 'date-fns';
+import { subHours } from 'date-fns';
 
-import { toIsoDate } from '@/lib/format/dates';
+import { buildGuaranteedLantern } from '@/test/buildGuaranteedLantern';
 
 import { buildRefusal, buildSyncItem, describeBackends } from './backends';
-
-const guaranteedLantern = {
-  kind: 'Lantern',
-  supplier: 'Brightway',
-  installed_on: toIsoDate(subMonths(new Date(), 6)),
-  guarantee_months: 24,
-};
 
 describeBackends((createOrganisation) => {
   test("a clerk's report is a public fault with the type's default code", async () => {
@@ -60,21 +53,23 @@ describeBackends((createOrganisation) => {
     expect(await reportFault(id)).toMatchObject({ number: 2, status: 'ticketed', ticket: { number: 1 } });
   });
 
-  test("a duplicate's queued note goes to the existing fault, and its Undo does nothing", async () => {
+  test.each([
+    ['note goes to the existing fault', 'add_fault_note', { note: 'Still dark' }, [{ text: 'Still dark' }]],
+    ['Undo leaves the existing fault open', 'cancel_fault', {}, []],
+  ])("a duplicate's queued %s", async (_name, kind, fields, expectedNotes) => {
     const { api, addAsset, reportFault } = await createOrganisation();
     const asset = await addAsset('A1');
     await reportFault(asset.id);
     const fault_id = randomUUID();
     const items = [
       buildSyncItem({ kind: 'create_fault', payload: { id: fault_id, asset_id: asset.id } }),
-      buildSyncItem({ kind: 'add_fault_note', payload: { fault_id, note: 'Still dark' } }),
-      buildSyncItem({ kind: 'cancel_fault', payload: { fault_id } }),
+      buildSyncItem({ kind, payload: { fault_id, ...fields } }),
     ];
 
     const { results, assets } = await api.post('/sync', { body: { items } });
 
-    expect(results.map((result) => result.outcome)).toEqual(['already_reported', 'applied', 'applied']);
-    expect(assets[0].unresolved_faults).toMatchObject([{ number: 1, notes: [{ text: 'Still dark' }] }]);
+    expect(results.map((result) => result.outcome)).toEqual(['already_reported', 'applied']);
+    expect(assets[0].unresolved_faults).toMatchObject([{ number: 1, notes: expectedNotes }]);
   });
 
   test('a repeated sync item returns its first result', async () => {
@@ -126,14 +121,14 @@ describeBackends((createOrganisation) => {
   test('a fault on a component under guarantee flags a claim', async () => {
     const { api, addAsset, reportFault } = await createOrganisation();
 
-    await reportFault((await addAsset('A1', { components: [guaranteedLantern] })).id);
+    await reportFault((await addAsset('A1', { components: [buildGuaranteedLantern()] })).id);
 
     expect((await api.get('/claims')).items).toMatchObject([{ status: 'flagged', supplier: 'Brightway' }]);
   });
 
   test('cancelling a fault deletes its flagged claim', async () => {
     const { api, addAsset, reportFault } = await createOrganisation();
-    const fault = await reportFault((await addAsset('A1', { components: [guaranteedLantern] })).id);
+    const fault = await reportFault((await addAsset('A1', { components: [buildGuaranteedLantern()] })).id);
 
     await api.post('/faults/cancel', { body: { fault_ids: [fault.id], reason: 'Wrong column' } });
 
@@ -142,7 +137,7 @@ describeBackends((createOrganisation) => {
 
   test('a claim can be recovered only after it is accepted', async () => {
     const { api, addAsset, reportFault } = await createOrganisation();
-    await reportFault((await addAsset('A1', { components: [guaranteedLantern] })).id);
+    await reportFault((await addAsset('A1', { components: [buildGuaranteedLantern()] })).id);
     const claim_ids = (await api.get('/claims')).items.map((claim) => claim.id);
     const recoverClaim = () =>
       api.post('/claims/decide', { body: { claim_ids, status: 'recovered', amount: '120.55' } });

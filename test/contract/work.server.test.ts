@@ -21,7 +21,8 @@ async function assignTicket(organisation: ContractOrganisation, references = ['A
   return {
     ticketId: id,
     asset: assets[0],
-    operative,
+    syncAction: (kind) =>
+      operative.api.post('/sync', { body: { items: [buildSyncItem({ kind, payload: { ticket_id: id } })] } }),
     completeWork: (fields = {}) =>
       operative.api.post('/tickets/{id}/complete', {
         path: { id },
@@ -33,17 +34,19 @@ async function assignTicket(organisation: ContractOrganisation, references = ['A
 }
 
 describeBackends((createOrganisation) => {
-  test('starting a ticket puts its asset in work, and "Not started" makes it faulty again', async () => {
-    const { ticketId, operative } = await assignTicket(await createOrganisation());
-    const syncAction = (kind) =>
-      operative.api.post('/sync', {
-        body: { items: [buildSyncItem({ kind, payload: { ticket_id: ticketId } })] },
-      });
+  test('starting a ticket puts its asset in work', async () => {
+    const { syncAction } = await assignTicket(await createOrganisation());
 
     expect(await syncAction('start_ticket')).toMatchObject({
       tickets: [{ status: 'in_progress' }],
       assets: [{ status: 'in_work' }],
     });
+  });
+
+  test('"Not started" makes the asset of a started ticket faulty again', async () => {
+    const { syncAction } = await assignTicket(await createOrganisation());
+    await syncAction('start_ticket');
+
     expect(await syncAction('unstart_ticket')).toMatchObject({
       tickets: [{ status: 'assigned' }],
       assets: [{ status: 'faulty' }],

@@ -48,13 +48,9 @@ test('Owner is set to Council on 50 selected assets, and undo restores the prior
   await expect(page.getByRole('heading', { name: '50 assets selected' })).toBeVisible();
 });
 
-test('Bulk update is hidden from an operative, and the server refuses their call', async ({
-  page,
-  organisation,
-}) => {
+test('Bulk update is hidden from an operative', async ({ page, organisation }) => {
   const asset = await organisation.addAsset({ reference: 'C-1' });
-  const operative = await organisation.addUser('operative');
-  await signIn(page, operative);
+  await signIn(page, await organisation.addUser('operative'));
 
   await selectAround(page, [asset], 40);
   await expect(page.getByRole('button', { name: /^Export list/ })).toBeVisible();
@@ -66,7 +62,12 @@ test('Bulk update is hidden from an operative, and the server refuses their call
 
   await page.goto('/bulk-update');
   await expect(page.getByText('Your role does not include this')).toBeVisible();
+});
 
+test("the server refuses an operative's bulk update", async ({ organisation }) => {
+  const asset = await organisation.addAsset({ reference: 'C-1' });
+  const operative = await organisation.addUser('operative');
   const body = { asset_ids: [asset.id], field_key: 'street', new_value: 'Low Road', preview_token: '' };
+
   await expect(operative.api.post('/bulk/apply', { body })).rejects.toMatchObject({ status: 403 });
 });

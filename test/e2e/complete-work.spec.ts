@@ -1,7 +1,7 @@
 import { expect, openFromMore, openSignedIn, signIn, test } from './fixtures';
 import { getTextbox, pressButton, selectOption } from './form-actions';
 import { expectMarkerStatus, tapMarker } from './map-driver';
-import { addFaultyColumn, choosePhoto, openTicketCard, yearOldLantern } from './ticket-actions';
+import { addFaultyColumn, choosePhoto, openTicketCard, guaranteedLantern } from './ticket-actions';
 
 test('completing work with a 40 W lantern updates the asset and its components', async ({
   page,
@@ -52,7 +52,7 @@ test('a fault passes from clerk to supervisor, operative and administrator', asy
 }) => {
   test.slow();
   const { api } = organisation.admin;
-  const asset = await organisation.addAsset({ reference: '7001', components: [yearOldLantern] });
+  const asset = await organisation.addAsset({ reference: '7001', components: [guaranteedLantern] });
   const operative = await organisation.addUser('operative', 'Crew 1');
 
   await test.step('a clerk reports it', async () => {

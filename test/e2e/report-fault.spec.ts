@@ -1,6 +1,4 @@
-import { subMonths } from 'date-fns';
-
-import { toIsoDate } from '@/lib/format/dates';
+import { buildGuaranteedLantern } from '@/test/buildGuaranteedLantern';
 
 import { expect, openFromMore, signIn, test } from './fixtures';
 import { expectMarkerStatus, tapMarker } from './map-driver';
@@ -36,13 +34,7 @@ test('a fault on a guaranteed component flags a claim that names the supplier', 
   page,
   organisation,
 }) => {
-  const lantern = {
-    kind: 'Lantern',
-    supplier: 'Brightway',
-    installed_on: toIsoDate(subMonths(new Date(), 6)),
-    guarantee_months: 24,
-  };
-  const asset = await organisation.addAsset({ reference: '7001', components: [lantern] });
+  const asset = await organisation.addAsset({ reference: '7001', components: [buildGuaranteedLantern()] });
   await signIn(page, organisation.admin);
   await tapMarker(page, asset);
 

@@ -1,26 +1,27 @@
 import type { Page } from '@playwright/test';
-import { subYears } from 'date-fns';
 
-import { toIsoDate } from '@/lib/format/dates';
+import { buildGuaranteedLantern } from '@/test/buildGuaranteedLantern';
 import type { TestOrganisation } from '@/test/server/test-organisation';
 import type { CreateAssetRequest } from '@/types/api';
 
 import { chooseFile } from './file-actions';
 
-export const yearOldLantern = {
+export const guaranteedLantern = {
+  ...buildGuaranteedLantern(),
   kind: 'LED lantern',
   make: 'Aurora',
   wattage_w: 70,
-  supplier: 'Brightway',
-  installed_on: toIsoDate(subYears(new Date(), 1)),
-  guarantee_months: 24,
 };
 
 export async function addFaultyColumn(
   organisation: TestOrganisation,
   fields: Partial<CreateAssetRequest> = {},
 ) {
-  const asset = await organisation.addAsset({ reference: '7001', components: [yearOldLantern], ...fields });
+  const asset = await organisation.addAsset({
+    reference: '7001',
+    components: [guaranteedLantern],
+    ...fields,
+  });
   await organisation.reportFault(asset.id);
   return asset;
 }

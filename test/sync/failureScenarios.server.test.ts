@@ -153,7 +153,7 @@ describe('a rejected write', () => {
     return newAsset;
   }
 
-  test('stays in the queue and holds back only the write that depends on it', async () => {
+  test('stays in the queue and blocks only the write that depends on it', async () => {
     await enqueueConflictingAsset();
 
     expect(device.listQueueItems()).toMatchObject([
@@ -247,9 +247,7 @@ describe('an expired token with a pending queue', () => {
   test('does not send the write as the next user', async () => {
     await device.getAuth().signIn(organisation.admin);
 
-    await (
-      await device.enqueueWrite(buildNewAsset(asset, randomUUID()))
-    ).result;
+    await device.sendWrite(buildNewAsset(asset, randomUUID()));
 
     expect(device.listQueueItems()).toEqual([]);
     expect(await fetchFaults()).toEqual([]);

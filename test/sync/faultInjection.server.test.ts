@@ -124,6 +124,7 @@ test(`1,000 writes from three failing devices are each applied exactly once (see
       }
       if (operation === 'POST /sync' && ++syncRequestCount === SERVER_KILL_REQUEST_NUMBER) {
         injectedFailures.add('server kill');
+        // The delay makes it likely that this request is being processed. No assertion depends on it.
         serverRestart = sleep(10).then(server.killAndRestart);
         return send();
       }
@@ -148,8 +149,8 @@ test(`1,000 writes from three failing devices are each applied exactly once (see
     });
   }
 
-  async function runShift(device: HeadlessDevice, deviceIndex: number) {
-    const getShiftRandom = createRandom(SEED + 1 + deviceIndex);
+  async function sendVisits(device: HeadlessDevice, deviceIndex: number) {
+    const getDeviceRandom = createRandom(SEED + 1 + deviceIndex);
     injectFailures(device, createRandom(SEED + 101 + deviceIndex));
     for (const writes of visits.filter((_, index) => index % DEVICE_COUNT === deviceIndex)) {
       for (const write of writes) {
@@ -159,8 +160,8 @@ test(`1,000 writes from three failing devices are each applied exactly once (see
             : [];
         await device.enqueueWrite(write, photos);
       }
-      await waitForQueueLength(device, getShiftRandom(30));
-      if (getShiftRandom(4) === 0) {
+      await waitForQueueLength(device, getDeviceRandom(30));
+      if (getDeviceRandom(4) === 0) {
         injectedFailures.add('app restart');
         await device.restart();
       }
@@ -173,7 +174,7 @@ test(`1,000 writes from three failing devices are each applied exactly once (see
     devices.push(await startHeadlessDevice(server.baseUrl, nodeTransport));
     await devices[index].getAuth().signIn(await organisation.addUser('operative'));
   }
-  await Promise.all(devices.map(runShift));
+  await Promise.all(devices.map(sendVisits));
   await serverRestart;
 
   const { items: summaries } = await api.get('/assets', { query: { limit: 200 } });

@@ -15,7 +15,7 @@ const ABNORMAL_CLOSE_CODE = 1006;
 const PHOTO_URI =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 
-/** Stands between the device and the server. operation reads like "POST /sync". */
+/** Wraps each request of the device. operation is a method and a path, such as "POST /sync". */
 export type Interceptor = (operation: string, send: () => Promise<Response>) => Promise<Response>;
 
 export type HeadlessDevice = Awaited<ReturnType<typeof startHeadlessDevice>>;
@@ -122,6 +122,11 @@ export async function startHeadlessDevice(baseUrl: string, serverTransport: Tran
   const getServices = () => auth.store.getState().services!;
   const listQueueKeys = () => [...keyValueStore.values.keys()].filter((key) => key.startsWith('queue:'));
 
+  function enqueueWrite(write: FieldWrite, photos?: PhotoInput[]) {
+    const { queue, assetStore, ticketStore } = getServices();
+    return queue.enqueueWrite(write, photos, findWriteSubject(write, assetStore, ticketStore));
+  }
+
   await launchApp();
   return {
     keyValueStore,
@@ -144,10 +149,9 @@ export async function startHeadlessDevice(baseUrl: string, serverTransport: Tran
       }
       connectivityListeners.forEach((listener) => listener(isConnected));
     },
-    enqueueWrite(write: FieldWrite, photos?: PhotoInput[]) {
-      const { queue, assetStore, ticketStore } = getServices();
-      return queue.enqueueWrite(write, photos, findWriteSubject(write, assetStore, ticketStore));
-    },
+    enqueueWrite,
+    /** Enqueues write and resolves to the server's result. */
+    sendWrite: async (write: FieldWrite) => (await enqueueWrite(write)).result,
     async savePhotos(workRecordId: string, photoCount: number): Promise<PhotoInput[]> {
       const photos = Array.from({ length: photoCount }, () => randomUUID()).map((id) => ({
         id,

@@ -50,7 +50,7 @@ export async function startInMemoryDevice() {
         [...device.keyValueStore.values.values()].filter((json) => json.includes(asset.id)).length;
       await waitUntil(() => countCopies() >= 2);
     },
-    /** Holds back the next reply to operation, which the server has already produced, until release is called. */
+    /** Delays the next reply to operation, which the server has already produced, until release is called. */
     delayNextReply(operation: string) {
       const reply = { isHeld: false, release: () => {} };
       device.setInterceptor(async (sentOperation, send) => {

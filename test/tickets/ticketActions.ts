@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { getUserWithRole } from '@/dev/in-memory-api/queries';
 import type { TestDevice } from '@/test/renderApp';
 import type { CreateAssetRequest, CreateTicketsRequest } from '@/types/api';
@@ -18,9 +16,7 @@ export async function addFaultyColumn(
     guarantee_months: 24,
   };
   const { id } = await device.addAsset({ reference, components: [lantern], ...fields });
-  await device
-    .getApi('clerk')
-    .post('/faults', { body: { device_created_id: randomUUID(), asset_id: id, note } });
+  await device.reportFault(id, { note });
   return id;
 }
 
