@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"bufio"
 	"net/http"
 
 	"lampwright/server/internal/readmodel"
@@ -20,10 +19,6 @@ func (response encodedListResponse) VisitSelectAssetsResponse(writer http.Respon
 
 func (response encodedListResponse) writeTo(writer http.ResponseWriter) error {
 	writer.Header().Set("Content-Type", "application/json")
-	// The gzip middleware drops a first write below minCompressedBytes when a longer one follows.
-	buffered := bufio.NewWriterSize(writer, minCompressedBytes)
-	if _, err := response.list.WriteTo(buffered); err != nil {
-		return err
-	}
-	return buffered.Flush()
+	_, err := response.list.WriteTo(writer)
+	return err
 }

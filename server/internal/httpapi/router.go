@@ -6,8 +6,9 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"lampwright/server/internal/apperror"
 )
@@ -27,7 +28,7 @@ func init() {
 }
 
 // NewRouter returns the HTTP handler of the API.
-func NewRouter(server *Server, options RouterOptions) (*gin.Engine, error) {
+func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 	operations, err := loadOperations()
 	if err != nil {
 		return nil, err
@@ -49,14 +50,7 @@ func NewRouter(server *Server, options RouterOptions) (*gin.Engine, error) {
 			MaxAge:       2 * time.Hour,
 		}))
 	}
-	router.Use(
-		gzip.Gzip(gzip.BestSpeed,
-			gzip.WithMinLength(minCompressedBytes),
-			gzip.WithExcludedPaths([]string{"/photos", "/tile-archive"})),
-		disableCaching,
-		writeErrorResponse,
-		recoverFromPanic,
-	)
+	router.Use(disableCaching, writeErrorResponse, recoverFromPanic)
 	router.NoRoute(func(c *gin.Context) {
 		abortWithError(c, apperror.New(http.StatusNotFound, "not_found", "no operation %s %s", c.Request.Method, c.Request.URL.Path))
 	})
@@ -69,7 +63,21 @@ func NewRouter(server *Server, options RouterOptions) (*gin.Engine, error) {
 	RegisterHandlersWithOptions(router.Group("", server.guardOperation(operations)), handler, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithInvalidRequest(c, err) },
 	})
-	return router, nil
+	return compressResponses(router)
+}
+
+// compressResponses avoids gin-contrib/gzip, which drops a short first write when a longer one follows.
+func compressResponses(handler http.Handler) (http.Handler, error) {
+	wrapHandler, err := gzhttp.NewWrapper(
+		gzhttp.MinSize(minCompressedBytes),
+		gzhttp.CompressionLevel(gzip.BestSpeed),
+		gzhttp.EnableZstd(false),
+		gzhttp.ContentTypes([]string{gin.MIMEJSON, "text/csv"}),
+	)
+	if err != nil {
+		return nil, err
+	}
+	return wrapHandler(handler), nil
 }
 
 // disableCaching keeps responses out of a device's HTTP cache, which sign-out does not clear. Photos override it.
