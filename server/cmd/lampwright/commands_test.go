@@ -28,7 +28,7 @@ func TestCreateOrganisationAddsAnAdminWithStarterCodesAndNoAssetTypes(t *testing
 
 	require.NoError(t, runCommand(t, "first password\r\n", "create-organisation", "--name", "Camden", "--admin-email", "Ann@camden.test", "--centre", "51.539, -0.143"))
 
-	session := apitest.Decode[api.Session](signIn(server, "ann@camden.test", "first password"))
+	session := apitest.Decode[api.Session](server.SignIn("ann@camden.test", "first password"))
 	assert.Equal(t, api.RoleAdmin, session.User.Role)
 	admin := server.NewAnonymousClient()
 	admin.Token = session.Token
@@ -69,7 +69,7 @@ func TestResetPasswordSetsThePasswordAndRevokesTokens(t *testing.T) {
 
 	require.NoError(t, runCommand(t, "second password\n", "reset-password", "--email", organisation.Admin.User.Email))
 
-	signIn(organisation, organisation.Admin.User.Email, "second password").RequireSuccess()
+	organisation.SignIn(organisation.Admin.User.Email, "second password").RequireSuccess()
 	organisation.Admin.Get("/lookups").RequireRefusal(http.StatusUnauthorized, "invalid_token")
 }
 

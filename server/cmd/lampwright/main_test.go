@@ -89,7 +89,3 @@ func newOrganisation(t *testing.T, process *serverProcess) *apitest.Organisation
 	organisation.Handler = process.handler
 	return organisation
 }
-
-func signIn(organisation *apitest.Organisation, email, password string) *apitest.Response {
-	return organisation.NewAnonymousClient().Post("/auth/login", api.SignInRequest{Email: email, Password: password})
-}

@@ -23,7 +23,7 @@ func TestProcessesThatStartTogetherMigrateAnEmptyDatabase(t *testing.T) {
 	processes := []*serverProcess{startServer(t, "DATABASE_URL="+databaseURL), startServer(t, "DATABASE_URL="+databaseURL)}
 
 	for _, process := range processes {
-		signIn(newOrganisation(t, process.waitUntilListening(t)), "nobody@example.test", "password").
+		newOrganisation(t, process.waitUntilListening(t)).SignIn("nobody@example.test", "password").
 			RequireRefusal(http.StatusUnauthorized, "invalid_credentials")
 	}
 }
@@ -56,12 +56,12 @@ func TestTwoProcessesBehaveAsOne(t *testing.T) {
 	t.Run("sign-in failures add up", func(t *testing.T) {
 		organisation := newOrganisation(t, first)
 		for range 10 {
-			signIn(organisation, organisation.Clerk.User.Email, "incorrect")
+			organisation.SignIn(organisation.Clerk.User.Email, "incorrect")
 		}
 
 		organisation.Handler = second.handler
 
-		signIn(organisation, organisation.Clerk.User.Email, apitest.Password).RequireRefusal(http.StatusTooManyRequests, "too_many_attempts")
+		organisation.SignIn(organisation.Clerk.User.Email, apitest.Password).RequireRefusal(http.StatusTooManyRequests, "too_many_attempts")
 	})
 
 	t.Run("a photo is served by the other process", func(t *testing.T) {

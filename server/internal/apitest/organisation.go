@@ -112,6 +112,12 @@ func (organisation *Organisation) NewAnonymousClient() *Client {
 	return &Client{organisation: organisation}
 }
 
+// SignIn posts the credentials without a token.
+func (organisation *Organisation) SignIn(email, password string) *Response {
+	organisation.t.Helper()
+	return organisation.NewAnonymousClient().Post("/auth/login", api.SignInRequest{Email: email, Password: password})
+}
+
 // Now returns the time on the server's clock, which moves only through SetTime and AdvanceTime.
 func (organisation *Organisation) Now() time.Time {
 	return *organisation.now.Load()

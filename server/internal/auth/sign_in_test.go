@@ -14,13 +14,9 @@ import (
 	"lampwright/server/internal/model"
 )
 
-func signIn(organisation *apitest.Organisation, email, password string) *apitest.Response {
-	return organisation.NewAnonymousClient().Post("/auth/login", api.SignInRequest{Email: email, Password: password})
-}
-
 func failSignIn(organisation *apitest.Organisation, email string, attemptCount int) {
 	for range attemptCount {
-		signIn(organisation, email, "incorrect").RequireRefusal(http.StatusUnauthorized, "invalid_credentials")
+		organisation.SignIn(email, "incorrect").RequireRefusal(http.StatusUnauthorized, "invalid_credentials")
 	}
 }
 
@@ -32,7 +28,7 @@ func updateClerk(t *testing.T, organisation *apitest.Organisation, columns map[s
 func TestSignInReturnsThePermissionsOfTheRole(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 
-	session := apitest.Decode[api.Session](signIn(organisation, organisation.Clerk.User.Email, apitest.Password))
+	session := apitest.Decode[api.Session](organisation.SignIn(organisation.Clerk.User.Email, apitest.Password))
 
 	assert.Equal(t, []api.Permission{"read_assets", "report_faults"}, session.Permissions)
 }
@@ -40,34 +36,34 @@ func TestSignInReturnsThePermissionsOfTheRole(t *testing.T) {
 func TestSignInIgnoresEmailCaseAndOuterSpaces(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 
-	signIn(organisation, " "+strings.ToUpper(organisation.Clerk.User.Email)+" ", apitest.Password).RequireSuccess()
+	organisation.SignIn(" "+strings.ToUpper(organisation.Clerk.User.Email)+" ", apitest.Password).RequireSuccess()
 }
 
 func TestSignInRefusesAnUnknownEmailLikeAWrongPassword(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 
-	signIn(organisation, "unknown@example.test", apitest.Password).RequireRefusal(http.StatusUnauthorized, "invalid_credentials")
+	organisation.SignIn("unknown@example.test", apitest.Password).RequireRefusal(http.StatusUnauthorized, "invalid_credentials")
 }
 
 func TestSignInRefusesAUserWithoutAnOrganisation(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	updateClerk(t, organisation, map[string]any{"deactivated_at": organisation.Now(), "removed_at": organisation.Now()})
 
-	signIn(organisation, organisation.Clerk.User.Email, apitest.Password).RequireRefusal(http.StatusForbidden, "no_organisation")
+	organisation.SignIn(organisation.Clerk.User.Email, apitest.Password).RequireRefusal(http.StatusForbidden, "no_organisation")
 }
 
 func TestSignInSucceedsAfterNineFailures(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	failSignIn(organisation, organisation.Clerk.User.Email, 9)
 
-	signIn(organisation, organisation.Clerk.User.Email, apitest.Password).RequireSuccess()
+	organisation.SignIn(organisation.Clerk.User.Email, apitest.Password).RequireSuccess()
 }
 
 func TestSignInIsRateLimitedAfterTenFailures(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	failSignIn(organisation, organisation.Clerk.User.Email, 10)
 
-	signIn(organisation, organisation.Clerk.User.Email, apitest.Password).RequireRefusal(http.StatusTooManyRequests, "too_many_attempts")
+	organisation.SignIn(organisation.Clerk.User.Email, apitest.Password).RequireRefusal(http.StatusTooManyRequests, "too_many_attempts")
 }
 
 func TestSignInRateLimitEndsAfterFifteenMinutes(t *testing.T) {
@@ -75,5 +71,5 @@ func TestSignInRateLimitEndsAfterFifteenMinutes(t *testing.T) {
 	failSignIn(organisation, organisation.Clerk.User.Email, 10)
 	organisation.AdvanceTime(15 * time.Minute)
 
-	signIn(organisation, organisation.Clerk.User.Email, apitest.Password).RequireSuccess()
+	organisation.SignIn(organisation.Clerk.User.Email, apitest.Password).RequireSuccess()
 }

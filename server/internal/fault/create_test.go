@@ -16,40 +16,40 @@ import (
 )
 
 func TestReportWithoutACodeUsesTheDefaultOfTheType(t *testing.T) {
-	fixture := newFixture(t)
+	f := newFixture(t)
 
-	fault := apitest.Decode[api.FaultDetail](fixture.postFault(fixture.Operative, api.CreateFaultRequest{}))
+	fault := apitest.Decode[api.FaultDetail](f.postFault(f.Operative, api.CreateFaultRequest{}))
 
-	assert.Equal(t, fixture.GetFaultCodeID("OUT"), fault.FaultCodeID)
+	assert.Equal(t, f.GetFaultCodeID("OUT"), fault.FaultCodeID)
 	assert.Equal(t, api.PriorityP2, fault.Priority)
 }
 
 func TestReportMakesTheAssetFaultyAndAppearsInItsHistory(t *testing.T) {
-	fixture := newFixture(t)
+	f := newFixture(t)
 
-	fault := fixture.Operative.CreateFault(fixture.assetID, "OUT")
+	fault := f.Operative.CreateFault(f.assetID, "OUT")
 
-	asset := fixture.Clerk.FetchAsset(fixture.assetID)
+	asset := f.Clerk.FetchAsset(f.assetID)
 	assert.Equal(t, api.AssetStatusFaulty, asset.Status)
 	assert.Equal(t, fault.ID, asset.UnresolvedFaults[0].ID)
 	assert.Equal(t, 1, asset.History[0].Fault.Number)
 }
 
 func TestClerksReportIsAlwaysPublic(t *testing.T) {
-	fixture := newFixture(t)
+	f := newFixture(t)
 
-	response := fixture.postFault(fixture.Clerk, api.CreateFaultRequest{Source: new(api.FaultSourceInspection)})
+	response := f.postFault(f.Clerk, api.CreateFaultRequest{Source: new(api.FaultSourceInspection)})
 
 	assert.Equal(t, api.FaultSourcePublic, apitest.Decode[api.FaultDetail](response).Source)
 }
 
 func TestRepeatWithin24HoursOfAnUnresolvedFaultIsAlreadyReported(t *testing.T) {
 	for _, status := range []api.FaultStatus{"open", "ticketed"} {
-		fixture := newFixture(t)
-		existingID := fixture.createFaultWithStatus(status)
-		fixture.AdvanceTime(24*time.Hour - time.Second)
+		f := newFixture(t)
+		existingID := f.createFaultWithStatus(status)
+		f.AdvanceTime(24*time.Hour - time.Second)
 
-		refusal := fixture.postFault(fixture.Clerk, api.CreateFaultRequest{}).RequireRefusal(http.StatusConflict, "already_reported")
+		refusal := f.postFault(f.Clerk, api.CreateFaultRequest{}).RequireRefusal(http.StatusConflict, "already_reported")
 
 		assert.Equal(t, existingID, *refusal.ExistingFaultID)
 	}
@@ -57,110 +57,110 @@ func TestRepeatWithin24HoursOfAnUnresolvedFaultIsAlreadyReported(t *testing.T) {
 
 func TestRepeatOfAResolvedFaultIsANewFault(t *testing.T) {
 	for _, status := range []api.FaultStatus{"fixed", "cancelled"} {
-		fixture := newFixture(t)
-		fixture.createFaultWithStatus(status)
+		f := newFixture(t)
+		f.createFaultWithStatus(status)
 
-		assert.Equal(t, 2, fixture.Clerk.CreateFault(fixture.assetID, "OUT").Number)
+		assert.Equal(t, 2, f.Clerk.CreateFault(f.assetID, "OUT").Number)
 	}
 }
 
 func TestRepeatAfter24HoursIsANewFault(t *testing.T) {
-	fixture := newFixture(t)
-	fixture.createFaultWithStatus("open")
-	fixture.AdvanceTime(24 * time.Hour)
+	f := newFixture(t)
+	f.createFaultWithStatus("open")
+	f.AdvanceTime(24 * time.Hour)
 
-	assert.Equal(t, 2, fixture.Clerk.CreateFault(fixture.assetID, "OUT").Number)
+	assert.Equal(t, 2, f.Clerk.CreateFault(f.assetID, "OUT").Number)
 }
 
 func TestOneRepairClearsAFaultAndItsRepeat(t *testing.T) {
-	fixture := newFixture(t)
-	fixture.createFaultWithStatus("ticketed")
-	fixture.AdvanceTime(25 * time.Hour)
-	repeat := fixture.Clerk.CreateFault(fixture.assetID, "OUT")
+	f := newFixture(t)
+	f.createFaultWithStatus("ticketed")
+	f.AdvanceTime(25 * time.Hour)
+	repeat := f.Clerk.CreateFault(f.assetID, "OUT")
 
-	fixture.completeTicket(repeat.Ticket.ID)
+	f.completeTicket(repeat.Ticket.ID)
 
-	assert.Equal(t, api.AssetStatusOk, fixture.Clerk.FetchAsset(fixture.assetID).Status)
+	assert.Equal(t, api.AssetStatusOk, f.Clerk.FetchAsset(f.assetID).Status)
 }
 
 func TestFaultWithAnotherCodeDoesNotJoinTheTicket(t *testing.T) {
-	fixture := newFixture(t)
-	fixture.createFaultWithStatus("ticketed")
+	f := newFixture(t)
+	f.createFaultWithStatus("ticketed")
 
-	assert.Equal(t, api.FaultStatusOpen, fixture.Clerk.CreateFault(fixture.assetID, "DOOR").Status)
+	assert.Equal(t, api.FaultStatusOpen, f.Clerk.CreateFault(f.assetID, "DOOR").Status)
 }
 
 func TestNoteOfARepeatedDuplicateIsAppendedOnce(t *testing.T) {
-	fixture := newFixture(t)
-	existingID := fixture.createFaultWithStatus("open")
-	request := api.CreateFaultRequest{DeviceCreatedID: uuid.New(), AssetID: fixture.assetID, Note: new("Out since Monday")}
+	f := newFixture(t)
+	existingID := f.createFaultWithStatus("open")
+	request := api.CreateFaultRequest{DeviceCreatedID: uuid.New(), AssetID: f.assetID, Note: new("Out since Monday")}
 
 	for range 2 {
-		fixture.Clerk.Post("/faults", request).RequireRefusal(http.StatusConflict, "already_reported")
+		f.Clerk.Post("/faults", request).RequireRefusal(http.StatusConflict, "already_reported")
 	}
 
-	notes := fixture.Clerk.FetchFault(existingID).Notes
+	notes := f.Clerk.FetchFault(existingID).Notes
 	require.Len(t, notes, 1)
 	assert.Equal(t, "Out since Monday", notes[0].Text)
-	assert.Equal(t, fixture.Clerk.User.ID, notes[0].CreatedBy)
+	assert.Equal(t, f.Clerk.User.ID, notes[0].CreatedBy)
 }
 
 func TestNoteOfADuplicateAppearsOnTheOperativesTicket(t *testing.T) {
-	fixture := newFixture(t)
-	fixture.createFaultWithStatus("open")
-	ticketID := fixture.raiseTicket()
+	f := newFixture(t)
+	f.createFaultWithStatus("open")
+	ticketID := f.raiseTicket()
 
-	fixture.postFault(fixture.Clerk, api.CreateFaultRequest{Note: new("Behind the hedge")})
+	f.postFault(f.Clerk, api.CreateFaultRequest{Note: new("Behind the hedge")})
 
-	ticket := apitest.Decode[api.Ticket](fixture.Operative.Get("/tickets/" + ticketID.String()))
+	ticket := apitest.Decode[api.Ticket](f.Operative.Get("/tickets/" + ticketID.String()))
 	assert.Equal(t, "Behind the hedge", ticket.Faults[0].Notes[0].Text)
 	assert.Equal(t, 2, ticket.Version)
 }
 
 func TestTwentyConcurrentIdenticalReportsCreateOneFault(t *testing.T) {
-	fixture := newFixture(t)
+	f := newFixture(t)
 
 	statuses := make([]int, 20)
 	var group sync.WaitGroup
 	for index := range statuses {
-		group.Go(func() { statuses[index] = fixture.postFault(fixture.Operative, api.CreateFaultRequest{}).Code })
+		group.Go(func() { statuses[index] = f.postFault(f.Operative, api.CreateFaultRequest{}).Code })
 	}
 	group.Wait()
 
 	assert.ElementsMatch(t, append(slices.Repeat([]int{http.StatusConflict}, 19), http.StatusCreated), statuses)
-	assert.Equal(t, []int{1}, listNumbers(fixture.listFaults("")))
+	assert.Equal(t, []int{1}, listNumbers(f.listFaults("")))
 }
 
 func TestRepeatedRequestReturnsTheFirstFault(t *testing.T) {
-	fixture := newFixture(t)
-	request := api.CreateFaultRequest{DeviceCreatedID: uuid.New(), AssetID: fixture.assetID, Note: new("Dark")}
+	f := newFixture(t)
+	request := api.CreateFaultRequest{DeviceCreatedID: uuid.New(), AssetID: f.assetID, Note: new("Dark")}
 
-	first := apitest.Decode[api.FaultDetail](fixture.Clerk.Post("/faults", request))
-	second := apitest.Decode[api.FaultDetail](fixture.Clerk.Post("/faults", request))
+	first := apitest.Decode[api.FaultDetail](f.Clerk.Post("/faults", request))
+	second := apitest.Decode[api.FaultDetail](f.Clerk.Post("/faults", request))
 
 	assert.Equal(t, first, second)
 }
 
 func TestRepeatedFaultIDIsRefused(t *testing.T) {
-	fixture := newFixture(t)
-	id := fixture.createFaultWithStatus("cancelled")
+	f := newFixture(t)
+	id := f.createFaultWithStatus("cancelled")
 
-	fixture.postFault(fixture.Clerk, api.CreateFaultRequest{ID: &id}).RequireRefusal(http.StatusConflict, "id_taken")
+	f.postFault(f.Clerk, api.CreateFaultRequest{ID: &id}).RequireRefusal(http.StatusConflict, "id_taken")
 }
 
 func TestReportOnADeletedAssetIsRefused(t *testing.T) {
-	fixture := newFixture(t)
-	fixture.Admin.Delete("/assets/" + fixture.assetID.String()).RequireSuccess()
+	f := newFixture(t)
+	f.Admin.Delete("/assets/" + f.assetID.String()).RequireSuccess()
 
-	fixture.postFault(fixture.Clerk, api.CreateFaultRequest{}).RequireRefusal(http.StatusConflict, "asset_removed")
+	f.postFault(f.Clerk, api.CreateFaultRequest{}).RequireRefusal(http.StatusConflict, "asset_removed")
 }
 
 func TestClerkSeesTheNumberStatusAndDueDateOfTheRepair(t *testing.T) {
-	fixture := newFixture(t)
-	fixture.createFaultWithStatus("open")
-	ticketID := fixture.raiseTicket()
+	f := newFixture(t)
+	f.createFaultWithStatus("open")
+	ticketID := f.raiseTicket()
 
-	asset := fixture.Clerk.FetchAsset(fixture.assetID)
+	asset := f.Clerk.FetchAsset(f.assetID)
 
 	expected := api.TicketReference{ID: ticketID, Number: 1, Status: "assigned", DueAt: time.Date(2027, time.January, 11, 12, 0, 0, 0, time.UTC)}
 	assert.Equal(t, &expected, asset.UnresolvedFaults[0].Ticket)
@@ -168,10 +168,10 @@ func TestClerkSeesTheNumberStatusAndDueDateOfTheRepair(t *testing.T) {
 }
 
 func TestHistoryListsWorkTicketAndFaultNewestFirst(t *testing.T) {
-	fixture := newFixture(t)
-	fixture.createFaultWithStatus("fixed")
+	f := newFixture(t)
+	f.createFaultWithStatus("fixed")
 
-	history := fixture.Clerk.FetchAsset(fixture.assetID).History
+	history := f.Clerk.FetchAsset(f.assetID).History
 
 	require.Len(t, history, 3)
 	assert.Equal(t, "Repair", history[0].WorkRecord.WorkType)
@@ -180,14 +180,14 @@ func TestHistoryListsWorkTicketAndFaultNewestFirst(t *testing.T) {
 }
 
 func TestAnotherOrganisationsFaultIDsAreNotFound(t *testing.T) {
-	fixture, other := newFixture(t), newFixture(t)
+	f, other := newFixture(t), newFixture(t)
 	faultID := other.createFaultWithStatus("open")
 
 	for _, response := range []*apitest.Response{
-		fixture.Admin.Get("/faults/" + faultID.String()),
-		fixture.cancelFaults(faultID),
-		other.postFault(fixture.Admin, api.CreateFaultRequest{}),
-		fixture.postFault(fixture.Admin, api.CreateFaultRequest{FaultCodeID: new(other.GetFaultCodeID("OUT"))}),
+		f.Admin.Get("/faults/" + faultID.String()),
+		f.cancelFaults(faultID),
+		other.postFault(f.Admin, api.CreateFaultRequest{}),
+		f.postFault(f.Admin, api.CreateFaultRequest{FaultCodeID: new(other.GetFaultCodeID("OUT"))}),
 	} {
 		response.RequireRefusal(http.StatusNotFound, "not_found")
 	}

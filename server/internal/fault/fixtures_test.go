@@ -22,47 +22,43 @@ func newFixture(t *testing.T) fixture {
 }
 
 // postFault reports a fault on the fixture's asset with a new device_created_id.
-func (fixture fixture) postFault(client *apitest.Client, request api.CreateFaultRequest) *apitest.Response {
-	request.DeviceCreatedID, request.AssetID = uuid.New(), fixture.assetID
+func (f fixture) postFault(client *apitest.Client, request api.CreateFaultRequest) *apitest.Response {
+	request.DeviceCreatedID, request.AssetID = uuid.New(), f.assetID
 	return client.Post("/faults", request)
 }
 
-func (fixture fixture) raiseTicket() uuid.UUID {
-	request := api.CreateTicketsRequest{AssetIDs: []uuid.UUID{fixture.assetID}, Grouping: "grouped", AssigneeID: &fixture.Operative.User.ID}
-	return apitest.Decode[api.CreatedTickets](fixture.Supervisor.Post("/tickets", request)).Items[0].ID
+func (f fixture) raiseTicket() uuid.UUID {
+	return f.CreateAssignedTicket(f.assetID).ID
 }
 
-func (fixture fixture) completeTicket(ticketID uuid.UUID) {
-	fixture.Operative.Post("/tickets/"+ticketID.String()+"/complete", api.CompleteTicketRequest{
-		DeviceCreatedID: uuid.New(),
-		WorkRecords:     []api.WorkRecordInput{{ID: uuid.New(), AssetID: fixture.assetID, WorkType: "Repair"}},
-	}).RequireSuccess()
+func (f fixture) completeTicket(ticketID uuid.UUID) {
+	f.Operative.CompleteTicket(ticketID, apitest.NewRepair(f.assetID)).RequireSuccess()
 }
 
-func (fixture fixture) cancelFaults(ids ...uuid.UUID) *apitest.Response {
-	return fixture.Supervisor.Post("/faults/cancel", api.CancelFaultsRequest{FaultIDs: ids, Reason: "Private light"})
+func (f fixture) cancelFaults(ids ...uuid.UUID) *apitest.Response {
+	return f.Supervisor.Post("/faults/cancel", api.CancelFaultsRequest{FaultIDs: ids, Reason: "Private light"})
 }
 
 // createFaultWithStatus returns the id of a fault that the operative raised on the fixture's asset.
-func (fixture fixture) createFaultWithStatus(status api.FaultStatus) uuid.UUID {
-	id := fixture.Operative.CreateFault(fixture.assetID, "OUT").ID
+func (f fixture) createFaultWithStatus(status api.FaultStatus) uuid.UUID {
+	id := f.Operative.CreateFault(f.assetID, "OUT").ID
 	switch status {
 	case api.FaultStatusTicketed:
-		fixture.raiseTicket()
+		f.raiseTicket()
 	case api.FaultStatusFixed:
-		fixture.completeTicket(fixture.raiseTicket())
+		f.completeTicket(f.raiseTicket())
 	case api.FaultStatusCancelled:
-		fixture.cancelFaults(id).RequireSuccess()
+		f.cancelFaults(id).RequireSuccess()
 	}
 	return id
 }
 
-func (fixture fixture) createCableFault(assetIDs []uuid.UUID) {
-	fixture.Supervisor.Post("/cable-faults", api.CreateCableFaultRequest{AssetIDs: assetIDs}).RequireSuccess()
+func (f fixture) createCableFault(assetIDs []uuid.UUID) {
+	f.Supervisor.Post("/cable-faults", api.CreateCableFaultRequest{AssetIDs: assetIDs}).RequireSuccess()
 }
 
-func (fixture fixture) listFaults(query string) api.FaultList {
-	return apitest.Decode[api.FaultList](fixture.Clerk.Get("/faults?" + query))
+func (f fixture) listFaults(query string) api.FaultList {
+	return apitest.Decode[api.FaultList](f.Clerk.Get("/faults?" + query))
 }
 
 func listNumbers(list api.FaultList) []int {

@@ -15,15 +15,15 @@ import (
 
 // newListFixture has faults 1 (fixed), 2 (ticketed, p2), and the open 3 (p3), 4 (p2), 5 (p1) and 6 (p2, Mill Lane).
 func newListFixture(t *testing.T) fixture {
-	fixture := newFixture(t)
-	fixture.createFaultWithStatus("fixed")
-	fixture.createFaultWithStatus("ticketed")
+	f := newFixture(t)
+	f.createFaultWithStatus("fixed")
+	f.createFaultWithStatus("ticketed")
 	for _, code := range []string{"DAY", "FLK", "DOOR"} {
-		fixture.Operative.CreateFault(fixture.assetID, code)
+		f.Operative.CreateFault(f.assetID, code)
 	}
-	fixture.AdvanceTime(time.Hour)
-	fixture.Clerk.CreateFault(fixture.InsertAsset(model.Asset{Street: "Mill Lane"}).ID, "OUT")
-	return fixture
+	f.AdvanceTime(time.Hour)
+	f.Clerk.CreateFault(f.InsertAsset(model.Asset{Street: "Mill Lane"}).ID, "OUT")
+	return f
 }
 
 func TestListHasUnticketedFaultsFirstByPriorityAndAge(t *testing.T) {
@@ -31,15 +31,15 @@ func TestListHasUnticketedFaultsFirstByPriorityAndAge(t *testing.T) {
 }
 
 func TestListContinuesFromItsCursor(t *testing.T) {
-	fixture := newListFixture(t)
+	f := newListFixture(t)
 
-	cursor := fixture.listFaults("limit=2").NextCursor
+	cursor := f.listFaults("limit=2").NextCursor
 
-	assert.Equal(t, []int{6, 3, 2}, listNumbers(fixture.listFaults("cursor="+*cursor)))
+	assert.Equal(t, []int{6, 3, 2}, listNumbers(f.listFaults("cursor="+*cursor)))
 }
 
 func TestListAppliesEachFilter(t *testing.T) {
-	fixture := newListFixture(t)
+	f := newListFixture(t)
 
 	for query, expectedNumbers := range map[string][]int{
 		"status=fixed":    {1},
@@ -49,29 +49,29 @@ func TestListAppliesEachFilter(t *testing.T) {
 		"search=mill":     {6},
 		"search=F-4":      {4},
 		"search=5":        {5},
-		"fault_code_id=" + fixture.GetFaultCodeID("DAY").String(): {3},
+		"fault_code_id=" + f.GetFaultCodeID("DAY").String(): {3},
 	} {
-		assert.Equal(t, expectedNumbers, listNumbers(fixture.listFaults(query)), query)
+		assert.Equal(t, expectedNumbers, listNumbers(f.listFaults(query)), query)
 	}
 }
 
 func TestResolvedFaultsArePagedNewestFirst(t *testing.T) {
-	fixture := newFixture(t)
+	f := newFixture(t)
 	for range 3 {
-		fixture.createFaultWithStatus("cancelled")
+		f.createFaultWithStatus("cancelled")
 	}
 
-	firstPage := fixture.listFaults("status=cancelled&limit=2")
+	firstPage := f.listFaults("status=cancelled&limit=2")
 
 	assert.Equal(t, []int{3, 2}, listNumbers(firstPage))
-	assert.Equal(t, []int{1}, listNumbers(fixture.listFaults("status=cancelled&cursor="+*firstPage.NextCursor)))
+	assert.Equal(t, []int{1}, listNumbers(f.listFaults("status=cancelled&cursor="+*firstPage.NextCursor)))
 }
 
 func TestCableFaultIsOneItem(t *testing.T) {
-	fixture := newFixture(t)
-	fixture.createCableFault(fixture.InsertAssets(3, model.Asset{Street: "York Way"}))
+	f := newFixture(t)
+	f.createCableFault(f.InsertAssets(3, model.Asset{Street: "York Way"}))
 
-	items := fixture.listFaults("").Items
+	items := f.listFaults("").Items
 
 	require.Len(t, items, 1)
 	assert.Equal(t, 3, items[0].CableFault.AssetCount)
@@ -79,19 +79,19 @@ func TestCableFaultIsOneItem(t *testing.T) {
 }
 
 func TestSearchFindsACableFaultByAnyOfItsAssets(t *testing.T) {
-	fixture := newFixture(t)
-	first, second := fixture.InsertAsset(model.Asset{Street: "York Way"}), fixture.InsertAsset(model.Asset{Street: "Mill Lane"})
-	fixture.createCableFault([]uuid.UUID{first.ID, second.ID})
+	f := newFixture(t)
+	first, second := f.InsertAsset(model.Asset{Street: "York Way"}), f.InsertAsset(model.Asset{Street: "Mill Lane"})
+	f.createCableFault([]uuid.UUID{first.ID, second.ID})
 
-	assert.Len(t, fixture.listFaults("search=york").Items, 1)
-	assert.Len(t, fixture.listFaults("search=mill").Items, 1)
+	assert.Len(t, f.listFaults("search=york").Items, 1)
+	assert.Len(t, f.listFaults("search=mill").Items, 1)
 }
 
 func TestCountsIncludeACableFaultOnce(t *testing.T) {
-	fixture := newListFixture(t)
-	fixture.createCableFault(fixture.InsertAssets(3, model.Asset{}))
+	f := newListFixture(t)
+	f.createCableFault(f.InsertAssets(3, model.Asset{}))
 
-	counts := apitest.Decode[api.FaultCounts](fixture.Clerk.Get("/faults/counts"))
+	counts := apitest.Decode[api.FaultCounts](f.Clerk.Get("/faults/counts"))
 
 	assert.Equal(t, api.FaultCounts{OpenCount: 5, OpenP1Count: 1, TicketedCount: 1, CableFaultCount: 1}, counts)
 }

@@ -20,17 +20,13 @@ func createUser(organisation *apitest.Organisation, email string) *apitest.Respo
 		api.CreateUserRequest{Email: email, Password: apitest.Password, DisplayName: "Sam Okoro", Role: api.RoleOperative})
 }
 
-func signIn(organisation *apitest.Organisation, email, password string) *apitest.Response {
-	return organisation.NewAnonymousClient().Post("/auth/login", api.SignInRequest{Email: email, Password: password})
-}
-
 func TestCreatedUserCanSignIn(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	email := organisation.ID.String() + "@example.test"
 
 	createUser(organisation, email).RequireSuccess()
 
-	assert.Equal(t, "Sam Okoro", apitest.Decode[api.Session](signIn(organisation, email, apitest.Password)).User.DisplayName)
+	assert.Equal(t, "Sam Okoro", apitest.Decode[api.Session](organisation.SignIn(email, apitest.Password)).User.DisplayName)
 }
 
 func TestCreateUserRefusesATakenEmail(t *testing.T) {
@@ -65,7 +61,7 @@ func TestReactivatedUserCanSignIn(t *testing.T) {
 
 	organisation.Admin.Patch(getUserPath(organisation.Clerk), apitest.JSON{"active": true}).RequireSuccess()
 
-	signIn(organisation, organisation.Clerk.User.Email, apitest.Password).RequireSuccess()
+	organisation.SignIn(organisation.Clerk.User.Email, apitest.Password).RequireSuccess()
 }
 
 func TestPasswordResetReplacesTheUsersCredentials(t *testing.T) {
@@ -74,7 +70,7 @@ func TestPasswordResetReplacesTheUsersCredentials(t *testing.T) {
 	organisation.Admin.Patch(getUserPath(organisation.Clerk), apitest.JSON{"password": "a new password"}).RequireSuccess()
 
 	organisation.Clerk.Get("/lookups").RequireRefusal(http.StatusUnauthorized, "invalid_token")
-	signIn(organisation, organisation.Clerk.User.Email, "a new password").RequireSuccess()
+	organisation.SignIn(organisation.Clerk.User.Email, "a new password").RequireSuccess()
 }
 
 func TestRemovedUserHasNoOrganisation(t *testing.T) {
@@ -82,7 +78,7 @@ func TestRemovedUserHasNoOrganisation(t *testing.T) {
 
 	organisation.Admin.Delete(getUserPath(organisation.Operative)).RequireSuccess()
 
-	signIn(organisation, organisation.Operative.User.Email, apitest.Password).RequireRefusal(http.StatusForbidden, "no_organisation")
+	organisation.SignIn(organisation.Operative.User.Email, apitest.Password).RequireRefusal(http.StatusForbidden, "no_organisation")
 	assert.Len(t, apitest.Decode[api.UserList](organisation.Admin.Get("/users")).Items, 3)
 }
 
