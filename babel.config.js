@@ -7,5 +7,8 @@ const componentTestOptions = {
 
 module.exports = (api) => {
   const isComponentTest = api.caller((caller) => caller?.bundler === 'jest');
-  return { presets: [['babel-preset-expo', isComponentTest ? componentTestOptions : {}]] };
+  // Jest inlines source maps and keeps the result in memory, so the packages' own maps are left out.
+  return isComponentTest
+    ? { presets: [['babel-preset-expo', componentTestOptions]], inputSourceMap: false }
+    : { presets: ['babel-preset-expo'] };
 };

@@ -18,6 +18,8 @@ function createComponentProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    // React Native's mocks would otherwise retain the listeners and trees of a file's earlier tests.
+    clearMocks: true,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setupComponentTests.ts'],
     transformIgnorePatterns: [
