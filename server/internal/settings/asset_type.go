@@ -133,7 +133,8 @@ func listAssetTypes(scope access.Scope) ([]api.AssetType, error) {
 	}
 	err := scope.DB.Raw(`
 		SELECT asset_types.*, (
-			SELECT reference FROM assets WHERE type_id = asset_types.id AND removed_at IS NULL ORDER BY created_at DESC LIMIT 1
+			SELECT reference FROM assets WHERE type_id = asset_types.id AND removed_at IS NULL
+			ORDER BY created_at DESC, length(reference) DESC, reference COLLATE "C" DESC LIMIT 1
 		) AS latest_reference
 		FROM asset_types WHERE org_id = ? ORDER BY sequence_number`, scope.OrgID).Scan(&rows).Error
 	if err != nil {

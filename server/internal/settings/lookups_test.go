@@ -46,6 +46,15 @@ func TestLookupsGiveTheReferenceOfTheNewestAsset(t *testing.T) {
 	assert.True(t, lookups.HasAssets)
 }
 
+func TestLookupsGiveTheHighestReferenceOfAssetsThatWereAddedTogether(t *testing.T) {
+	organisation := apitest.NewOrganisation(t)
+	for _, reference := range []string{"C-9", "C-10", "C-2"} {
+		organisation.InsertAsset(model.Asset{Reference: reference})
+	}
+
+	assert.Equal(t, new("C-10"), getLookups(organisation).AssetTypes[0].LatestReference)
+}
+
 func TestLookupsIgnoreRemovedAssets(t *testing.T) {
 	organisation := apitest.NewOrganisation(t)
 	organisation.InsertAsset(model.Asset{Status: api.AssetStatusRemoved, RemovedAt: &apitest.StartTime})
