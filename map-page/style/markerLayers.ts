@@ -149,7 +149,8 @@ export function buildInventoryLayers(colors: Colors): LayerSpecification[] {
       layout: {
         'text-field': ['get', 'reference'],
         'text-font': fonts.semibold,
-        'text-radial-offset': 1.5,
+        // In ems. It clears the ring of a focused marker.
+        'text-radial-offset': 2.2,
         'text-size': 11,
         'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
       },

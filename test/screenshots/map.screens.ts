@@ -12,6 +12,7 @@ import {
   waitForMap,
   zoomMap,
 } from '@/test/e2e/map-driver';
+import { importPositions } from '@/test/map/importPositions';
 import { TEST_CENTRE } from '@/test/server/test-organisation';
 
 import { createDemoApi, expect, signInToDemo, test } from './fixtures';
@@ -87,6 +88,18 @@ test('selection', async ({ page, capture }) => {
   await page.context().setOffline(true);
   await expect(page.getByText('Needs a connection').first()).toBeVisible();
   await capture('selection-offline');
+});
+
+test('selection limit', async ({ page, capture, organisation }) => {
+  const positions = Array.from({ length: 2025 }, (_, index) =>
+    offsetPosition(TEST_CENTRE, 3 * ((index % 45) - 22), 3 * (Math.floor(index / 45) - 22)),
+  );
+  await importPositions(organisation, positions);
+  await signIn(page, organisation.admin);
+  await startDrawing(page);
+  await page.getByRole('button', { name: 'All in view' }).click();
+  await expect(page.getByText('You can select up to 2,000 assets')).toBeVisible();
+  await capture('selection-limit');
 });
 
 test.describe('without location access', () => {
