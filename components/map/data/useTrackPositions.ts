@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { calculateBounds } from '@/lib/geometry/bounds';
+import type { MapPadding } from '@/map-page/messages';
 import type { MapController } from '@/services/map/mapController';
 import type { Position } from '@/types/api';
 
@@ -10,6 +11,7 @@ export function useTrackPositions(
   controller: MapController,
   kind: 'fit' | 'reveal',
   positions: readonly Position[],
+  padding?: MapPadding,
 ): void {
   const width = useStore(controller.store, (state) => state.viewport?.size.width);
   const isEmpty = positions.length === 0;
@@ -17,7 +19,7 @@ export function useTrackPositions(
 
   useEffect(() => {
     if (!isEmpty) {
-      controller.moveCamera({ kind, bounds: { west, south, east, north } });
+      controller.moveCamera({ kind, bounds: { west, south, east, north }, padding });
     }
-  }, [controller, kind, width, isEmpty, west, south, east, north]);
+  }, [controller, kind, width, isEmpty, west, south, east, north, padding]);
 }

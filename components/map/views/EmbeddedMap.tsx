@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { MapTap } from '@/map-page/messages';
+import type { MapPadding, MapTap } from '@/map-page/messages';
 
 import { buildHighlightOverlay } from '../data/buildHighlightOverlay';
 import { useMapController } from '../data/useMapController';
@@ -9,6 +9,9 @@ import { useTrackPositions } from '../data/useTrackPositions';
 import { AssetMarkers } from './AssetMarkers';
 import { MapCanvas } from './MapCanvas';
 import { MapFrame } from './MapFrame';
+
+/** Keeps markers clear of a button in a top corner and of the attribution. */
+const PADDING: MapPadding = { top: 0, right: 44, bottom: 16, left: 44 };
 
 interface EmbeddedMapProps {
   assets: readonly MarkerSource[];
@@ -20,7 +23,7 @@ interface EmbeddedMapProps {
 /** Fits and highlights assets among their neighbours. It does not pan, so the page around it scrolls. */
 export function EmbeddedMap({ assets, height, onAssetPress }: EmbeddedMapProps) {
   const controller = useMapController();
-  useTrackPositions(controller, 'fit', assets);
+  useTrackPositions(controller, 'fit', assets, PADDING);
   const createMarker = useMarkerFactory();
   const overlay = useMemo(() => buildHighlightOverlay(assets.map(createMarker)), [assets, createMarker]);
 
