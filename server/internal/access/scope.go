@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -82,6 +83,18 @@ func (scope Scope) Transact(command func(Scope) error) error {
 		scope.DB = transaction
 		return command(scope)
 	})
+}
+
+// ReadConcurrently runs independent reads on separate connections. In a transaction, which has one, they run in order.
+func (scope Scope) ReadConcurrently(reads ...func() error) error {
+	var group errgroup.Group
+	if _, isTransaction := scope.DB.Statement.ConnPool.(gorm.TxCommitter); isTransaction {
+		group.SetLimit(1)
+	}
+	for _, read := range reads {
+		group.Go(read)
+	}
+	return group.Wait()
 }
 
 // FindByID loads the organisation's record with id, or returns a 404 refusal that names resource.

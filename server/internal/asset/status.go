@@ -66,15 +66,8 @@ func AssignValues(scope access.Scope, ids []uuid.UUID, values []any, assignment 
 }
 
 func updateAndPublish(scope access.Scope, update clause.Expr, ids []uuid.UUID, otherTopics []api.EventTopic) error {
-	var bounds api.Bounds
-	err := scope.DB.Raw(`
-		WITH changed AS (? RETURNING lat, lng)
-		SELECT min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north FROM changed`, update).Scan(&bounds).Error
-	if err != nil {
-		return err
-	}
 	topics := append([]api.EventTopic{api.EventTopicAssets}, otherTopics...)
-	return event.Publish(scope, api.LiveEvent{Topics: topics, AssetIDs: ids, Bounds: &bounds})
+	return event.PublishUpdate(scope, update, api.LiveEvent{Topics: topics, AssetIDs: ids})
 }
 
 func publishAtPosition(scope access.Scope, asset model.Asset, topics ...api.EventTopic) error {

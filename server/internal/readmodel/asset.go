@@ -29,26 +29,29 @@ func LoadAssets(scope access.Scope, ids []uuid.UUID) ([]api.Asset, error) {
 	if err != nil {
 		return nil, err
 	}
-	componentsByAssetID, err := loadComponentsByAssetID(scope, ids)
-	if err != nil {
-		return nil, err
-	}
-	history, err := loadHistory(scope, ids, nil, embeddedHistorySize)
-	if err != nil {
-		return nil, err
-	}
-	faultIDs := history.faultIDs
+	var unresolvedFaultIDs []uuid.UUID
 	for _, row := range rows {
-		faultIDs = append(faultIDs, row.UnresolvedFaultIDs...)
+		unresolvedFaultIDs = append(unresolvedFaultIDs, row.UnresolvedFaultIDs...)
 	}
-	faultsByID, err := LoadFaultsByID(scope, faultIDs)
+	var componentsByAssetID map[uuid.UUID][]api.Component
+	var history loadedHistory
+	err = scope.ReadConcurrently(
+		func() (err error) {
+			componentsByAssetID, err = loadComponentsByAssetID(scope, ids)
+			return err
+		},
+		func() (err error) {
+			history, err = loadHistory(scope, ids, nil, embeddedHistorySize, unresolvedFaultIDs...)
+			return err
+		},
+	)
 	if err != nil {
 		return nil, err
 	}
 
 	assetsByID := make(map[uuid.UUID]api.Asset, len(rows))
 	for _, row := range rows {
-		historyPage, err := history.buildPage(row.ID, faultsByID)
+		historyPage, err := history.buildPage(row.ID)
 		if err != nil {
 			return nil, err
 		}
@@ -68,7 +71,7 @@ func LoadAssets(scope access.Scope, ids []uuid.UUID) ([]api.Asset, error) {
 			CreatedAt:           row.CreatedAt,
 			UpdatedAt:           row.UpdatedAt,
 			Components:          replaceNilSlice(componentsByAssetID[row.ID]),
-			UnresolvedFaults:    orderByIDs(faultsByID, row.UnresolvedFaultIDs),
+			UnresolvedFaults:    orderByIDs(history.faultsByID, row.UnresolvedFaultIDs),
 			OpenTickets:         toUTCTickets(row.OpenTickets),
 			History:             historyPage.Items,
 			HistoryNextCursor:   historyPage.NextCursor,

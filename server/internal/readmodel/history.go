@@ -64,22 +64,19 @@ func LoadHistoryPage(scope access.Scope, assetID uuid.UUID, cursor *string, page
 	if err != nil {
 		return api.HistoryList{}, err
 	}
-	faultsByID, err := LoadFaultsByID(scope, history.faultIDs)
-	if err != nil {
-		return api.HistoryList{}, err
-	}
-	return history.buildPage(assetID, faultsByID)
+	return history.buildPage(assetID)
 }
 
-// loadedHistory holds one page for each of several assets. Its caller loads the faults, together with any others it needs.
+// loadedHistory holds one page for each of several assets.
 type loadedHistory struct {
 	pageSize        int
 	rowsByAssetID   map[uuid.UUID][]historyRow
 	workRecordsByID map[uuid.UUID]api.WorkRecord
-	faultIDs        []uuid.UUID
+	faultsByID      map[uuid.UUID]api.Fault
 }
 
-func loadHistory(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyKey, pageSize int) (loadedHistory, error) {
+// loadHistory also loads the faults with otherFaultIDs, in the same statement as those of its entries.
+func loadHistory(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyKey, pageSize int, otherFaultIDs ...uuid.UUID) (loadedHistory, error) {
 	rows, err := loadHistoryRows(scope, assetIDs, lastKey, pageSize+1)
 	if err != nil {
 		return loadedHistory{}, err
@@ -90,16 +87,24 @@ func loadHistory(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyKey, 
 		history.rowsByAssetID[row.AssetID] = append(history.rowsByAssetID[row.AssetID], row)
 		idsByKind[row.Kind] = append(idsByKind[row.Kind], row.ID)
 	}
-	history.faultIDs = idsByKind[api.HistoryKindFault]
-	history.workRecordsByID, err = loadWorkRecordsByID(scope, idsByKind[api.HistoryKindWork])
+	err = scope.ReadConcurrently(
+		func() (err error) {
+			history.faultsByID, err = LoadFaultsByID(scope, append(idsByKind[api.HistoryKindFault], otherFaultIDs...))
+			return err
+		},
+		func() (err error) {
+			history.workRecordsByID, err = loadWorkRecordsByID(scope, idsByKind[api.HistoryKindWork])
+			return err
+		},
+	)
 	return history, err
 }
 
-func (history loadedHistory) buildPage(assetID uuid.UUID, faultsByID map[uuid.UUID]api.Fault) (api.HistoryList, error) {
+func (history loadedHistory) buildPage(assetID uuid.UUID) (api.HistoryList, error) {
 	rows, nextCursor, err := pagination.TrimPage(history.rowsByAssetID[assetID], history.pageSize, getHistoryKey)
 	entries := make([]api.HistoryEntry, len(rows))
 	for index, row := range rows {
-		entries[index] = toHistoryEntry(row, faultsByID, history.workRecordsByID)
+		entries[index] = history.toEntry(row)
 	}
 	return api.HistoryList{Items: entries, NextCursor: nextCursor}, err
 }
@@ -125,17 +130,17 @@ func loadHistoryRows(scope access.Scope, assetIDs []uuid.UUID, lastKey *historyK
 	return database.CollectRows(query, pgx.RowToStructByNameLax[historyRow])
 }
 
-func toHistoryEntry(row historyRow, faultsByID map[uuid.UUID]api.Fault, workRecordsByID map[uuid.UUID]api.WorkRecord) api.HistoryEntry {
+func (history loadedHistory) toEntry(row historyRow) api.HistoryEntry {
 	entry := api.HistoryEntry{ID: row.ID, Kind: row.Kind, OccurredAt: row.OccurredAt, UserID: row.UserID}
 	switch row.Kind {
 	case api.HistoryKindFault:
-		entry.Fault = new(faultsByID[row.ID])
+		entry.Fault = new(history.faultsByID[row.ID])
 	case api.HistoryKindTicket:
 		entry.Ticket = &api.TicketReference{ID: row.ID, Number: int(row.Number), Status: *row.TicketStatus, DueAt: *row.TicketDueAt}
 	case api.HistoryKindChange:
 		entry.Change = row.Change
 	case api.HistoryKindWork:
-		entry.WorkRecord = new(workRecordsByID[row.ID])
+		entry.WorkRecord = new(history.workRecordsByID[row.ID])
 	}
 	return entry
 }
