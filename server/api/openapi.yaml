@@ -1507,7 +1507,11 @@ components:
         kind: { $ref: '#/components/schemas/FieldKind' }
         options: { type: array, items: { type: string } }
         former_options:
-          { type: array, items: { type: string }, description: 'Removed options, which assets may still hold' }
+          {
+            type: array,
+            items: { type: string },
+            description: 'Removed options, which assets may still hold',
+          }
         required: { type: boolean }
         hidden: { type: boolean }
         order: { type: integer }
