@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { addAssetType } from '@/dev/in-memory-api/state';
 import { enterText, pressLabel } from '@/test/formActions';
 import { getMarkerStatus, tapMarker } from '@/test/map/mapActions';
 import { createTestDevice, openPath, pressText, renderApp, type TestDevice } from '@/test/renderApp';
@@ -315,4 +316,30 @@ test('a cable fault is listed in a section of its own', async () => {
   await renderApp({ device, role: 'clerk', path: '/faults' });
 
   expect(await screen.findByRole('heading', { name: 'Cable faults' })).toBeOnTheScreen();
+});
+
+test('an edit between a lost reply and its retry reaches the new cable fault', async () => {
+  const device = createTestDevice();
+  const pillarType = addAssetType(device.state, { name: 'Pillar', is_feeder_pillar: true });
+  await device.addAsset({ reference: 'FP-1', type_id: pillarType.id });
+  const { fetch } = device.dependencies.transport;
+  let creationCount = 0;
+  device.dependencies.transport.fetch = async (request) => {
+    const response = await fetch(request);
+    const isCreation = request.method === 'POST' && request.url.endsWith('/cable-faults');
+    return isCreation && ++creationCount === 1 ? Promise.reject(new Error('timeout')) : response;
+  };
+  await renderApp({ device, role: 'supervisor', path: '/cable-fault/new' });
+  await tapMarker('FP-1');
+  await pressText('Continue with 1 asset');
+  await pressText('Create cable fault');
+
+  fireEvent.changeText(await screen.findByLabelText('Supply authority reference'), 'DNO-7');
+  await pressText('Create cable fault');
+
+  await waitFor(async () =>
+    expect((await device.getApi('admin').get('/cable-faults')).items).toMatchObject([
+      { authority_ref: 'DNO-7' },
+    ]),
+  );
 });
